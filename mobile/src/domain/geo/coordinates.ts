@@ -1,0 +1,5 @@
+/** WGS 84 degrees. */
+export interface Coordinates {
+  lat: number;
+  lon: number;
+}

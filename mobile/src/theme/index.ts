@@ -1,0 +1,5 @@
+export * from './colors';
+export * from './createThemedStyles';
+export * from './fonts';
+export * from './ThemeProvider';
+export * from './tokens';
