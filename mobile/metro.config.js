@@ -1,0 +1,14 @@
+const path = require('node:path');
+
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+// URL normalization turns a hoisted image's "/assets/../node_modules/…" into "/node_modules/…".
+const HOISTED_IMAGE_URL = /^(?:\/assets\/\.\.)?(\/node_modules\/[^?]+\.png)/;
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // npm hoists the app's packages to the workspace root.
+  watchFolders: [path.resolve(__dirname, '../node_modules')],
+  server: {
+    rewriteRequestUrl: url => url.replace(HOISTED_IMAGE_URL, '/assets/?unstable_path=..$1'),
+  },
+});
