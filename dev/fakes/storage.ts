@@ -1,0 +1,10 @@
+import type { KeyValueStorage } from '../../mobile/src/platform/keyValueStorage';
+
+export function createFakeStorage(): KeyValueStorage {
+  const items = new Map<string, string>();
+  return {
+    getItem: async key => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async key => void items.delete(key),
+  };
+}
