@@ -1,0 +1,16 @@
+import type { LibraryAsset } from '../assets';
+import type { Coordinates } from '../geo/coordinates';
+import type { PhotoDraft, TaggedAsset } from './routeDraft';
+
+/** Rejects NaN, out-of-range values and (0,0), which cameras write when they have no GPS fix. */
+export function isValidLocation({ lat, lon }: Coordinates): boolean {
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
+}
+
+export function isTagged(asset: LibraryAsset): asset is TaggedAsset {
+  return asset.location !== null && isValidLocation(asset.location);
+}
+
+export function toPhotoDraft(asset: TaggedAsset): PhotoDraft {
+  return { lat: asset.location.lat, lon: asset.location.lon, takenAt: asset.takenAt, asset };
+}

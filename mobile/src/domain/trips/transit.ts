@@ -1,0 +1,58 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import type { AssetLocation } from '../assets';
+import type { Cluster } from './clusters';
+import { measureLeg } from './leg';
+
+const MIN_FLIGHT_ALTITUDE_METERS = 3000;
+const MIN_FLIGHT_SPEED_METERS_PER_SECOND = 50;
+const MAX_TRANSIT_DURATION_MS = 20 * millisecondsInMinute;
+const MIN_LEG_SPEED_KM_PER_HOUR = 400;
+const MIN_OUTER_LEG_DISTANCE_KM = 100;
+
+function isAirborne({ altitudeMeters = 0, speedMetersPerSecond = 0 }: AssetLocation): boolean {
+  return (
+    altitudeMeters > MIN_FLIGHT_ALTITUDE_METERS &&
+    speedMetersPerSecond > MIN_FLIGHT_SPEED_METERS_PER_SECOND
+  );
+}
+
+/** iOS reports an unknown speed as a negative number. */
+function hasMotionData({ altitudeMeters, speedMetersPerSecond = -1 }: AssetLocation): boolean {
+  return altitudeMeters !== undefined && speedMetersPerSecond >= 0;
+}
+
+function hasAirbornePhotos({ photos }: Cluster): boolean {
+  return (
+    photos.some(({ asset }) => isAirborne(asset.location)) &&
+    photos.every(({ asset }) => isAirborne(asset.location) || !hasMotionData(asset.location))
+  );
+}
+
+/** Runs of brief clusters that were entered, crossed and left at the speed of an airliner. */
+function findOverflownClusters(clusters: readonly Cluster[]): Cluster[] {
+  const runs: Cluster[][] = [];
+  let openRun: Cluster[] = [];
+  for (let index = 1; index < clusters.length; index++) {
+    const previous = clusters[index - 1];
+    const cluster = clusters[index];
+    const leg = measureLeg(previous, cluster, cluster.arrivedAt - previous.leftAt);
+    const isFast = leg.speedKmPerHour > MIN_LEG_SPEED_KM_PER_HOUR;
+    const isLong = leg.distanceKm > MIN_OUTER_LEG_DISTANCE_KM;
+    const isBrief = cluster.leftAt - cluster.arrivedAt < MAX_TRANSIT_DURATION_MS;
+
+    if (isFast && isLong) {
+      runs.push(openRun);
+      openRun = isBrief ? [cluster] : [];
+    } else if (isFast && isBrief && openRun.length > 0) {
+      openRun.push(cluster);
+    } else {
+      openRun = [];
+    }
+  }
+  return runs.flat();
+}
+
+export function findTransitClusters(clusters: readonly Cluster[]): Set<Cluster> {
+  return new Set([...clusters.filter(hasAirbornePhotos), ...findOverflownClusters(clusters)]);
+}
