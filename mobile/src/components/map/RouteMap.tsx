@@ -1,0 +1,112 @@
+import { type ReactElement, useMemo } from 'react';
+
+import { buildRouteFeatures } from '../../domain/map/mapFeatures';
+import { getGroupNeighbors, groupMarkers, type MarkerGroup } from '../../domain/map/markerGroups';
+import { describeStopNumbers, formatStopNumbers, getGroupName } from '../../domain/map/markerText';
+import type { Padding, Size } from '../../domain/map/plane';
+import { getGroupCamera, MIN_MARKER_DISTANCE } from '../../domain/map/routeCamera';
+import { buildRouteLines } from '../../domain/map/routeLines';
+import type { RouteStop } from '../../domain/map/routeStop';
+import { isNearViewport } from '../../domain/map/viewport';
+import { useNetworkStatus } from '../../hooks/useNetworkStatus';
+import { useTheme } from '../../theme';
+import { BaseMap, OFFLINE_CHIP_HEIGHT } from './BaseMap';
+import { type BaseMapMarker, createPhotoMarker } from './baseMapMarker';
+import { MapContainer } from './MapContainer';
+import { createRouteLayers } from './routeLayers';
+import { useMapViewport } from './useMapViewport';
+import { useRouteCamera } from './useRouteCamera';
+
+export type { RouteStop };
+
+interface RouteMapProps {
+  /** In route order. Memoize it: the camera fits the route again when it changes. */
+  stops: readonly RouteStop[];
+  countryCodes: readonly string[];
+  /** The edges of the map that other views cover. */
+  padding: Padding;
+  selectedStopId?: string | null;
+  onStopPress?: (stopId: string) => void;
+  isInteractive?: boolean;
+}
+
+function SizedRouteMap(props: RouteMapProps & { size: Size }): ReactElement {
+  const { stops, countryCodes, size, padding, onStopPress, isInteractive = true } = props;
+  const { colors } = useTheme();
+  const { isOnline } = useNetworkStatus();
+  const selectedStop = stops.find(stop => stop.id === props.selectedStopId);
+
+  const lines = useMemo(() => buildRouteLines(stops), [stops]);
+  const routeSource = useMemo(
+    () => ({
+      id: 'route',
+      data: buildRouteFeatures(stops, lines),
+      layers: createRouteLayers(colors),
+    }),
+    [stops, lines, colors],
+  );
+
+  const { camera, frame, moveCamera } = useRouteCamera({
+    stops,
+    lines,
+    selectedStop,
+    size,
+    padding: { ...padding, top: padding.top + (isOnline ? 0 : OFFLINE_CHIP_HEIGHT) },
+  });
+  const { viewport, onRegionChange } = useMapViewport(camera, frame.size);
+  const { zoom } = viewport;
+  const groups = useMemo(
+    () => groupMarkers(stops, { zoom, minDistance: MIN_MARKER_DISTANCE, pinnedItem: selectedStop }),
+    [stops, zoom, selectedStop],
+  );
+  const neighbors = useMemo(() => getGroupNeighbors(stops, groups), [stops, groups]);
+
+  function handleGroupPress(group: MarkerGroup<RouteStop>): void {
+    const groupCamera = getGroupCamera(group, frame);
+    if (groupCamera) {
+      moveCamera(groupCamera);
+      return;
+    }
+    // No zoom splits repeated visits to one place, so each press selects the next visit.
+    const nextIndex = group.items.findIndex(stop => stop === selectedStop) + 1;
+    onStopPress?.(group.items[nextIndex % group.items.length].id);
+  }
+
+  function createGroupMarker(group: MarkerGroup<RouteStop>): BaseMapMarker {
+    const { anchor, items } = group;
+    const isSelected = anchor === selectedStop;
+    const numbers = items.map(stop => stop.number);
+    const name = isSelected ? anchor.name : getGroupName(group);
+    return createPhotoMarker({
+      id: anchor.id,
+      coordinates: anchor,
+      photoUri: anchor.photoUri ?? items.find(stop => stop.photoUri)?.photoUri ?? null,
+      badge: formatStopNumbers(numbers),
+      isSelected,
+      label: name,
+      neighbors: neighbors.get(group),
+      accessibilityLabel: `${describeStopNumbers(numbers)}, ${name}`,
+      onPress: isInteractive ? () => handleGroupPress(group) : undefined,
+    });
+  }
+
+  return (
+    <BaseMap
+      camera={camera}
+      viewport={viewport}
+      onRegionChange={onRegionChange}
+      padding={{ ...frame.padding, top: padding.top }}
+      countryCodes={countryCodes}
+      sources={[routeSource]}
+      markers={groups
+        .filter(({ anchor }) => isNearViewport(viewport, anchor))
+        .map(createGroupMarker)}
+      isInteractive={isInteractive}
+    />
+  );
+}
+
+/** Fills its parent. */
+export function RouteMap(props: RouteMapProps): ReactElement {
+  return <MapContainer>{size => <SizedRouteMap {...props} size={size} />}</MapContainer>;
+}

@@ -1,0 +1,55 @@
+import { useMemo, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { type Camera, getBounds } from '../../domain/map/camera';
+import {
+  getRouteCamera,
+  getStopCamera,
+  type MapFrame,
+  trimMapFrame,
+} from '../../domain/map/routeCamera';
+import { getRoutePoints, type RouteLine } from '../../domain/map/routeLines';
+import type { RouteStop } from '../../domain/map/routeStop';
+import type { MapCamera } from '../../platform/mapView';
+
+interface RouteCameraOptions extends MapFrame {
+  stops: readonly RouteStop[];
+  lines: RouteLine[];
+  selectedStop: RouteStop | undefined;
+}
+
+interface RouteCamera {
+  camera: MapCamera;
+  /** The size and padding that the map must have for `camera`. */
+  frame: MapFrame;
+  /** Overrides `camera` until the route, the selection or the frame changes. */
+  moveCamera: (camera: Camera) => void;
+}
+
+const MOVE_DURATION_MS = 900;
+
+/** Shows the selected stop, or the whole route if there is none. */
+export function useRouteCamera(options: RouteCameraOptions): RouteCamera {
+  const { stops, lines, selectedStop } = options;
+  const { width, height } = options.size;
+  const { left, top, right, bottom } = options.padding;
+  const durationMs = useReducedMotion() ? 0 : MOVE_DURATION_MS;
+
+  const bounds = useMemo(() => getBounds(getRoutePoints(stops, lines)), [stops, lines]);
+  const frame = useMemo(
+    () => trimMapFrame(bounds, { size: { width, height }, padding: { left, top, right, bottom } }),
+    [bounds, width, height, left, top, right, bottom],
+  );
+  const defaultCamera = useMemo(() => {
+    const routeCamera = getRouteCamera(bounds, frame);
+    const stopCamera = selectedStop && getStopCamera(selectedStop, stops, frame, routeCamera.zoom);
+    return { ...(stopCamera ?? routeCamera), durationMs };
+  }, [bounds, frame, selectedStop, stops, durationMs]);
+
+  const [override, setOverride] = useState<{ camera: MapCamera; defaultCamera: MapCamera }>();
+  return {
+    camera: override?.defaultCamera === defaultCamera ? override.camera : defaultCamera,
+    frame,
+    moveCamera: camera => setOverride({ camera: { ...camera, durationMs }, defaultCamera }),
+  };
+}

@@ -1,0 +1,62 @@
+import type { Coordinates } from '../geo/coordinates';
+import type { Camera } from './camera';
+import { getWorldSize, projectCoordinates, wrapPoint } from './mercator';
+import {
+  containsPoint,
+  expandRect,
+  getFrame,
+  getBoundingRect,
+  getCenteredRect,
+  type Point,
+  type Rect,
+  type Size,
+} from './plane';
+
+/** What a camera shows in a frame of a given size. */
+export interface Viewport extends Size {
+  zoom: number;
+  /** The width of the world, in points. */
+  worldSize: number;
+  /** The visible area, in world coordinates. */
+  bounds: Rect;
+}
+
+const NEARBY_MARGIN = 160;
+
+export function createViewport({ center, zoom }: Camera, { width, height }: Size): Viewport {
+  const worldSize = getWorldSize(zoom);
+  const bounds = getCenteredRect(projectCoordinates(center), {
+    width: width / worldSize,
+    height: height / worldSize,
+  });
+  return { width, height, zoom, worldSize, bounds };
+}
+
+function toScreenPoint({ bounds, worldSize }: Viewport, worldPoint: Point): Point {
+  return {
+    x: (worldPoint.x - bounds.left) * worldSize,
+    y: (worldPoint.y - bounds.top) * worldSize,
+  };
+}
+
+/** The position of `coordinates` in the copy of the world that is nearest to the viewport. */
+export function projectToScreen(viewport: Viewport, coordinates: Coordinates): Point {
+  const centerX = (viewport.bounds.left + viewport.bounds.right) / 2;
+  return toScreenPoint(viewport, wrapPoint(projectCoordinates(coordinates), centerX));
+}
+
+/** Whether a short drag could reveal `coordinates`. Each marker is a view, so maps skip the rest. */
+export function isNearViewport(viewport: Viewport, coordinates: Coordinates): boolean {
+  const frame = expandRect(getFrame(viewport), NEARBY_MARGIN);
+  return containsPoint(frame, projectToScreen(viewport, coordinates));
+}
+
+/** A copy of `line`, in world coordinates, for each copy of the world in which it is visible. */
+export function repeatLine({ bounds }: Viewport, line: readonly Point[]): Point[][] {
+  const { left, right } = getBoundingRect(line);
+  const firstOffset = Math.ceil(bounds.left - right);
+  const copyCount = Math.floor(bounds.right - left) - firstOffset + 1;
+  return Array.from({ length: copyCount }, (_, index) =>
+    line.map(({ x, y }) => ({ x: x + firstOffset + index, y })),
+  );
+}
