@@ -1,0 +1,39 @@
+import sharp from 'sharp';
+
+import { createFakeDevice } from '../../../../dev/fakes/device';
+import { drawPhoto } from './drawPhoto';
+import { renderImage } from './renderImage';
+
+it.each([
+  ['jpeg', [255, 255, 255]],
+  ['png', [0, 0, 0, 0]],
+] as const)('starts a %s with the pixel value %j', async (format, expectedPixel) => {
+  const { graphics } = await createFakeDevice();
+
+  const { bytes } = await renderImage(graphics, { width: 1, height: 1, format }, () => {});
+
+  expect([...(await sharp(bytes).raw().toBuffer())]).toEqual(expectedPixel);
+});
+
+it('rejects an empty size', async () => {
+  const { graphics } = await createFakeDevice();
+
+  await expect(
+    renderImage(graphics, { width: 0, height: 10, format: 'png' }, () => {}),
+  ).rejects.toThrow('width and height must be at least 1, got 0x10');
+});
+
+it('centres a contained photo in its box', async () => {
+  const device = await createFakeDevice();
+  const photo = await device.createPhoto({ width: 400, height: 200 });
+  const box = { x: 10, y: 10, width: 80, height: 80 };
+
+  const { bytes } = await renderImage(
+    device.graphics,
+    { width: 100, height: 100, format: 'png' },
+    context => drawPhoto(context, photo, box, { fit: 'contain' }),
+  );
+
+  const { info } = await sharp(bytes).trim().toBuffer({ resolveWithObject: true });
+  expect(info).toMatchObject({ trimOffsetLeft: -10, trimOffsetTop: -30, width: 80, height: 40 });
+});
