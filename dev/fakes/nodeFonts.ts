@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 
 import { EMOJI_PATTERN, type FontSource } from './paragraphFonts';
 
-export const BUNDLED_FONT_DIRECTORY = join(__dirname, '../../mobile/assets/fonts');
+const BUNDLED_FONT_DIRECTORY = join(__dirname, '../../mobile/assets/fonts');
 
 async function matchFont(pattern: string, property: string): Promise<string> {
   const { stdout } = await promisify(execFile)('fc-match', ['-f', `%{${property}}`, '--', pattern]);

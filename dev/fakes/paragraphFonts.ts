@@ -1,5 +1,5 @@
 import type { SkTypeface } from '@shopify/react-native-skia';
-import { memoize } from 'es-toolkit';
+import { memoize, partition } from 'es-toolkit';
 
 import type { ParagraphFonts, SkiaApi } from '../../mobile/src/platform/graphics';
 import { type FontFamily, fonts } from '../../mobile/src/theme/fonts';
@@ -38,11 +38,7 @@ export async function createParagraphFontLoader(
 
   return async text => {
     const fallbackTypefaces = new Map<string, SkTypeface>();
-    // Emoji come first, because some text fonts have monochrome glyphs for them.
-    const characters = [...new Set(text.replace(INVISIBLE_PATTERN, ''))].sort(
-      (first, second) => Number(EMOJI_PATTERN.test(second)) - Number(EMOJI_PATTERN.test(first)),
-    );
-    for (const character of characters) {
+    for (const character of listCharacters(text)) {
       const hasGlyph = (typeface: SkTypeface): boolean => typeface.getGlyphIDs(character, 1)[0] > 0;
       if (bundledTypefaces.every(hasGlyph) || [...fallbackTypefaces.values()].some(hasGlyph)) {
         continue;
@@ -52,4 +48,13 @@ export async function createParagraphFontLoader(
     }
     return { provider, fallbackFamilies: [...fallbackTypefaces.keys()] };
   };
+}
+
+/**
+ * The order decides between fonts that share glyphs. Emoji come first, because text fonts have
+ * monochrome ones, and code point order puts the wide CJK fonts after those of the alphabets.
+ */
+function listCharacters(text: string): string[] {
+  const characters = [...new Set(text.replace(INVISIBLE_PATTERN, ''))].sort();
+  return partition(characters, character => EMOJI_PATTERN.test(character)).flat();
 }

@@ -16,7 +16,15 @@ export const permissions = {
 
 export type PermissionName = keyof typeof permissions;
 
+interface LibraryState {
+  assets: LibraryAsset[];
+  permission: PhotoPermission;
+  selectedAssetIds: string[] | null;
+}
+
 export interface FakePhotoLibrary extends PhotoLibrary {
+  /** Applies several changes with one notification. */
+  setState(change: Partial<LibraryState>): void;
   /** Every asset on the phone, oldest first, whatever the permission. */
   getAssets(): LibraryAsset[];
   setAssets(assets: LibraryAsset[]): void;
@@ -36,20 +44,24 @@ export function createFakePhotoLibrary(
 ): FakePhotoLibrary {
   const listeners = createListeners();
   const savedImagePaths: string[] = [];
-  let assets = sortByCaptureTime(initialAssets);
+  let assets: LibraryAsset[] = [];
   let permission: PhotoPermission = permissions.full;
   let permissionResponse: PhotoPermission = permissions.full;
-  let selectedAssetIds: Set<string> | null = null;
-  let visibleAssets = assets;
-  let captureTimes = assets.map(asset => asset.takenAt);
+  let selectedAssetIds: string[] | null = null;
+  let visibleAssets: LibraryAsset[] = [];
+  let captureTimes: number[] = [];
   let openSettingsCount = 0;
 
-  function applyChange(): void {
-    const middleIndex = Math.floor(assets.length / 2);
+  function setState(change: Partial<LibraryState>): void {
+    ({ assets, permission, selectedAssetIds } = {
+      assets,
+      permission,
+      selectedAssetIds,
+      ...change,
+    });
+    assets = assets.toSorted((first, second) => first.takenAt - second.takenAt);
     visibleAssets =
-      permission.access === 'limited'
-        ? assets.filter((asset, index) => selectedAssetIds?.has(asset.id) ?? index >= middleIndex)
-        : assets;
+      permission.access === 'limited' ? selectAssets(assets, selectedAssetIds) : assets;
     captureTimes = visibleAssets.map(asset => asset.takenAt);
     listeners.emit();
   }
@@ -68,28 +80,20 @@ export function createFakePhotoLibrary(
     );
   }
 
-  function setPermission(nextPermission: PhotoPermission): void {
-    permission = nextPermission;
-    applyChange();
-  }
-
-  function setSelectedAssetIds(assetIds: string[] | null): void {
-    selectedAssetIds = assetIds && new Set(assetIds);
-    applyChange();
-  }
+  setState({ assets: initialAssets });
 
   return {
     getPermission: async () => permission,
     async requestPermission() {
       // A phone shows the system prompt once.
-      if (permission.access === 'undetermined') setPermission(permissionResponse);
+      if (permission.access === 'undetermined') setState({ permission: permissionResponse });
       return permission;
     },
     async selectMorePhotos() {
       if (permission.access !== 'limited') {
         throw new Error(`photo access must be limited, got ${permission.access}`);
       }
-      setSelectedAssetIds(assets.map(asset => asset.id));
+      setState({ selectedAssetIds: assets.map(asset => asset.id) });
     },
     async openSettings() {
       openSettingsCount += 1;
@@ -115,20 +119,20 @@ export function createFakePhotoLibrary(
     subscribe: listeners.subscribe,
 
     getAssets: () => assets,
-    setAssets(nextAssets) {
-      assets = sortByCaptureTime(nextAssets);
-      applyChange();
-    },
-    setPermission,
+    setState,
+    setAssets: nextAssets => setState({ assets: nextAssets }),
+    setPermission: nextPermission => setState({ permission: nextPermission }),
     setPermissionResponse(response) {
       permissionResponse = response;
     },
-    setSelectedAssetIds,
+    setSelectedAssetIds: assetIds => setState({ selectedAssetIds: assetIds }),
     savedImagePaths,
     getOpenSettingsCount: () => openSettingsCount,
   };
 }
 
-function sortByCaptureTime(assets: LibraryAsset[]): LibraryAsset[] {
-  return assets.toSorted((first, second) => first.takenAt - second.takenAt);
+function selectAssets(assets: LibraryAsset[], assetIds: string[] | null): LibraryAsset[] {
+  if (assetIds === null) return assets.slice(Math.floor(assets.length / 2));
+  const selectedIds = new Set(assetIds);
+  return assets.filter(asset => selectedIds.has(asset.id));
 }

@@ -41,7 +41,7 @@ async function readAsset(
   relativePath: string,
 ): Promise<LibraryAsset> {
   const path = resolve(directory, relativePath);
-  const tags = await exifTool.readRaw(path, { readArgs: EXIFTOOL_ARGUMENTS });
+  const tags = await exifTool.readRaw<ExifTags>(path, { readArgs: EXIFTOOL_ARGUMENTS });
   const isVideo = isVideoPath(path);
   return {
     id: relativePath.replaceAll(sep, '/'),

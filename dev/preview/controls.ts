@@ -1,0 +1,37 @@
+import type { FakeCast } from '../fakes/cast';
+import type { FakeClipboard } from '../fakes/clipboard';
+import type { PermissionName } from '../fakes/photoLibrary';
+import type { FakeWakeLock } from '../fakes/wakeLock';
+import type { ScreenSizeName } from './screenSizes';
+
+export const SETTINGS_STORAGE_KEY = 'phoneSettings';
+
+/** The state of the simulated phone, outside the app. */
+export interface PhoneSettings {
+  permission: PermissionName;
+  /** The user's answer when the app requests photo access. */
+  permissionResponse: PermissionName;
+  /** The assets that limited access shows. Null selects the newer half. */
+  selectedAssetIds: string[] | null;
+  removedAssetIds: string[];
+  isOffline: boolean;
+  hasWifi: boolean;
+  hasCastDevice: boolean;
+  screenSize: ScreenSizeName;
+}
+
+export interface PhoneControls {
+  /** Resolves when the adapters have applied the change. */
+  updateSettings(change: Partial<PhoneSettings>): Promise<void>;
+  reloadLibrary(): Promise<void>;
+  cast: FakeCast;
+  clipboard: FakeClipboard;
+  wakeLock: FakeWakeLock;
+}
+
+declare global {
+  interface Window {
+    /** For Playwright and the browser console. It is set before the app renders. */
+    phone: PhoneControls;
+  }
+}
