@@ -5,12 +5,7 @@
     android:viewportWidth="108"
     android:viewportHeight="108">
     <path
-        android:pathData="M34.9 48.6C36 57 38.2 71 43.6 71C49 71 50.5 58 54 50"
-        android:strokeColor="#FFFFFF"
-        android:strokeLineCap="round"
-        android:strokeWidth="3.8" />
-    <path
-        android:pathData="M54 50C57.5 58 59 71 64.4 71C70.2 71 72.3 54 73.5 42"
+        android:pathData="M35.9 48.4L42.6 68.2Q43.7 71.4 45.2 68.4L54 50L62.8 68.4Q64.3 71.4 65.3 68.2L73.5 42"
         android:strokeColor="#FFFFFF"
         android:strokeLineCap="round"
         android:strokeWidth="3.8" />
