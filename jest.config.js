@@ -25,7 +25,13 @@ const ESM_PACKAGES = [
 const sharedOptions = {
   roots: ['<rootDir>/mobile', '<rootDir>/dev'],
   transform: {
-    '\\.(mjs|js|ts|tsx)$': ['babel-jest', { configFile: './mobile/babel.config.js' }],
+    '\\.(mjs|js|ts|tsx)$': [
+      'babel-jest',
+      {
+        configFile: './mobile/babel.config.js',
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+      },
+    ],
   },
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
 };
