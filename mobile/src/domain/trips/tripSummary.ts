@@ -1,0 +1,107 @@
+import { maxBy, pick, uniq } from 'es-toolkit';
+
+import type { Coordinates } from '../geo/coordinates';
+import { getDistanceMeters, getPathLengthMeters } from '../geo/distance';
+import type { Stop, Trip, TripPhoto } from '../records';
+
+const PREVIEW_PHOTO_COUNT = 3;
+const MAX_OUTLINE_POINT_COUNT = 40;
+
+/** A photo link with what this phone derives for it. */
+export interface Photo extends TripPhoto {
+  stopId: string;
+  utcOffsetMinutes: number;
+  /** Null when this phone does not hold the asset. */
+  uri: string | null;
+  isMissing: boolean;
+}
+
+export type PhotoPreview = Pick<Photo, 'id' | 'uri' | 'width' | 'height' | 'isVideo'>;
+
+export interface StopWithPhotos extends Stop {
+  photos: Photo[];
+}
+
+export interface StopTotals {
+  /** The position on the route, from 1. */
+  number: number;
+  photoCount: number;
+  previewPhotos: PhotoPreview[];
+}
+
+export interface TripTotals {
+  photoCount: number;
+  stopCount: number;
+  distanceMeters: number;
+  /** In order of arrival. */
+  countryCodes: string[];
+  /** The route, thinned for a small sketch. */
+  outline: Coordinates[];
+  /** The user's choice while it is visible, or else an automatic one. */
+  coverPhoto: PhotoPreview | null;
+}
+
+export type RouteStop = Stop & StopTotals;
+export type TripSummary = Trip & TripTotals;
+
+export interface TripDetail {
+  trip: TripSummary;
+  stops: RouteStop[];
+}
+
+function getPresentPhotos(stop: StopWithPhotos): Photo[] {
+  return stop.photos.filter(photo => !photo.isMissing);
+}
+
+function toPhotoPreview(photo: Photo): PhotoPreview {
+  return pick(photo, ['id', 'uri', 'width', 'height', 'isVideo']);
+}
+
+export function getVisitedCountryCodes(stops: Pick<Stop, 'countryCode' | 'inTransit'>[]): string[] {
+  return uniq(stops.flatMap(stop => (stop.countryCode && !stop.inTransit ? stop.countryCode : [])));
+}
+
+/** The stop where the traveller took the most photos is taken as the highlight of the trip. */
+function chooseCoverPhoto(stops: StopWithPhotos[]): Photo | undefined {
+  const candidatesByStop = stops
+    .filter(stop => !stop.inTransit)
+    .map(stop => getPresentPhotos(stop).filter(photo => photo.uri !== null && !photo.isVideo));
+  const candidates = maxBy(candidatesByStop, photos => photos.length) ?? [];
+  return candidates.find(photo => photo.width > photo.height) ?? candidates.at(0);
+}
+
+function thinRoute(points: Coordinates[], minSpacingMeters: number): Coordinates[] {
+  const outline: Coordinates[] = [];
+  for (const { lat, lon } of points) {
+    const previousPoint = outline.at(-1);
+    if (!previousPoint || getDistanceMeters(previousPoint, { lat, lon }) > minSpacingMeters) {
+      outline.push({ lat, lon });
+    }
+  }
+  return outline;
+}
+
+export function getStopTotals(stop: StopWithPhotos, index: number): StopTotals {
+  const photos = getPresentPhotos(stop);
+  return {
+    number: index + 1,
+    photoCount: photos.length,
+    previewPhotos: photos.slice(0, PREVIEW_PHOTO_COUNT).map(toPhotoPreview),
+  };
+}
+
+/** `stops` are those on the route, each without its hidden photos. */
+export function getTripTotals(trip: Trip, stops: StopWithPhotos[]): TripTotals {
+  const photos = stops.flatMap(getPresentPhotos);
+  const coverPhoto =
+    photos.find(photo => photo.id === trip.coverPhotoId) ?? chooseCoverPhoto(stops) ?? photos.at(0);
+  const distanceMeters = getPathLengthMeters(stops);
+  return {
+    photoCount: photos.length,
+    stopCount: stops.length,
+    distanceMeters,
+    countryCodes: getVisitedCountryCodes(stops),
+    outline: thinRoute(stops, distanceMeters / MAX_OUTLINE_POINT_COUNT),
+    coverPhoto: coverPhoto ? toPhotoPreview(coverPhoto) : null,
+  };
+}

@@ -1,0 +1,53 @@
+import { v4 as createRandomUuid } from 'uuid';
+
+import { splitIntoBatches } from '../../database/batches';
+import { savePhotoLinks } from '../../database/photos';
+import { saveRecords } from '../../database/records';
+import type { Database } from '../../database/schema';
+import type { Trip } from '../../domain/records';
+import type { DateRange } from '../../domain/time';
+import { createPhotoLinker } from '../../domain/trips/photoLinks';
+import { createStopId } from '../../domain/trips/recordIds';
+import type { RouteDraft } from '../../domain/trips/routeDraft';
+import { tripDatesSchema, tripTitleSchema } from '../../domain/trips/tripForm';
+import { parseInput } from '../parseInput';
+import { createCheckpoint } from '../scheduling';
+import { changeTrip } from './refreshTrip';
+
+export interface NewTrip {
+  title: string;
+  dates: DateRange;
+  route: RouteDraft;
+}
+
+/** Resolves with the trip's id. A failure or an aborted `signal` leaves nothing saved. */
+export async function createTrip(
+  database: Database,
+  { title, dates, route }: NewTrip,
+  signal?: AbortSignal,
+): Promise<string> {
+  const trip: Trip = {
+    id: createRandomUuid(),
+    title: parseInput(tripTitleSchema, title),
+    ...parseInput(tripDatesSchema, dates),
+    coverPhotoId: null,
+    createdAt: Date.now(),
+  };
+  const stops = route.stops.map(stop => ({
+    ...stop,
+    id: createStopId(trip.id, stop.arrivedAt),
+    tripId: trip.id,
+  }));
+  const linkPhoto = createPhotoLinker(trip.id);
+  const checkpoint = createCheckpoint(signal);
+
+  await changeTrip(database, trip.id, async transaction => {
+    await saveRecords(transaction, 'trip', [trip]);
+    await saveRecords(transaction, 'stop', stops);
+    for (const photos of splitIntoBatches(stops.flatMap(stop => stop.photos))) {
+      await savePhotoLinks(transaction, photos.map(linkPhoto));
+      await checkpoint();
+    }
+  });
+  return trip.id;
+}
