@@ -16,10 +16,12 @@ export const durationsMs = { press: 120, fade: 220, tabIndicator: 280 } as const
 
 export const MIN_TOUCH_TARGET = 44;
 export const ICON_STROKE_WIDTH = 1.9;
+export const MAX_FONT_SCALE = 2;
 
 export const textVariants = {
   largeTitle: { fontFamily: fonts.bold, fontSize: 30, lineHeight: 36, letterSpacing: -0.9 },
   title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 29, letterSpacing: -0.7 },
+  figure: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 24, letterSpacing: -0.4 },
   heading: { fontFamily: fonts.semiBold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
   bodyStrong: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 20 },

@@ -1,0 +1,68 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../theme';
+import { AppText } from './AppText';
+import { Icon, type IconGlyph } from './Icon';
+import { IconTile } from './IconTile';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps {
+  icon: IconGlyph;
+  label: string;
+  description?: string;
+  /** The current setting, shown at the end of the row. */
+  value?: string;
+  isDestructive?: boolean;
+  /** False for a row that acts at once instead of opening something. */
+  hasChevron?: boolean;
+  accessibilityLabel?: string;
+  onPress: () => void;
+}
+
+export function ListRow({
+  icon,
+  label,
+  description,
+  value,
+  isDestructive = false,
+  hasChevron = true,
+  accessibilityLabel,
+  onPress,
+}: ListRowProps): ReactElement {
+  return (
+    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.row}>
+      <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" color={isDestructive ? 'dangerText' : 'textPrimary'}>
+          {label}
+        </AppText>
+        {description !== undefined && (
+          <AppText variant="footnote" color="textMuted">
+            {description}
+          </AppText>
+        )}
+      </View>
+      {value !== undefined && (
+        <AppText variant="mono" color="textMuted" align="right" style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {hasChevron && <Icon glyph={ChevronRight} size={18} color="textMuted" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  text: { flex: 1, gap: 2 },
+  value: { maxWidth: '45%' },
+});

@@ -1,0 +1,59 @@
+import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { getErrorMessage, type ServiceError } from '../store/serviceError';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { TextField, type TextFieldProps } from './TextField';
+
+interface TextInputDialogProps extends Pick<
+  TextFieldProps,
+  'label' | 'hint' | 'placeholder' | 'maxLength' | 'multiline'
+> {
+  title: string;
+  initialValue: string;
+  /** A mutation. Its error shows at the field, and the typed text stays. */
+  onSave: (value: string) => Promise<{ error?: Partial<ServiceError> }>;
+  onClose: () => void;
+}
+
+/** Edits one text. It is open for as long as it is mounted. */
+export function TextInputDialog({
+  title,
+  initialValue,
+  onSave,
+  onClose,
+  ...fieldProps
+}: TextInputDialogProps): ReactElement {
+  const [value, setValue] = useState(initialValue);
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const [isSaving, setIsSaving] = useState(false);
+
+  async function saveValue(): Promise<void> {
+    setIsSaving(true);
+    const { error } = await onSave(value);
+    setIsSaving(false);
+    if (error) {
+      setErrorMessage(getErrorMessage(error));
+    } else {
+      onClose();
+    }
+  }
+
+  // Only Cancel discards typed text. A stray tap outside the dialog just hides the keyboard.
+  const requestClose = value === initialValue ? onClose : (): void => Keyboard.dismiss();
+  return (
+    <Dialog isVisible title={title} onClose={requestClose}>
+      <TextField
+        autoFocus
+        value={value}
+        error={errorMessage}
+        onChangeText={setValue}
+        onSubmitEditing={fieldProps.multiline ? undefined : saveValue}
+        {...fieldProps}
+      />
+      <Button label="Save" isLoading={isSaving} onPress={saveValue} />
+      <Button label="Cancel" variant="secondary" onPress={onClose} />
+    </Dialog>
+  );
+}

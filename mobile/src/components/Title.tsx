@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Text } from 'react-native';
+
+import { useTheme } from '../theme';
+import { AppText, type AppTextProps } from './AppText';
+
+const ENDS_IN_PUNCTUATION = /[.!?…。]$/;
+
+interface TitleProps extends Omit<AppTextProps, 'variant' | 'children'> {
+  variant?: 'largeTitle' | 'title';
+  children: string;
+}
+
+/** A heading that ends in the app's green full stop. */
+export function Title({ variant = 'title', children, ...textProps }: TitleProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <AppText
+      role="heading"
+      aria-label={children}
+      variant={variant}
+      maxFontSizeMultiplier={1.4}
+      {...textProps}>
+      {children}
+      {!ENDS_IN_PUNCTUATION.test(children) && <Text style={{ color: colors.accent }}>.</Text>}
+    </AppText>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { formatNumber } from '../domain/format';
+import { createThemedStyles, spacing } from '../theme';
+import { AppText } from './AppText';
+
+export interface Total {
+  value: number;
+  label: string;
+}
+
+/** A row of figures, each above its label. */
+export function Totals({ totals }: { totals: Total[] }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {totals.map(({ value, label }, index) => (
+        <View key={label} accessible style={[styles.cell, index > 0 && styles.divided]}>
+          <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+            {formatNumber(value)}
+          </AppText>
+          <AppText variant="mono" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: { flexDirection: 'row' },
+  cell: { flex: 1, alignItems: 'center', paddingVertical: spacing.md },
+  divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
+}));

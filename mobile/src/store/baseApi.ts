@@ -1,0 +1,41 @@
+import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
+
+import type { ServiceContext } from '../services/context';
+import { type ServiceError, toServiceError } from './serviceError';
+
+/** What an endpoint's `query` returns: the service call to run. */
+type ServiceCall = (context: ServiceContext, signal: AbortSignal) => Promise<unknown>;
+
+const runServiceCall: BaseQueryFn<ServiceCall, unknown, ServiceError> = async (
+  serviceCall,
+  { extra, signal },
+) => {
+  try {
+    // RTK Query takes undefined for a missing result.
+    return { data: (await serviceCall(extra as ServiceContext, signal)) ?? null };
+  } catch (error) {
+    return { error: toServiceError(error) };
+  }
+};
+
+/** `Trips` also covers stops, photos, and all that is derived from them, such as awards. */
+const CACHE_TAGS = [
+  'Trips',
+  'Pins',
+  'Books',
+  'PhotoLibrary',
+  'Suggestions',
+  'Account',
+  'Feedback',
+] as const;
+
+export type CacheTag = (typeof CACHE_TAGS)[number];
+
+/** Each area adds its endpoints with `injectEndpoints`. */
+export const baseApi = createApi({
+  baseQuery: runServiceCall,
+  tagTypes: CACHE_TAGS,
+  // Reading SQLite again is cheap, and a closed screen's photos should not stay in memory.
+  keepUnusedDataFor: 0,
+  endpoints: () => ({}),
+});

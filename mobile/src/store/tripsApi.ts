@@ -1,0 +1,51 @@
+import { getVisiblePhotos } from '../database/photos';
+import { getTripSummaries } from '../database/trips';
+import type { DateRange } from '../domain/time';
+import type { RouteDraft } from '../domain/trips/routeDraft';
+import type { Photo, TripDetail, TripSummary } from '../domain/trips/tripSummary';
+import { createTrip, type NewTrip } from '../services/trips/createTrip';
+import { deleteTrip } from '../services/trips/deleteTrip';
+import { getTripDetail } from '../services/trips/getTripDetail';
+import { type ScanProgress, scanRoute } from '../services/trips/scanRoute';
+import { suggestTripDates } from '../services/trips/suggestTripDates';
+import { baseApi } from './baseApi';
+import { createTaskHook } from './createTaskHook';
+
+export const {
+  useGetTripsQuery,
+  useGetTripQuery,
+  useGetTripPhotosQuery,
+  useGetSuggestedDatesQuery,
+  useDeleteTripMutation,
+} = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getTrips: build.query<TripSummary[], void>({
+      query: () => context => getTripSummaries(context.database),
+      providesTags: ['Trips'],
+    }),
+    getTrip: build.query<TripDetail, string>({
+      query: tripId => context => getTripDetail(context.database, tripId),
+      providesTags: ['Trips'],
+    }),
+    getTripPhotos: build.query<Photo[], string>({
+      query: tripId => context => getVisiblePhotos(context.database, tripId),
+      providesTags: ['Trips'],
+    }),
+    getSuggestedDates: build.query<DateRange, void>({
+      query: () => context => suggestTripDates(context.device.photoLibrary),
+    }),
+    deleteTrip: build.mutation<void, string>({
+      query: tripId => context => deleteTrip(context.database, tripId),
+      invalidatesTags: ['Trips'],
+    }),
+  }),
+});
+
+export const useScanRouteTask = createTaskHook<DateRange, RouteDraft, ScanProgress>(
+  (context, dates, options) => scanRoute(context.device.photoLibrary, dates, options),
+);
+
+export const useCreateTripTask = createTaskHook<NewTrip, string, never>(
+  (context, newTrip, { signal }) => createTrip(context.database, newTrip, signal),
+  { invalidatesTags: ['Trips'] },
+);
