@@ -28,8 +28,12 @@ const DATE_TIME_PATTERN =
 const UTC_OFFSET_PATTERN = /^[+-]\d\d:\d\d$/;
 const METERS_PER_SPEED_UNIT: Record<string, number> = { K: 1000, M: 1609.344, N: 1852 };
 
+export function isVideo(tags: ExifTags): boolean {
+  return String(tags.MIMEType).startsWith('video/');
+}
+
 /** Null when the file has no valid capture time. */
-export function getCaptureTime(tags: ExifTags, isVideo: boolean): Timestamp | null {
+export function getCaptureTime(tags: ExifTags): Timestamp | null {
   const utcOffset = [tags.OffsetTimeOriginal, tags.OffsetTime]
     .map(String)
     .find(offset => UTC_OFFSET_PATTERN.test(offset));
@@ -37,7 +41,7 @@ export function getCaptureTime(tags: ExifTags, isVideo: boolean): Timestamp | nu
     parseDateTime(tags.DateTimeOriginal, utcOffset) ??
     parseDateTime(tags.CreationDate, utcOffset) ??
     // QuickTime stores CreateDate in UTC.
-    parseDateTime(tags.CreateDate, isVideo ? 'Z' : utcOffset)
+    parseDateTime(tags.CreateDate, isVideo(tags) ? 'Z' : utcOffset)
   );
 }
 
@@ -70,10 +74,10 @@ export function getUprightSize(tags: ExifTags): { width: number; height: number 
   return isTransposed(tags) ? { width: height, height: width } : { width, height };
 }
 
-function isTransposed({ MIMEType, Rotation, Orientation }: ExifTags): boolean {
-  const mimeType = String(MIMEType);
-  if (mimeType.startsWith('video/')) return Number(Rotation) % 180 === 90;
+function isTransposed(tags: ExifTags): boolean {
+  const { MIMEType, Rotation, Orientation } = tags;
+  if (isVideo(tags)) return Number(Rotation) % 180 === 90;
   // HEIF decoders ignore the EXIF orientation and apply the container's count of quarter turns.
-  if (/heic|heif|avif/.test(mimeType)) return Number(Rotation) % 2 === 1;
+  if (/heic|heif|avif/.test(String(MIMEType))) return Number(Rotation) % 2 === 1;
   return Number(Orientation) >= 5;
 }

@@ -6,8 +6,15 @@ import { pathToFileURL } from 'node:url';
 import { ExifTool } from 'exiftool-vendored';
 
 import type { LibraryAsset } from '../../mobile/src/domain/assets';
-import { EXIFTOOL_ARGUMENTS, getCaptureTime, getLocation, getUprightSize } from './exifTags';
-import { isMediaPath, isVideoPath } from './mediaTypes';
+import {
+  type ExifTags,
+  EXIFTOOL_ARGUMENTS,
+  getCaptureTime,
+  getLocation,
+  getUprightSize,
+  isVideo,
+} from './exifTags';
+import { isMediaPath } from './mediaTypes';
 
 /**
  * Reads every photo and video under `directory`, oldest first. An asset's `id` is its relative
@@ -42,14 +49,13 @@ async function readAsset(
 ): Promise<LibraryAsset> {
   const path = resolve(directory, relativePath);
   const tags = await exifTool.readRaw<ExifTags>(path, { readArgs: EXIFTOOL_ARGUMENTS });
-  const isVideo = isVideoPath(path);
   return {
     id: relativePath.replaceAll(sep, '/'),
     uri: pathToFileURL(path).href,
-    takenAt: getCaptureTime(tags, isVideo) ?? Math.round((await stat(path)).mtimeMs),
+    takenAt: getCaptureTime(tags) ?? Math.round((await stat(path)).mtimeMs),
     location: getLocation(tags),
     ...getUprightSize(tags),
-    isVideo,
+    isVideo: isVideo(tags),
   };
 }
 

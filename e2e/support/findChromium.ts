@@ -1,0 +1,16 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function findChromium(): string {
+  const directories = (process.env.PATH ?? '').split(delimiter);
+  const candidatePaths = EXECUTABLE_NAMES.flatMap(name =>
+    directories.map(directory => join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH || candidatePaths.find(path => existsSync(path));
+  if (!executablePath) {
+    throw new Error(`PATH has none of ${EXECUTABLE_NAMES.join(', ')}: set CHROMIUM_PATH.`);
+  }
+  return executablePath;
+}
