@@ -13,7 +13,7 @@ export function createBrowserViewCapture(fileSystem: FileSystem): ViewCapture {
         pixelRatio: 1,
       });
       if (png === null) throw new Error(`cannot capture the view at ${width}x${height} pixels`);
-      const path = `${fileSystem.cacheDirectory}/${crypto.randomUUID()}.png`;
+      const path = `${fileSystem.cacheDirectory}/capture-${Date.now()}.png`;
       await fileSystem.writeBytes(path, new Uint8Array(await png.arrayBuffer()));
       return path;
     },

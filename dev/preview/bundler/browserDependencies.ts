@@ -20,6 +20,7 @@ export const BROWSER_DEPENDENCIES = [
   'canvaskit-wasm/full',
   'd3-geo',
   'date-fns',
+  'date-fns/constants',
   'es-toolkit',
   'es-toolkit/compat/sortedIndex',
   'es-toolkit/compat/sortedLastIndex',

@@ -41,7 +41,7 @@ export function LibrarySection({ assets }: { assets: LibraryAsset[] }): ReactEle
           </button>
         ))}
       </div>
-      <p>Click a photo to remove it from the phone or add it back.</p>
+      <p>Click a photo to remove it or add it back.</p>
       <div className="row">
         <button onClick={() => updateSettings({ removedAssetIds: assets.map(({ id }) => id) })}>
           Remove all

@@ -18,6 +18,10 @@ export function createFileRouter(fileSystem: NodeFileSystem): Router {
     const phoneId = getPhoneId(request) ?? randomUUID();
     const cacheDirectory = `${fileSystem.cacheDirectory}/${phoneId}`;
     await fileSystem.createDirectory(cacheDirectory);
+    // A page load is a restart of the app, which ends the app's server on a phone.
+    for (const server of staticServer.getRunningServers()) {
+      if (server.rootDirectory.startsWith(cacheDirectory)) await server.stop();
+    }
     response.cookie(PHONE_COOKIE_NAME, phoneId, { sameSite: 'strict' }).json({ cacheDirectory });
   });
 
