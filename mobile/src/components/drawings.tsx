@@ -84,7 +84,7 @@ export function PisaDrawing(): ReactElement {
           height={6}
           fill={colors.marbleShade}
         />
-        {range(31, 90, 9.5).map(baseY => (
+        {range(31, 90, 9).map(baseY => (
           <G key={baseY}>
             <Rect x={41} y={baseY - 9} width={26} height={1.2} fill={colors.sandstone} />
             <Arcade
