@@ -1,6 +1,6 @@
 import axios, { type AxiosError, type AxiosInstance } from 'axios';
 
-import type { ErrorResponse } from './schema';
+import type { ErrorCode, ErrorResponse } from './schema';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
@@ -11,7 +11,7 @@ export class ApiError extends Error {
   /** The HTTP status, or null when no reply arrived. */
   readonly status: number | null;
   /** The server's error code, or null when the reply has none. */
-  readonly code: string | null;
+  readonly code: ErrorCode | null;
 
   constructor({ response, message }: AxiosError<Partial<ErrorResponse> | undefined>) {
     super(response?.data?.message ?? message);
@@ -21,13 +21,14 @@ export class ApiError extends Error {
   }
 }
 
+/** Adds the token from `getToken` to each request that does not bring its own. */
 export function createApiClient(
   baseURL: string,
   getToken: () => Promise<string | null>,
 ): ApiClient {
   const client = axios.create({ baseURL, timeout: REQUEST_TIMEOUT_MS });
   client.interceptors.request.use(async request => {
-    const token = await getToken();
+    const token = request.headers.hasAuthorization() ? null : await getToken();
     if (token !== null) {
       request.headers.setAuthorization(`Bearer ${token}`);
     }

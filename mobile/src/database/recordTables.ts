@@ -50,3 +50,16 @@ export const DATA_FIELDS_BY_KIND: { [Kind in RecordKind]: (keyof RecordsByKind[K
     book: ['tripId', 'pages'],
     award: ['kind', 'key', 'earnedAt', 'tripId'],
   };
+
+/** Every table with `SyncColumns`. A trip comes after its parts, so that it appears complete. */
+export const SYNCED_TABLES = [
+  'tombstones',
+  'stops',
+  'tripPhotos',
+  'books',
+  'trips',
+  'pins',
+  'awards',
+] as const satisfies (keyof Schema)[];
+
+export type SyncedTable = (typeof SYNCED_TABLES)[number];

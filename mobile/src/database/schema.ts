@@ -1,5 +1,6 @@
 import type { Kysely } from 'kysely';
 
+import type { Account } from '../domain/account/session';
 import type { AwardKind, RecordKind, RecordsByKind } from '../domain/records';
 import type { Timestamp } from '../domain/time';
 import type { Photo, StopTotals, TripTotals } from '../domain/trips/tripSummary';
@@ -41,12 +42,37 @@ export interface VisitRow {
 
 /** The table has exactly one row. */
 export interface DeviceStateRow {
+  /** Breaks the tie between two edits with the same stamp. */
+  deviceId: string;
   /** Owns the records that are created from now on. */
   signedInUserId: string | null;
   /** The signed-in account, or else the last one. Other accounts' records are not shown. */
   visibleOwnerId: string | null;
   /** The server's clock minus this phone's. */
   clockOffsetMs: number;
+}
+
+/** An account that has signed in on this phone. */
+export interface AccountRow extends Account {
+  syncCursor: string | null;
+  /** The server refused the token, and the user has not signed in or out since. */
+  isSessionExpired: boolean;
+}
+
+/** A record of an account other than the visible one. */
+export interface ArchivedRecordRow {
+  ownerId: string;
+  kind: RecordKind;
+  id: string;
+  updatedAt: Timestamp;
+  isDirty: boolean;
+  dataJson: string;
+}
+
+/** Work that a trip still needs after a pull or a restore wrote its records. */
+export interface TripJobRow {
+  tripId: string;
+  type: 'refresh' | 'resolvePhotos';
 }
 
 export interface Schema {
@@ -60,8 +86,11 @@ export interface Schema {
   tombstones: TombstoneRow;
 
   // Local to this phone
+  accounts: AccountRow;
+  archivedRecords: ArchivedRecordRow;
   deviceState: DeviceStateRow;
   localAssets: LocalAssetRow;
+  tripJobs: TripJobRow;
 
   // Derived by refreshTrip
   tripTotals: TripTotals & { tripId: string };

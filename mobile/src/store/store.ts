@@ -7,13 +7,15 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 
+import { getSession } from '../services/account/session';
 import type { ServiceContext } from '../services/context';
 import { loadSettings, saveSettings } from '../services/settings';
 import { baseApi } from './baseApi';
 import { networkSlice } from './networkSlice';
+import { sessionSlice } from './sessionSlice';
 import { settingsSlice, updateSettings } from './settingsSlice';
 
-const rootReducer = combineSlices(baseApi, networkSlice, settingsSlice);
+const rootReducer = combineSlices(baseApi, networkSlice, sessionSlice, settingsSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, ServiceContext, UnknownAction>;
@@ -30,7 +32,11 @@ export async function createAppStore(context: ServiceContext): Promise<AppStore>
 
   return configureStore({
     reducer: rootReducer,
-    preloadedState: { network: await network.getStatus(), settings: await loadSettings(storage) },
+    preloadedState: {
+      network: await network.getStatus(),
+      session: await getSession(context.database),
+      settings: await loadSettings(storage),
+    },
     middleware: getDefaultMiddleware =>
       // Both development checks walk every cached photo on every action.
       getDefaultMiddleware({

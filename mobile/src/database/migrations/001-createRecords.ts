@@ -39,13 +39,24 @@ const RECORD_TABLES = [
   `create table tombstones (
     kind text not null, id text not null, ${SYNC_COLUMNS}, primary key (kind, id)
   )`,
+  'create index dirtyTombstones on tombstones (ownerId) where isDirty = 1',
 ];
 
 const LOCAL_TABLES = [
   `create table deviceState (
-    signedInUserId text, visibleOwnerId text, clockOffsetMs integer not null
+    deviceId text not null, signedInUserId text, visibleOwnerId text, clockOffsetMs integer not null
   )`,
-  'insert into deviceState (clockOffsetMs) values (0)',
+  'insert into deviceState (deviceId, clockOffsetMs) values (lower(hex(randomblob(16))), 0)',
+  `create table accounts (
+    userId text primary key, username text not null, proUntil integer,
+    proCheckedAt integer not null, lastSyncAt integer, syncCursor text,
+    isSessionExpired integer not null
+  )`,
+  `create table archivedRecords (
+    ownerId text not null, kind text not null, id text not null, updatedAt integer not null,
+    isDirty integer not null, dataJson text not null, primary key (kind, ownerId, id)
+  )`,
+  'create table tripJobs (tripId text not null, type text not null, primary key (tripId, type))',
   `create table localAssets (
     photoId text primary key references tripPhotos (id) on delete cascade,
     assetId text not null, uri text, isMissing integer not null

@@ -1,0 +1,5 @@
+import { useProStatus } from './useSession';
+
+export function useIsPro(): boolean {
+  return useProStatus() === 'active';
+}

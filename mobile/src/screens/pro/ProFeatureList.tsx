@@ -1,0 +1,24 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CloudSun from 'lucide-react-native/icons/cloud-sun';
+import Contrast from 'lucide-react-native/icons/contrast';
+import IdCard from 'lucide-react-native/icons/id-card';
+import Info from 'lucide-react-native/icons/info';
+import Mail from 'lucide-react-native/icons/mail';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+
+import { type Fact, FactList } from '../profile/FactList';
+
+const PRO_FEATURES: Fact[] = [
+  { icon: BookOpen, title: 'Photo books', text: 'An A5 book with maps and captions, as a PDF.' },
+  { icon: Mail, title: 'Postcards', text: 'Your own photo, ready to print on A4.' },
+  { icon: Contrast, title: 'Photo styles', text: 'Black and white or sepia, for both.' },
+  { icon: IdCard, title: 'Travel cards', text: 'A whole trip summed up in one image.' },
+  { icon: CloudSun, title: 'Weather', text: 'What each day was like, in your blog.' },
+  { icon: MapPin, title: 'Your own pins', text: 'Mark any place on your world map.' },
+  { icon: Info, title: 'More on each place', text: 'Phone, admission, access and cuisine.' },
+];
+
+export function ProFeatureList(): ReactElement {
+  return <FactList facts={PRO_FEATURES} />;
+}

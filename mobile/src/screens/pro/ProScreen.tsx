@@ -1,0 +1,45 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useIsPro } from '../../hooks/useIsPro';
+import type { StackScreenProps } from '../../navigation/routes';
+import { SectionLabel } from '../profile/SectionLabel';
+import { ProFeatureList } from './ProFeatureList';
+import { ProStatusCard } from './ProStatusCard';
+import { RedeemDialog } from './RedeemDialog';
+import { UnconfirmedProBanner } from './UnconfirmedProBanner';
+
+export function ProScreen({ navigation }: StackScreenProps<'Pro'>): ReactElement {
+  const isPro = useIsPro();
+  const [wasOpenedWithPro] = useState(isPro);
+  const [isRedeeming, setIsRedeeming] = useState(false);
+
+  // Unlocking, by a code or by signing in to a Pro account, returns to what the user wanted to do.
+  useFocusEffect(
+    useCallback(() => {
+      if (isPro && !wasOpenedWithPro) {
+        navigation.goBack();
+      }
+    }, [isPro, wasOpenedWithPro, navigation]),
+  );
+
+  const footer = (
+    <Button
+      label={isPro ? 'Extend with a code' : 'Enter code'}
+      variant={isPro ? 'secondary' : 'primary'}
+      onPress={() => setIsRedeeming(true)}
+    />
+  );
+  return (
+    <Screen header={<ScreenHeader title="Pro" />} footer={footer}>
+      <UnconfirmedProBanner />
+      <ProStatusCard />
+      <SectionLabel>What Pro adds</SectionLabel>
+      <ProFeatureList />
+      {isRedeeming && <RedeemDialog onClose={() => setIsRedeeming(false)} />}
+    </Screen>
+  );
+}

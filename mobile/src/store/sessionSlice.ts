@@ -1,0 +1,26 @@
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+
+import { GUEST_SESSION, type Session } from '../domain/account/session';
+import { accountApi } from './accountApi';
+
+const { signUp, signIn, signOut, redeemProCode } = accountApi.endpoints;
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState: GUEST_SESSION,
+  reducers: {
+    setSession: (_session, action: PayloadAction<Session>) => action.payload,
+  },
+  extraReducers: builder =>
+    builder.addMatcher(
+      isAnyOf(
+        signUp.matchFulfilled,
+        signIn.matchFulfilled,
+        signOut.matchFulfilled,
+        redeemProCode.matchFulfilled,
+      ),
+      (_session, action) => action.payload,
+    ),
+});
+
+export const { setSession } = sessionSlice.actions;
