@@ -21,6 +21,8 @@ export const BROWSER_DEPENDENCIES = [
   'd3-geo',
   'date-fns',
   'date-fns/constants',
+  'date-fns/format',
+  'date-fns/parseISO',
   'es-toolkit',
   'es-toolkit/compat/sortedIndex',
   'es-toolkit/compat/sortedLastIndex',
@@ -53,5 +55,5 @@ export const BROWSER_DEPENDENCIES = [
   'topojson-client',
   'uuid',
   'wayprint-mobile > @hookform/resolvers/zod',
-  'zod',
+  'zod/mini',
 ];
