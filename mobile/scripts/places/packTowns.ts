@@ -1,4 +1,4 @@
-import { groupBy, mapValues, round, uniqBy } from 'es-toolkit';
+import { groupBy, mapValues, uniqBy } from 'es-toolkit';
 
 import { getCellId } from '../../src/domain/places/grid';
 import type { PackedTown, PackedTowns, Town } from '../../src/domain/places/townIndex';
@@ -7,24 +7,42 @@ function getZoneKey({ countryCode, timeZone }: PackedTowns['zones'][number]): st
   return `${countryCode} ${timeZone}`;
 }
 
-export function packTowns(towns: Town[]): PackedTowns {
+/** "Paris 16 Passy" is "Passy", "Zürich (Kreis 1) / Rathaus" is "Rathaus", "Lyon 02" is "Lyon". */
+function getDistrictName(district: Town, city: Town): string {
+  const name = district.name.replace(/^\S+ \d\d |^.*\) \/ /, '');
+  return /\d/.test(name) ? city.name : name;
+}
+
+/** Hermes stores a string with one non-ASCII character at two bytes for every character. */
+function stringifyAsAscii(value: unknown): string {
+  return JSON.stringify(value).replace(
+    /[^ -~]/g,
+    character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
+export function packTowns(towns: Town[], citiesByDistrict: ReadonlyMap<Town, Town>): PackedTowns {
   const zones = uniqBy(towns, getZoneKey).map(({ countryCode, timeZone }) => ({
     countryCode,
     timeZone,
   }));
   const zoneIndexes = Object.fromEntries(zones.map((zone, index) => [getZoneKey(zone), index]));
-  const packTown = (town: Town): PackedTown => [
-    town.name,
-    round(town.lat, 3),
-    round(town.lon, 3),
-    town.population,
-    zoneIndexes[getZoneKey(town)],
-    town.isDistrict ? 1 : 0,
-  ];
+  const townsByCellId = groupBy(towns, getCellId);
+
+  function packTown(town: Town): PackedTown {
+    const { name, lat, lon, weight, radiusKm } = town;
+    const zoneIndex = zoneIndexes[getZoneKey(town)];
+    const city = citiesByDistrict.get(town);
+    if (!city) {
+      return [name, lat, lon, weight, radiusKm, zoneIndex];
+    }
+    const cellId = getCellId(city);
+    const index = townsByCellId[cellId].indexOf(city);
+    return [getDistrictName(town, city), lat, lon, weight, radiusKm, zoneIndex, [cellId, index]];
+  }
+
   return {
     zones,
-    cells: mapValues(groupBy(towns, getCellId), cellTowns =>
-      JSON.stringify(cellTowns.map(packTown)),
-    ),
+    cells: mapValues(townsByCellId, cellTowns => stringifyAsAscii(cellTowns.map(packTown))),
   };
 }

@@ -1,7 +1,7 @@
 import type { Coordinates } from '../geo/coordinates';
 import { METERS_PER_LATITUDE_DEGREE, RADIANS_PER_DEGREE } from '../geo/distance';
 
-const CELLS_PER_DEGREE = 4;
+export const CELLS_PER_DEGREE = 4;
 const COLUMN_COUNT = 360 * CELLS_PER_DEGREE;
 
 function getRow(lat: number): number {

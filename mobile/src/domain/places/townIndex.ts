@@ -1,14 +1,38 @@
 import type { Coordinates } from '../geo/coordinates';
-import { getDistanceMeters } from '../geo/distance';
+import { getDistanceMeters, METERS_PER_LATITUDE_DEGREE } from '../geo/distance';
 import { listCellIds } from './grid';
 
-/** A populated place of any size, from a village or a city's district to a metropolis. */
+/** A populated place of any size, from a hamlet or a city's district to a metropolis. */
 export interface Town extends Coordinates {
   name: string;
-  population: number;
-  isDistrict: boolean;
+  /** How far the town's name reaches, relative to that of its neighbors. */
+  weight: number;
+  radiusKm: number;
   countryCode: string;
   timeZone: string;
+  /** The city that this district or hamlet belongs to. */
+  cityAddress?: TownAddress;
+}
+
+export type TownAddress = [cellId: number, index: number];
+
+export type PackedTown = [
+  name: string,
+  lat: number,
+  lon: number,
+  weight: number,
+  radiusKm: number,
+  zoneIndex: number,
+  cityAddress?: TownAddress,
+];
+
+export interface PackedTowns {
+  zones: Pick<Town, 'countryCode' | 'timeZone'>[];
+  /**
+   * `PackedTown[]` in descending weight, by cell id. Each is JSON text, so that a trip parses
+   * only the cells that it visits.
+   */
+  cells: Record<number, string>;
 }
 
 export interface NearbyTown {
@@ -16,50 +40,66 @@ export interface NearbyTown {
   distanceMeters: number;
 }
 
-export type PackedTown = [
-  name: string,
-  lat: number,
-  lon: number,
-  population: number,
-  zoneIndex: number,
-  isDistrict: 0 | 1,
-];
-
-export interface PackedTowns {
-  zones: Pick<Town, 'countryCode' | 'timeZone'>[];
-  /** `PackedTown[]` as JSON text by cell id, so that a trip parses only the cells it visits. */
-  cells: Record<number, string>;
-}
-
 export interface TownIndex {
-  findNear(point: Coordinates, radiusMeters: number): NearbyTown[];
+  findNear(point: Coordinates, radiusMeters: number, minWeight?: number): NearbyTown[];
+  /** The city that `town` belongs to, which is `town` itself unless it is a district. */
+  getCity(town: Town): Town;
 }
 
 export function createTownIndex({ zones, cells }: PackedTowns): TownIndex {
   const townsByCellId = new Map<number, Town[]>();
 
+  function unpackTown([
+    name,
+    lat,
+    lon,
+    weight,
+    radiusKm,
+    zoneIndex,
+    cityAddress,
+  ]: PackedTown): Town {
+    const { countryCode, timeZone } = zones[zoneIndex];
+    return { name, lat, lon, weight, radiusKm, countryCode, timeZone, cityAddress };
+  }
+
   function getTowns(cellId: number): Town[] {
     let towns = townsByCellId.get(cellId);
     if (!towns) {
-      const rows = JSON.parse(cells[cellId] ?? '[]') as PackedTown[];
-      towns = rows.map(([name, lat, lon, population, zoneIndex, isDistrict]) => ({
-        name,
-        lat,
-        lon,
-        population,
-        isDistrict: isDistrict === 1,
-        ...zones[zoneIndex],
-      }));
+      towns = (JSON.parse(cells[cellId] ?? '[]') as PackedTown[]).map(unpackTown);
       townsByCellId.set(cellId, towns);
     }
     return towns;
   }
 
-  return {
-    findNear: (point, radiusMeters) =>
-      listCellIds(point, radiusMeters)
-        .flatMap(getTowns)
-        .map(town => ({ town, distanceMeters: getDistanceMeters(point, town) }))
-        .filter(({ distanceMeters }) => distanceMeters <= radiusMeters),
-  };
+  function findNear(point: Coordinates, radiusMeters: number, minWeight = 0): NearbyTown[] {
+    const latRadius = radiusMeters / METERS_PER_LATITUDE_DEGREE;
+    const minLat = point.lat - latRadius;
+    const maxLat = point.lat + latRadius;
+    const nearbyTowns: NearbyTown[] = [];
+    for (const cellId of listCellIds(point, radiusMeters)) {
+      for (const town of getTowns(cellId)) {
+        if (town.weight < minWeight) {
+          break;
+        }
+        if (town.lat < minLat || town.lat > maxLat) {
+          continue;
+        }
+        const distanceMeters = getDistanceMeters(point, town);
+        if (distanceMeters <= radiusMeters) {
+          nearbyTowns.push({ town, distanceMeters });
+        }
+      }
+    }
+    return nearbyTowns;
+  }
+
+  function getCity(town: Town): Town {
+    if (!town.cityAddress) {
+      return town;
+    }
+    const [cellId, index] = town.cityAddress;
+    return getTowns(cellId)[index];
+  }
+
+  return { findNear, getCity };
 }

@@ -29,23 +29,23 @@ function hasAirbornePhotos({ photos }: Cluster): boolean {
   );
 }
 
-/** Runs of brief clusters that were entered, crossed and left at the speed of an airliner. */
-function findOverflownClusters(clusters: readonly Cluster[]): Cluster[] {
-  const runs: Cluster[][] = [];
-  let openRun: Cluster[] = [];
-  for (let index = 1; index < clusters.length; index++) {
-    const previous = clusters[index - 1];
-    const cluster = clusters[index];
-    const leg = measureLeg(previous, cluster, cluster.arrivedAt - previous.leftAt);
+/** Runs of brief stops that were entered, crossed and left at the speed of an airliner. */
+export function findOverflownStops<T extends Omit<Cluster, 'photos'>>(stops: readonly T[]): T[] {
+  const runs: T[][] = [];
+  let openRun: T[] = [];
+  for (let index = 1; index < stops.length; index++) {
+    const previous = stops[index - 1];
+    const stop = stops[index];
+    const leg = measureLeg(previous, stop, stop.arrivedAt - previous.leftAt);
     const isFast = leg.speedKmPerHour > MIN_LEG_SPEED_KM_PER_HOUR;
     const isLong = leg.distanceKm > MIN_OUTER_LEG_DISTANCE_KM;
-    const isBrief = cluster.leftAt - cluster.arrivedAt < MAX_TRANSIT_DURATION_MS;
+    const isBrief = stop.leftAt - stop.arrivedAt < MAX_TRANSIT_DURATION_MS;
 
     if (isFast && isLong) {
       runs.push(openRun);
-      openRun = isBrief ? [cluster] : [];
+      openRun = isBrief ? [stop] : [];
     } else if (isFast && isBrief && openRun.length > 0) {
-      openRun.push(cluster);
+      openRun.push(stop);
     } else {
       openRun = [];
     }
@@ -54,5 +54,5 @@ function findOverflownClusters(clusters: readonly Cluster[]): Cluster[] {
 }
 
 export function findTransitClusters(clusters: readonly Cluster[]): Set<Cluster> {
-  return new Set([...clusters.filter(hasAirbornePhotos), ...findOverflownClusters(clusters)]);
+  return new Set([...clusters.filter(hasAirbornePhotos), ...findOverflownStops(clusters)]);
 }

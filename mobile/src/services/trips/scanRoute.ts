@@ -4,6 +4,7 @@ import { RouteBuilder } from '../../domain/trips/RouteBuilder';
 import type { RouteDraft } from '../../domain/trips/routeDraft';
 import { getScanRange } from '../../domain/trips/tripDates';
 import { type AssetSource, scanLibrary } from '../library/scanLibrary';
+import type { TaskOptions } from '../scheduling';
 
 /** Each update copies and redraws the whole route, so a fixed number keeps the scan linear. */
 const MAX_ROUTE_UPDATE_COUNT = 25;
@@ -15,16 +16,11 @@ export interface ScanProgress {
   route: RouteDraft;
 }
 
-export interface ScanRouteOptions {
-  signal?: AbortSignal;
-  onProgress?: (progress: ScanProgress) => void;
-}
-
 /** Builds the route of `dates` from the photo library. It saves nothing. */
 export async function scanRoute(
   photoLibrary: AssetSource,
   dates: DateRange,
-  { signal, onProgress }: ScanRouteOptions = {},
+  { signal, onProgress }: TaskOptions<ScanProgress> = {},
 ): Promise<RouteDraft> {
   const builder = new RouteBuilder(dates, await loadPlaceData());
   let route: RouteDraft = { stops: [], skippedCount: 0 };

@@ -1,0 +1,99 @@
+import { groupBy, mapValues, uniq } from 'es-toolkit';
+
+import { getDistanceMeters } from '../geo/distance';
+import type { AreaLookup } from './areas';
+import { type Home, listHomesOnDay } from './inferHomes';
+import { getMinSpan, getWeek, type Sighting, splitIntoRuns } from './sightings';
+
+/** Between these two distances, a photo neither ends a trip nor begins one. */
+const MAX_HOME_DISTANCE_METERS = 50_000;
+const MIN_AWAY_DISTANCE_METERS = 100_000;
+
+const COMMUTE_WINDOW_WEEKS = 16;
+const MIN_COMMUTE_WEEK_COUNT = 7;
+
+const SAME_REGION_METERS = 300_000;
+const MAX_GAP_DAYS = { betweenRegions: 7, withinRegion: 16, withoutHomePhoto: 60 };
+const MIN_MISSING_HOME_DAY_COUNT = 3;
+
+function getHomeDistanceMeters(sighting: Sighting, homes: readonly Home[]): number {
+  return Math.min(
+    ...listHomesOnDay(homes, sighting.day).map(home => getDistanceMeters(home, sighting)),
+  );
+}
+
+/** The sightings far from home, grouped by the absence in which they were made. */
+function listAbsences(sightings: readonly Sighting[], homes: readonly Home[]): Sighting[][] {
+  const absences: Sighting[][] = [];
+  let isAway = false;
+  for (const sighting of sightings) {
+    const distanceMeters = getHomeDistanceMeters(sighting, homes);
+    if (distanceMeters <= MAX_HOME_DISTANCE_METERS) {
+      isAway = false;
+    } else if (distanceMeters >= MIN_AWAY_DISTANCE_METERS) {
+      if (!isAway) {
+        absences.push([]);
+      }
+      absences[absences.length - 1].push(sighting);
+      isAway = true;
+    }
+  }
+  return absences;
+}
+
+/** The weeks of each unbroken series of `arrivals` that is at some time nearly weekly. */
+function listCommuteWeeks(arrivals: Sighting[]): number[] {
+  return splitIntoRuns(
+    arrivals,
+    (previous, next) => getWeek(next) - getWeek(previous) > COMMUTE_WINDOW_WEEKS,
+  )
+    .map(series => uniq(series.map(getWeek)))
+    .filter(weeks => getMinSpan(weeks, MIN_COMMUTE_WEEK_COUNT) <= COMMUTE_WINDOW_WEEKS)
+    .flat();
+}
+
+/** An area that is reached from home week after week is a workplace, and acts like home. */
+function removeCommutes(absences: Sighting[][], getAreaId: AreaLookup): Sighting[][] {
+  const arrivals = absences.map(absence => absence[0]);
+  const commuteWeeksByAreaId = mapValues(groupBy(arrivals, getAreaId), listCommuteWeeks);
+  const commutes = new Set(
+    absences
+      .flat()
+      .filter(sighting =>
+        commuteWeeksByAreaId[getAreaId(sighting)]?.some(
+          week => Math.abs(week - getWeek(sighting)) <= COMMUTE_WINDOW_WEEKS,
+        ),
+      ),
+  );
+  return absences
+    .flatMap(absence =>
+      splitIntoRuns(absence, (previous, next) => commutes.has(previous) !== commutes.has(next)),
+    )
+    .filter(run => !commutes.has(run[0]));
+}
+
+/** Whether a gap without photos more likely holds an unrecorded return home than more travel. */
+function isGapBetweenTrips(previous: Sighting, next: Sighting, homes: readonly Home[]): boolean {
+  const gapDays = next.day - previous.day;
+  const wouldHaveHomePhoto = listHomesOnDay(homes, next.day).some(
+    home =>
+      next.day > home.firstDay &&
+      next.day < home.lastDay &&
+      home.photoDayRate * gapDays >= MIN_MISSING_HOME_DAY_COUNT,
+  );
+  if (wouldHaveHomePhoto) {
+    return gapDays > MAX_GAP_DAYS.withoutHomePhoto;
+  }
+  const isSameRegion = getDistanceMeters(previous, next) <= SAME_REGION_METERS;
+  return gapDays > (isSameRegion ? MAX_GAP_DAYS.withinRegion : MAX_GAP_DAYS.betweenRegions);
+}
+
+export function findAwayRuns(
+  sightings: readonly Sighting[],
+  homes: readonly Home[],
+  getAreaId: AreaLookup,
+): Sighting[][] {
+  return removeCommutes(listAbsences(sightings, homes), getAreaId).flatMap(absence =>
+    splitIntoRuns(absence, (previous, next) => isGapBetweenTrips(previous, next, homes)),
+  );
+}

@@ -1,0 +1,51 @@
+import type { PlaceData } from '../places/placeData';
+import { createAreaLookup } from './areas';
+import { describeTrips, type TripSuggestion } from './describeTrips';
+import { findAwayRuns } from './findAwayRuns';
+import { type Home, inferHomes, listHomesOnDay } from './inferHomes';
+import { dropUnreachableSightings, trimStraySightings } from './receivedPhotos';
+import { countPhotoDays, countPhotos, type Sighting } from './sightings';
+
+const MIN_ONE_DAY_PHOTO_COUNT = 6;
+const MIN_PHOTO_COUNT = 3;
+/** A partial scan needs this much history before a run to tell a trip from a former home. */
+const PARTIAL_SCAN_MARGIN_DAYS = 30;
+
+export interface SuggestTripsOptions {
+  /** True while a newest-first scan has older photos left to read. */
+  isPartial?: boolean;
+  /** Awaited between steps, so that the caller can yield to the UI or cancel. */
+  checkpoint?: () => Promise<void>;
+}
+
+function hasEnoughPhotos(run: Sighting[]): boolean {
+  return countPhotos(run) >= (countPhotoDays(run) > 1 ? MIN_PHOTO_COUNT : MIN_ONE_DAY_PHOTO_COUNT);
+}
+
+/** The trips in `allSightings`. Both are oldest first. */
+export async function suggestTrips(
+  allSightings: readonly Sighting[],
+  placeData: PlaceData,
+  { isPartial = false, checkpoint }: SuggestTripsOptions = {},
+): Promise<TripSuggestion[]> {
+  const sightings = dropUnreachableSightings(allSightings);
+  await checkpoint?.();
+  const getAreaId = createAreaLookup(sightings);
+  await checkpoint?.();
+  const homes = inferHomes(sightings, getAreaId);
+  const findHome = (run: Sighting[]): Home | undefined => listHomesOnDay(homes, run[0].day)[0];
+  await checkpoint?.();
+  const runs = findAwayRuns(sightings, homes, getAreaId)
+    .map(run => trimStraySightings(run, findHome(run)))
+    .filter(hasEnoughPhotos)
+    .filter(run => !isPartial || run[0].day - sightings[0].day >= PARTIAL_SCAN_MARGIN_DAYS);
+
+  const suggestions: TripSuggestion[] = [];
+  for (const run of runs) {
+    await checkpoint?.();
+    const home = findHome(run);
+    const homeCountryCode = home ? placeData.geocoder.geocode(home).countryCode : null;
+    suggestions.push(...describeTrips(run, placeData, homeCountryCode));
+  }
+  return suggestions;
+}
