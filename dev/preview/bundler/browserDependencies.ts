@@ -25,6 +25,7 @@ export const BROWSER_DEPENDENCIES = [
   'date-fns/parseISO',
   'es-toolkit',
   'es-toolkit/compat/sortedIndex',
+  'es-toolkit/compat/sortedIndexBy',
   'es-toolkit/compat/sortedLastIndex',
   'fast-xml-parser',
   'html-to-image',
