@@ -19,15 +19,15 @@ import { readTowns } from './places/readTowns';
 const OUTPUT_DIRECTORY = path.join(__dirname, '../src/generated');
 
 const LEVELS = [
-  { maxZoom: -2, tileZoom: 0 },
-  { maxZoom: 0, tileZoom: 1 },
-  { maxZoom: 2, tileZoom: 3 },
-  { maxZoom: 4, tileZoom: 5 },
+  { maxZoom: -1.25, tileZoom: 0 },
+  { maxZoom: 1, tileZoom: 2 },
+  { maxZoom: 3, tileZoom: 4 },
+  { maxZoom: 5, tileZoom: 5 },
   { maxZoom: 8, tileZoom: 6 },
 ];
 
 /** A vertex is kept when it changes its polygon by this many square points at `maxZoom`. */
-const MIN_VERTEX_AREA = 1;
+const MIN_VERTEX_AREA = 2.5;
 
 function packRing(ring: [number, number][]): PackedRing {
   return ring.flatMap(([x, y], index) => {

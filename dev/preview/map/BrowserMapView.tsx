@@ -47,7 +47,9 @@ function createMap(container: HTMLElement, { center, zoom }: MapCamera): MapLibr
 
 function moveCamera(map: MapLibreMap, { center, zoom, durationMs, easing }: MapCamera): void {
   // The camera is computed for the container's current size, which the map may not have seen yet.
-  map.stop().resize();
+  if (map.getCanvas().clientHeight !== map.getContainer().clientHeight) {
+    map.resize();
+  }
   if (!durationMs) {
     map.jumpTo({ center, zoom });
   } else if (easing === 'linear') {

@@ -6,7 +6,8 @@ import { loadMapPlaces } from '../../domain/map/loadBaseMap';
 import { layOutMapLabels } from '../../domain/map/mapLabels';
 import { findMapPlaces } from '../../domain/map/mapPlaces';
 import { expandRect, getFrame, type Padding } from '../../domain/map/plane';
-import type { Viewport } from '../../domain/map/viewport';
+import type { RouteLine } from '../../domain/map/routeLines';
+import { getScreenSegments, type Viewport } from '../../domain/map/viewport';
 import { useNetworkStatus } from '../../hooks/useNetworkStatus';
 import { usePlatform } from '../../hooks/usePlatform';
 import type { MapViewProps } from '../../platform/mapView';
@@ -28,6 +29,8 @@ interface BaseMapProps extends Omit<MapViewProps, 'mapStyle' | 'attributionInset
   countryCodes: readonly string[];
   /** Only those that pass `isNearViewport`. An earlier one gets the better label position. */
   markers: BaseMapMarker[];
+  /** The lines that `sources` draw, for labels to avoid. */
+  routeLines?: RouteLine[];
 }
 
 /** The height that the offline chip takes below the top padding. */
@@ -35,7 +38,7 @@ export const OFFLINE_CHIP_HEIGHT = 34;
 
 /** Draws `sources` and `markers` on street tiles if they are reachable, or on the bundled map. */
 export function BaseMap(props: BaseMapProps): ReactElement {
-  const { viewport, padding, countryCodes, sources, markers, ...mapViewProps } = props;
+  const { viewport, padding, countryCodes, sources, markers, routeLines, ...mapViewProps } = props;
   const { MapView } = usePlatform().views;
   const { colors } = useTheme();
   const { isOnline } = useNetworkStatus();
@@ -50,7 +53,11 @@ export function BaseMap(props: BaseMapProps): ReactElement {
 
   const labelTop = padding.top + (isOnline ? 0 : OFFLINE_CHIP_HEIGHT);
   const frame = expandRect(getFrame(viewport, { ...padding, top: labelTop }), -spacing.xs);
-  const labels = layOutMapLabels({ viewport, frame, markers, places });
+  const segments = useMemo(
+    () => getScreenSegments(viewport, routeLines ?? []),
+    [viewport, routeLines],
+  );
+  const labels = layOutMapLabels({ viewport, frame, markers, segments, places });
 
   return (
     <View style={{ width: viewport.width, height: viewport.height }}>

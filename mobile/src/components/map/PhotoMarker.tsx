@@ -22,8 +22,8 @@ export interface PhotoMarkerLayout {
 
 const PHOTO_SIZE = 44;
 const SELECTED_PHOTO_SIZE = 56;
-const BADGE_HEIGHT = 22;
-const BADGE_CHARACTER_WIDTH = 6.6;
+const BADGE_HEIGHT = 20;
+const BADGE_CHARACTER_WIDTH = 6.2;
 const SHADOW_SIZE = 6;
 
 export function layOutPhotoMarker({ badge, isSelected }: PhotoMarkerProps): PhotoMarkerLayout {
@@ -31,7 +31,7 @@ export function layOutPhotoMarker({ badge, isSelected }: PhotoMarkerProps): Phot
   const photo = getCenteredRect({ x: 0, y: 0 }, { width: size, height: size });
   const badgeWidth = Math.ceil(BADGE_HEIGHT + (badge.length - 1) * BADGE_CHARACTER_WIDTH);
   // A long badge grows over the photo too, so that it stays clear of the next marker.
-  const right = photo.right + Math.min(badgeWidth - 15, 18);
+  const right = photo.right + Math.min(badgeWidth - 14, 15);
   const top = photo.top - 8;
   return {
     photo,

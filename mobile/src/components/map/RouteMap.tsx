@@ -1,11 +1,16 @@
 import { type ReactElement, useMemo } from 'react';
 
 import { buildRouteFeatures } from '../../domain/map/mapFeatures';
-import { getGroupNeighbors, groupMarkers, type MarkerGroup } from '../../domain/map/markerGroups';
-import { describeStopNumbers, formatStopNumbers, getGroupName } from '../../domain/map/markerText';
+import { groupMarkers, type MarkerGroup } from '../../domain/map/markerGroups';
+import {
+  countStopsByCity,
+  describeStopNumbers,
+  formatStopNumbers,
+  getGroupName,
+} from '../../domain/map/markerText';
 import type { Padding, Size } from '../../domain/map/plane';
 import { getGroupCamera, MIN_MARKER_DISTANCE } from '../../domain/map/routeCamera';
-import { buildRouteLines } from '../../domain/map/routeLines';
+import { buildMarkerRouteLines } from '../../domain/map/routeLines';
 import type { RouteStop } from '../../domain/map/routeStop';
 import { isNearViewport } from '../../domain/map/viewport';
 import { useNetworkStatus } from '../../hooks/useNetworkStatus';
@@ -36,19 +41,8 @@ function SizedRouteMap(props: RouteMapProps & { size: Size }): ReactElement {
   const { isOnline } = useNetworkStatus();
   const selectedStop = stops.find(stop => stop.id === props.selectedStopId);
 
-  const lines = useMemo(() => buildRouteLines(stops), [stops]);
-  const routeSource = useMemo(
-    () => ({
-      id: 'route',
-      data: buildRouteFeatures(stops, lines),
-      layers: createRouteLayers(colors),
-    }),
-    [stops, lines, colors],
-  );
-
   const { camera, frame, moveCamera } = useRouteCamera({
     stops,
-    lines,
     selectedStop,
     size,
     padding: { ...padding, top: padding.top + (isOnline ? 0 : OFFLINE_CHIP_HEIGHT) },
@@ -59,7 +53,12 @@ function SizedRouteMap(props: RouteMapProps & { size: Size }): ReactElement {
     () => groupMarkers(stops, { zoom, minDistance: MIN_MARKER_DISTANCE, pinnedItem: selectedStop }),
     [stops, zoom, selectedStop],
   );
-  const neighbors = useMemo(() => getGroupNeighbors(stops, groups), [stops, groups]);
+  const lines = useMemo(() => buildMarkerRouteLines(stops, groups), [stops, groups]);
+  const routeSource = useMemo(
+    () => ({ id: 'route', data: buildRouteFeatures(lines), layers: createRouteLayers(colors) }),
+    [lines, colors],
+  );
+  const stopCountsByCity = useMemo(() => countStopsByCity(stops), [stops]);
 
   function handleGroupPress(group: MarkerGroup<RouteStop>): void {
     const groupCamera = getGroupCamera(group, frame);
@@ -75,8 +74,8 @@ function SizedRouteMap(props: RouteMapProps & { size: Size }): ReactElement {
   function createGroupMarker(group: MarkerGroup<RouteStop>): BaseMapMarker {
     const { anchor, items } = group;
     const isSelected = anchor === selectedStop;
-    const numbers = items.map(stop => stop.number);
-    const name = isSelected ? anchor.name : getGroupName(group);
+    const numbers = isSelected ? [anchor.number] : items.map(stop => stop.number);
+    const name = isSelected ? anchor.name : getGroupName(group, stopCountsByCity);
     return createPhotoMarker({
       id: anchor.id,
       coordinates: anchor,
@@ -84,7 +83,6 @@ function SizedRouteMap(props: RouteMapProps & { size: Size }): ReactElement {
       badge: formatStopNumbers(numbers),
       isSelected,
       label: name,
-      neighbors: neighbors.get(group),
       accessibilityLabel: `${describeStopNumbers(numbers)}, ${name}`,
       onPress: isInteractive ? () => handleGroupPress(group) : undefined,
     });
@@ -98,6 +96,7 @@ function SizedRouteMap(props: RouteMapProps & { size: Size }): ReactElement {
       padding={{ ...frame.padding, top: padding.top }}
       countryCodes={countryCodes}
       sources={[routeSource]}
+      routeLines={lines}
       markers={groups
         .filter(({ anchor }) => isNearViewport(viewport, anchor))
         .map(createGroupMarker)}

@@ -12,7 +12,6 @@ interface PhotoMarkerOptions extends PhotoMarkerProps {
   coordinates: Coordinates;
   accessibilityLabel: string;
   label?: string;
-  neighbors?: Coordinates[];
   onPress?: () => void;
 }
 

@@ -26,16 +26,5 @@ export function createRouteLayers(colors: Colors): MapLayer[] {
       layout,
       paint: { 'line-color': colors.accent, 'line-width': 2.5, 'line-dasharray': [1.5, 2.5] },
     },
-    {
-      id: 'route-stops',
-      type: 'circle',
-      filter: ['==', ['get', 'kind'], 'stop'],
-      paint: {
-        'circle-color': colors.accent,
-        'circle-radius': 3,
-        'circle-stroke-color': colors.surface,
-        'circle-stroke-width': 1.5,
-      },
-    },
   ];
 }

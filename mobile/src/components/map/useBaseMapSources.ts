@@ -1,10 +1,15 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import type { DetailLevel } from '../../domain/map/baseMapFormat';
 import { createFeatureCollection } from '../../domain/map/geoJson';
 import { selectDetailLevel, snapToTiles } from '../../domain/map/landGeometry';
 import { loadBaseMap } from '../../domain/map/loadBaseMap';
-import { buildGridFeatures, buildLandFeatures } from '../../domain/map/mapFeatures';
+import {
+  buildGridFeatures,
+  buildLandFeatures,
+  type LandOptions,
+} from '../../domain/map/mapFeatures';
+import { getWorldSize } from '../../domain/map/mercator';
 import { expandRect, type Rect } from '../../domain/map/plane';
 import type { Viewport } from '../../domain/map/viewport';
 import type { MapSource } from '../../platform/mapView';
@@ -18,20 +23,25 @@ const OVERVIEW_ZOOM = 0;
 /** The detail reaches this many points beyond the viewport, so a short drag stays inside it. */
 const DETAIL_MARGIN = 100;
 
-function useLandSource(
-  id: string,
-  level: DetailLevel | undefined,
-  { left, top, right, bottom }: Rect,
-  countryCodes: readonly string[],
-): MapSource {
+/** One to two points. It changes only at whole zooms, so a small zoom does not rebuild a source. */
+function getTolerance(zoom: number): number {
+  return 1 / getWorldSize(Math.floor(zoom));
+}
+
+function useLandSource(id: string, level: DetailLevel | null, options: LandOptions): MapSource {
   const { colors } = useTheme();
   // Depending on values, not on objects, keeps the data while the tiles and countries are the same.
-  const countryList = countryCodes.join();
+  const { left, top, right, bottom } = options.bounds;
+  const { tolerance } = options;
+  const countryList = options.countryCodes.join();
   return useMemo(() => {
     const bounds = { left, top, right, bottom };
-    const data = level ? buildLandFeatures(level, bounds, countryList.split(',')) : NO_FEATURES;
+    const countryCodes = countryList.split(',');
+    const data = level
+      ? buildLandFeatures(level, { bounds, tolerance, countryCodes })
+      : NO_FEATURES;
     return { id, data, layers: createLandLayers(id, colors) };
-  }, [id, level, left, top, right, bottom, countryList, colors]);
+  }, [id, level, left, top, right, bottom, tolerance, countryList, colors]);
 }
 
 interface BaseMapSourceOptions {
@@ -49,16 +59,28 @@ export function useBaseMapSources(options: BaseMapSourceOptions): MapSource[] {
   const { viewport, countryCodes, isVisible } = options;
   const { colors } = useTheme();
   const loadedBaseMap = useBundledData(loadBaseMap);
-  const baseMap = isVisible ? loadedBaseMap : undefined;
+  const baseMap = isVisible && loadedBaseMap ? loadedBaseMap : null;
 
-  const overviewLevel = baseMap && selectDetailLevel(baseMap, OVERVIEW_ZOOM);
-  const overviewSource = useLandSource('overview', overviewLevel, WORLD_BOUNDS, countryCodes);
+  // The overview shows only during a move, so it does not hold up the first frame.
+  const overviewLevel = useDeferredValue(
+    baseMap && selectDetailLevel(baseMap, OVERVIEW_ZOOM),
+    null,
+  );
+  const overviewSource = useLandSource('overview', overviewLevel, {
+    bounds: WORLD_BOUNDS,
+    tolerance: getTolerance(OVERVIEW_ZOOM),
+    countryCodes,
+  });
 
   const detailLevel = baseMap && selectDetailLevel(baseMap, viewport.zoom);
   const detailBounds = detailLevel
     ? snapToTiles(detailLevel, expandRect(viewport.bounds, DETAIL_MARGIN / viewport.worldSize))
     : WORLD_BOUNDS;
-  const detailSource = useLandSource('detail', detailLevel, detailBounds, countryCodes);
+  const detailSource = useLandSource('detail', detailLevel, {
+    bounds: detailBounds,
+    tolerance: getTolerance(viewport.zoom),
+    countryCodes,
+  });
 
   const gridSource = useMemo(() => {
     const hasGrid = isVisible && viewport.zoom > MIN_GRID_ZOOM;

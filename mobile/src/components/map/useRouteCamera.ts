@@ -1,20 +1,19 @@
 import { useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { type Camera, getBounds } from '../../domain/map/camera';
+import type { Camera } from '../../domain/map/camera';
 import {
   getRouteCamera,
   getStopCamera,
   type MapFrame,
   trimMapFrame,
 } from '../../domain/map/routeCamera';
-import { getRoutePoints, type RouteLine } from '../../domain/map/routeLines';
+import { getRouteBounds } from '../../domain/map/routeLines';
 import type { RouteStop } from '../../domain/map/routeStop';
 import type { MapCamera } from '../../platform/mapView';
 
 interface RouteCameraOptions extends MapFrame {
   stops: readonly RouteStop[];
-  lines: RouteLine[];
   selectedStop: RouteStop | undefined;
 }
 
@@ -30,12 +29,12 @@ const MOVE_DURATION_MS = 900;
 
 /** Shows the selected stop, or the whole route if there is none. */
 export function useRouteCamera(options: RouteCameraOptions): RouteCamera {
-  const { stops, lines, selectedStop } = options;
+  const { stops, selectedStop } = options;
   const { width, height } = options.size;
   const { left, top, right, bottom } = options.padding;
   const durationMs = useReducedMotion() ? 0 : MOVE_DURATION_MS;
 
-  const bounds = useMemo(() => getBounds(getRoutePoints(stops, lines)), [stops, lines]);
+  const bounds = useMemo(() => getRouteBounds(stops), [stops]);
   const frame = useMemo(
     () => trimMapFrame(bounds, { size: { width, height }, padding: { left, top, right, bottom } }),
     [bounds, width, height, left, top, right, bottom],

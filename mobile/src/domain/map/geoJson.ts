@@ -16,12 +16,9 @@ function createFeature(geometry: Geometry, kind: string): Feature {
   return { type: 'Feature', properties: { kind }, geometry };
 }
 
-export function createPointFeature(worldPoint: Point, kind: string): Feature {
-  return createFeature({ type: 'Point', coordinates: toPosition(worldPoint) }, kind);
-}
-
-export function createLineFeature(worldPoints: Point[], kind: string): Feature {
-  return createFeature({ type: 'LineString', coordinates: worldPoints.map(toPosition) }, kind);
+export function createLineFeature(lines: Point[][], kind: string): Feature {
+  const coordinates = lines.map(line => line.map(toPosition));
+  return createFeature({ type: 'MultiLineString', coordinates }, kind);
 }
 
 export function createPolygonFeature(rings: Point[][], kind: string): Feature {

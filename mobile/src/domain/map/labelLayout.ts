@@ -1,22 +1,32 @@
+import { clamp } from 'es-toolkit';
+
 import {
   containsRect,
   getCenteredRect,
   getRectCenter,
   intersectsRect,
+  intersectsSegment,
   type Point,
   type Rect,
+  type Segment,
   type Size,
 } from './plane';
 
-export type LabelSide = 'right' | 'bottom' | 'left' | 'top';
+type LabelSide = 'right' | 'bottom' | 'left' | 'top';
 
 export interface LabelRequest {
   text: string;
   fontSize: number;
   /** The symbol that the label names. */
   target: Rect;
-  /** The far ends of the lines that leave `target`. The label avoids their directions. */
-  lineEnds?: readonly Point[];
+  /** Whether the label may lie on a line when no side is free of lines. */
+  canCrossLines: boolean;
+}
+
+export interface LabelSpace {
+  frame: Rect;
+  obstacles: readonly Rect[];
+  segments: readonly Segment[];
 }
 
 /** `x`, `y` and `textAnchor` are the attributes of an SVG text: `y` is the baseline. */
@@ -36,14 +46,14 @@ const DIRECTIONS: Record<LabelSide, Point> = {
 };
 const TEXT_ANCHORS = { right: 'start', bottom: 'middle', left: 'end', top: 'middle' } as const;
 
-/** A line crosses a side's label above this cosine. A label above or below spans a wider angle. */
-const CROSSING_COSINES = { right: 0.9, bottom: 0.5, left: 0.9, top: 0.5 };
+/** From the middle of a line of text to its baseline, in font sizes. */
+const BASELINE_OFFSET = 0.33;
 const MAX_TEXT_LENGTH = 26;
 const TEXT_INSET = 3;
 const TARGET_GAP = 1;
 
 /** An upper estimate for the app's semibold font, so that layout needs no font metrics. */
-export function estimateTextWidth(text: string, fontSize: number): number {
+function estimateTextWidth(text: string, fontSize: number): number {
   const narrowCount = text.match(/[ijlI .,'’]/g)?.length ?? 0;
   const wideCount = text.match(/[mwA-Z…]/g)?.length ?? 0;
   const fullWidthCount = text.match(/[MW\u2e80-\uffef]/g)?.length ?? 0;
@@ -61,44 +71,40 @@ function truncateText(text: string): string {
   return `${prefix.trimEnd()}…`;
 }
 
-function sortSides({ target, lineEnds = [] }: LabelRequest): LabelSide[] {
-  const center = getRectCenter(target);
-  const isCrossed = (side: LabelSide): boolean =>
-    lineEnds.some(end => {
-      const deltaX = end.x - center.x;
-      const deltaY = end.y - center.y;
-      const dotProduct = deltaX * DIRECTIONS[side].x + deltaY * DIRECTIONS[side].y;
-      return dotProduct > CROSSING_COSINES[side] * Math.hypot(deltaX, deltaY);
-    });
-  return [...SIDES.filter(side => !isCrossed(side)), ...SIDES.filter(isCrossed)];
-}
-
-function getLabelRect(target: Rect, size: Size, side: LabelSide): Rect {
+function getLabelRect(target: Rect, size: Size, side: LabelSide, frame: Rect): Rect {
   const { x, y } = getRectCenter(target);
   const offsetX = (target.right - target.left + size.width) / 2 + TARGET_GAP;
   const offsetY = (target.bottom - target.top + size.height) / 2 + TARGET_GAP;
   const center = { x: x + DIRECTIONS[side].x * offsetX, y: y + DIRECTIONS[side].y * offsetY };
+  if (DIRECTIONS[side].x === 0 && containsRect(frame, target)) {
+    // Near the frame's edge, a label above or below its target shifts inward.
+    const inset = size.width / 2 + TARGET_GAP;
+    center.x = clamp(x, frame.left + inset, frame.right - inset);
+  }
   return getCenteredRect(center, size);
 }
 
-/** Puts a label on the best side of its target that is inside `frame` and free of `obstacles`. */
-export function layOutLabel(
-  request: LabelRequest,
-  frame: Rect,
-  obstacles: readonly Rect[],
-): Label | null {
-  const { fontSize, target } = request;
+/** Puts a label on the first side of its target that has room, or returns null if none has. */
+export function layOutLabel(request: LabelRequest, space: LabelSpace): Label | null {
+  const { fontSize, target, canCrossLines } = request;
   const text = truncateText(request.text);
   const textWidth = Math.ceil(estimateTextWidth(text, fontSize));
-  const size = { width: textWidth + 2 * TEXT_INSET, height: Math.ceil(fontSize * 1.5) };
-  for (const side of sortSides(request)) {
-    const rect = getLabelRect(target, size, side);
-    if (containsRect(frame, rect) && !obstacles.some(other => intersectsRect(other, rect))) {
-      const center = getRectCenter(rect);
-      const x = center.x - (DIRECTIONS[side].x * textWidth) / 2;
-      const y = center.y + fontSize * 0.33;
-      return { text, fontSize, x, y, textAnchor: TEXT_ANCHORS[side], rect };
-    }
+  const size = { width: textWidth + 2 * TEXT_INSET, height: Math.floor(fontSize * 1.5) };
+  const candidates = SIDES.map(side => ({
+    side,
+    rect: getLabelRect(target, size, side, space.frame),
+  }))
+    .filter(({ rect }) => containsRect(space.frame, rect))
+    .filter(({ rect }) => !space.obstacles.some(obstacle => intersectsRect(obstacle, rect)));
+  const candidate =
+    candidates.find(({ rect }) => !space.segments.some(line => intersectsSegment(rect, line))) ??
+    (canCrossLines ? candidates[0] : undefined);
+  if (!candidate) {
+    return null;
   }
-  return null;
+  const { side, rect } = candidate;
+  const center = getRectCenter(rect);
+  const x = center.x - (DIRECTIONS[side].x * textWidth) / 2;
+  const y = center.y + fontSize * BASELINE_OFFSET;
+  return { text, fontSize, x, y, textAnchor: TEXT_ANCHORS[side], rect };
 }

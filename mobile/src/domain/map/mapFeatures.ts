@@ -1,29 +1,32 @@
 import type { FeatureCollection } from 'geojson';
 
-import type { Coordinates } from '../geo/coordinates';
 import type { DetailLevel } from './baseMapFormat';
-import {
-  createFeatureCollection,
-  createLineFeature,
-  createPointFeature,
-  createPolygonFeature,
-} from './geoJson';
+import { createFeatureCollection, createLineFeature, createPolygonFeature } from './geoJson';
 import { buildGridLines } from './gridLines';
 import { getLandGeometry } from './landGeometry';
-import { projectCoordinates } from './mercator';
 import { expandRect, type Rect } from './plane';
 import type { RouteLine } from './routeLines';
 import type { Viewport } from './viewport';
 
+export interface LandOptions {
+  bounds: Rect;
+  /** In world coordinates, like `bounds`. */
+  tolerance: number;
+  /** The countries to tint. */
+  countryCodes: readonly string[];
+}
+
 const MIN_GRID_CELL_SIZE = 40;
 
-/** The water covers `bounds`, so that the features hide a coarser level below them. */
+/**
+ * The land in `bounds`, without detail below `tolerance`. A water feature covers `bounds`, so that
+ * the result hides a coarser level that is drawn below it.
+ */
 export function buildLandFeatures(
   level: DetailLevel,
-  bounds: Rect,
-  countryCodes: readonly string[],
+  { bounds, tolerance, countryCodes }: LandOptions,
 ): FeatureCollection {
-  const { polygons, borders } = getLandGeometry(level, bounds, 0);
+  const { polygons, borders } = getLandGeometry(level, bounds, tolerance);
   const { left, top, right, bottom } = bounds;
   const waterRing = [
     { x: left, y: top },
@@ -37,24 +40,18 @@ export function buildLandFeatures(
     ...polygons.map(({ rings, countryCode }) =>
       createPolygonFeature(rings, countryCodes.includes(countryCode) ? 'visitedLand' : 'land'),
     ),
-    ...borders.map(border => createLineFeature(border, 'border')),
+    createLineFeature(borders, 'border'),
   ]);
 }
 
 export function buildGridFeatures({ bounds, zoom }: Viewport): FeatureCollection {
   const gridBounds = expandRect(bounds, 2 * (bounds.bottom - bounds.top));
   const lines = buildGridLines(gridBounds, zoom, MIN_GRID_CELL_SIZE);
-  return createFeatureCollection(lines.map(line => createLineFeature(line, 'grid')));
+  return createFeatureCollection([createLineFeature(lines, 'grid')]);
 }
 
-export function buildRouteFeatures(
-  stops: readonly Coordinates[],
-  lines: readonly RouteLine[],
-): FeatureCollection {
-  return createFeatureCollection([
-    ...lines.map(({ points, isDashed }) =>
-      createLineFeature(points, isDashed ? 'dashed' : 'solid'),
-    ),
-    ...stops.map(stop => createPointFeature(projectCoordinates(stop), 'stop')),
-  ]);
+export function buildRouteFeatures(lines: readonly RouteLine[]): FeatureCollection {
+  return createFeatureCollection(
+    lines.map(({ points, isDashed }) => createLineFeature([points], isDashed ? 'dashed' : 'solid')),
+  );
 }

@@ -8,6 +8,7 @@ import {
   intersectsRect,
   type Point,
   type Rect,
+  type Segment,
   translateRect,
 } from './plane';
 import { projectToScreen, type Viewport } from './viewport';
@@ -18,8 +19,6 @@ export interface LabelTarget {
   /** What the marker covers, relative to `coordinates`. The label goes beside the first shape. */
   shapes: Rect[];
   label?: string;
-  /** The places that lines lead to from the marker. */
-  neighbors?: Coordinates[];
 }
 
 export interface MapLabel {
@@ -36,6 +35,8 @@ interface MapLabelOptions {
   /** The part of the viewport that no other view covers. */
   frame: Rect;
   markers: readonly LabelTarget[];
+  /** The lines on screen, which labels avoid. */
+  segments: readonly Segment[];
   /** From the most important to the least. */
   places: readonly MapPlace[];
 }
@@ -47,23 +48,24 @@ const PLACE_SPACING = 12;
 /** One place label for this many square points keeps the route in the foreground. */
 const AREA_PER_PLACE = 13_000;
 
-/** Labels the markers, then as many places as fit between them. No two labels overlap. */
-export function layOutMapLabels({ viewport, frame, markers, places }: MapLabelOptions): MapLabel[] {
+/** Labels the markers, then the places that fit between them. No label overlaps or repeats another. */
+export function layOutMapLabels(options: MapLabelOptions): MapLabel[] {
+  const { viewport, frame, markers, segments, places } = options;
   const labels: MapLabel[] = [];
   const names = new Set<string>();
   const obstacles = markers.flatMap(({ coordinates, shapes }) =>
     shapes.map(shape => translateRect(shape, projectToScreen(viewport, coordinates))),
   );
+  const space = { frame, obstacles, segments };
 
   function addMarkerLabel(marker: LabelTarget, text: string): void {
-    const { id, coordinates, shapes, neighbors } = marker;
+    const { id, coordinates, shapes } = marker;
     const origin = projectToScreen(viewport, coordinates);
     const target = translateRect(shapes[0], origin);
-    const lineEnds = neighbors?.map(neighbor => projectToScreen(viewport, neighbor));
-    const request = { text, fontSize: FONT_SIZES.marker, target, lineEnds };
-    const label = layOutLabel(request, frame, obstacles);
-    names.add(text);
+    const request = { text, fontSize: FONT_SIZES.marker, target, canCrossLines: true };
+    const label = layOutLabel(request, space);
     if (label) {
+      names.add(text);
       labels.push({ id, kind: 'marker', coordinates, origin, label });
       obstacles.push(label.rect);
     }
@@ -80,7 +82,8 @@ export function layOutMapLabels({ viewport, frame, markers, places }: MapLabelOp
     ) {
       return;
     }
-    const label = layOutLabel({ text: name, fontSize: FONT_SIZES[kind], target }, frame, obstacles);
+    const request = { text: name, fontSize: FONT_SIZES[kind], target, canCrossLines: false };
+    const label = layOutLabel(request, space);
     if (label) {
       names.add(name);
       labels.push({ id: name, kind, coordinates: place, origin, label });
@@ -89,14 +92,15 @@ export function layOutMapLabels({ viewport, frame, markers, places }: MapLabelOp
   }
 
   for (const marker of markers) {
-    if (marker.label) {
+    if (marker.label && !names.has(marker.label)) {
       addMarkerLabel(marker, marker.label);
     }
   }
   const frameArea = (frame.right - frame.left) * (frame.bottom - frame.top);
   const maxLabelCount = labels.length + frameArea / AREA_PER_PLACE - markers.length / 2;
   for (const place of places) {
-    if (labels.length < maxLabelCount && !names.has(place.name)) {
+    const isNamed = names.has(place.name) || markers.some(({ label }) => label === place.name);
+    if (labels.length < maxLabelCount && !isNamed) {
       addPlaceLabel(place);
     }
   }

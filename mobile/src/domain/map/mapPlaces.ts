@@ -14,7 +14,7 @@ export interface MapPlace extends Coordinates {
 export type MajorTown = [name: string, lat: number, lon: number];
 
 export interface MapPlaceData {
-  /** The largest town of each region, by descending population. */
+  /** The most important town of each region, in descending weight. */
   majorTowns: readonly MajorTown[];
   townIndex: TownIndex;
   landmarks: readonly Pick<Landmark, 'name' | 'lat' | 'lon'>[];
@@ -49,7 +49,7 @@ function findTowns(data: MapPlaceData, viewport: Viewport): Pick<Town, 'name' | 
     .findNear(center, radiusMeters)
     .map(({ town }) => town)
     .filter(({ lat, lon }) => isInBounds(lat, lon))
-    .sort((a, b) => b.population - a.population)
+    .sort((a, b) => b.weight - a.weight)
     .slice(0, MAX_TOWN_COUNT);
 }
 

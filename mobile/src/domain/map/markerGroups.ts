@@ -86,22 +86,3 @@ export function groupMarkers<Item extends Coordinates>(
 export function getSeparationZoom(a: Coordinates, b: Coordinates, minDistance: number): number {
   return getZoom(minDistance / getWorldDistance(projectCoordinates(a), projectCoordinates(b)));
 }
-
-/** For each group, the anchors of the groups that the route `items` joins it to. */
-export function getGroupNeighbors<Item>(
-  items: readonly Item[],
-  groups: readonly MarkerGroup<Item>[],
-): Map<MarkerGroup<Item>, Item[]> {
-  const groupsByItem = new Map<Item, MarkerGroup<Item>>();
-  groups.forEach(group => group.items.forEach(item => groupsByItem.set(item, group)));
-  const neighbors = new Map(groups.map(group => [group, [] as Item[]]));
-  for (let index = 1; index < items.length; index++) {
-    const start = groupsByItem.get(items[index - 1]);
-    const end = groupsByItem.get(items[index]);
-    if (start && end && start !== end) {
-      neighbors.get(start)?.push(end.anchor);
-      neighbors.get(end)?.push(start.anchor);
-    }
-  }
-  return neighbors;
-}

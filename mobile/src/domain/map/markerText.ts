@@ -1,7 +1,9 @@
+import { maxBy } from 'es-toolkit';
+
 import type { MarkerGroup } from './markerGroups';
 import type { RouteStop } from './routeStop';
 
-const MAX_LIST_LENGTH = 8;
+const MAX_BADGE_LENGTH = 7;
 const MAX_SPOKEN_RANGE_COUNT = 3;
 
 function formatRanges(numbers: readonly number[], separator: string): string[] {
@@ -22,8 +24,8 @@ function formatRanges(numbers: readonly number[], separator: string): string[] {
 /** Formats ascending stop numbers as "4", "1–5", "1–3, 9" or, if that is too long, "1–3…". */
 export function formatStopNumbers(numbers: readonly number[]): string {
   const ranges = formatRanges(numbers, '–');
-  const list = ranges.join(', ');
-  return ranges.length === 1 || list.length <= MAX_LIST_LENGTH ? list : `${ranges[0]}…`;
+  const candidates = [ranges.join(', '), `${ranges[0]}…`];
+  return candidates.find(text => text.length <= MAX_BADGE_LENGTH) ?? `${numbers[0]}…`;
 }
 
 /** The same numbers for a screen reader: "Stop 4", "Stops 1 to 3, 9" or "12 stops from stop 2". */
@@ -35,23 +37,29 @@ export function describeStopNumbers(numbers: readonly number[]): string {
   return `${numbers.length === 1 ? 'Stop' : 'Stops'} ${ranges.join(', ')}`;
 }
 
-/** Names merged stops by the city that holds most of them, and other stops by their anchor. */
-export function getGroupName({ anchor, items }: MarkerGroup<RouteStop>): string {
+export function countStopsByCity(stops: readonly RouteStop[]): Map<string, number> {
+  const stopCounts = new Map<string, number>();
+  for (const { city, isInCity } of stops) {
+    if (city && isInCity) {
+      stopCounts.set(city, (stopCounts.get(city) ?? 0) + 1);
+    }
+  }
+  return stopCounts;
+}
+
+/**
+ * A merged marker takes the name of a city if it holds most of the route's stops in that city.
+ * Any other marker takes its anchor's name, so that a city trip does not repeat the city's.
+ */
+export function getGroupName(
+  { anchor, items }: MarkerGroup<RouteStop>,
+  routeStopCounts: ReadonlyMap<string, number>,
+): string {
   if (items.length === 1) {
     return anchor.name;
   }
-  const stopCountsByCity = new Map<string, number>();
-  let name = anchor.name;
-  let maxStopCount = 0;
-  for (const { city, isInCity } of items) {
-    if (city && isInCity) {
-      const stopCount = (stopCountsByCity.get(city) ?? 0) + 1;
-      stopCountsByCity.set(city, stopCount);
-      if (stopCount > maxStopCount) {
-        name = city;
-        maxStopCount = stopCount;
-      }
-    }
-  }
-  return name;
+  const cities = [...countStopsByCity(items)]
+    .map(([name, stopCount]) => ({ name, stopCount }))
+    .filter(({ name, stopCount }) => stopCount > (routeStopCounts.get(name) ?? 0) / 2);
+  return maxBy(cities, city => city.stopCount)?.name ?? anchor.name;
 }

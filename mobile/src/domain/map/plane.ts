@@ -16,6 +16,8 @@ export interface Rect {
   bottom: number;
 }
 
+export type Segment = [start: Point, end: Point];
+
 /** The distance from each edge of a frame. */
 export type Padding = Rect;
 
@@ -67,6 +69,19 @@ export function getBoundingRect(points: readonly Point[]): Rect {
 
 export function intersectsRect(a: Rect, b: Rect): boolean {
   return a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+}
+
+export function intersectsSegment(rect: Rect, [start, end]: Segment): boolean {
+  const isBeside = Math.max(start.x, end.x) < rect.left || Math.min(start.x, end.x) > rect.right;
+  if (isBeside || Math.max(start.y, end.y) < rect.top || Math.min(start.y, end.y) > rect.bottom) {
+    return false;
+  }
+  // The only other axis that can separate the two is the segment's normal.
+  const normal = { x: start.y - end.y, y: end.x - start.x };
+  const center = getRectCenter(rect);
+  const { width, height } = getRectSize(rect);
+  const centerDistance = (center.x - start.x) * normal.x + (center.y - start.y) * normal.y;
+  return 2 * Math.abs(centerDistance) <= width * Math.abs(normal.x) + height * Math.abs(normal.y);
 }
 
 export function containsRect(outer: Rect, { left, top, right, bottom }: Rect): boolean {

@@ -1,7 +1,8 @@
 import type { Coordinates } from '../geo/coordinates';
 import { type Camera, fitBounds, fitCamera, getMinMapZoom, isSinglePlace } from './camera';
 import { getSeparationZoom, type MarkerGroup } from './markerGroups';
-import { addPadding, type Padding, type Rect, type Size } from './plane';
+import { getWorldLengthMeters, getZoom, unprojectPoint } from './mercator';
+import { addPadding, getRectCenter, type Padding, type Rect, type Size } from './plane';
 import { createViewport } from './viewport';
 
 export interface MapFrame {
@@ -11,17 +12,21 @@ export interface MapFrame {
 }
 
 /** Stop markers that are closer than this many points merge. */
-export const MIN_MARKER_DISTANCE = 56;
+export const MIN_MARKER_DISTANCE = 64;
 /** A camera that splits markers leaves them this many points apart. */
-const SPLIT_MARKER_DISTANCE = 70;
+const SPLIT_MARKER_DISTANCE = 84;
 
 /** Keeps the photo, badge and label of the outermost stops in view. */
-const MARKER_PADDING: Padding = { left: 46, top: 42, right: 62, bottom: 50 };
+const MARKER_PADDING: Padding = { left: 46, top: 42, right: 54, bottom: 50 };
 const MAX_ZOOM = 16;
 /** Shows a stop that has no close neighbor with its coast and nearby towns. */
-const REGION_ZOOM = 9;
+const REGION_METERS_PER_POINT = 200;
 /** The map always reaches this far under the view that covers it, for that view's round corners. */
 const MIN_COVERED_HEIGHT = 32;
+
+function getRegionZoom({ lat }: Coordinates): number {
+  return getZoom(getWorldLengthMeters(lat) / REGION_METERS_PER_POINT);
+}
 
 function padFrame({ size, padding }: MapFrame): MapFrame {
   return { size, padding: addPadding(padding, MARKER_PADDING) };
@@ -45,10 +50,11 @@ export function trimMapFrame(routeBounds: Rect, frame: MapFrame): MapFrame {
 }
 
 export function getRouteCamera(routeBounds: Rect, frame: MapFrame): Camera {
+  const center = unprojectPoint(getRectCenter(routeBounds));
   return fitBounds(routeBounds, {
     ...padFrame(frame),
     minZoom: getMinMapZoom(frame.size),
-    maxZoom: isSinglePlace(routeBounds) ? REGION_ZOOM : MAX_ZOOM,
+    maxZoom: isSinglePlace(routeBounds) ? getRegionZoom(center) : MAX_ZOOM,
   });
 }
 
@@ -62,7 +68,7 @@ export function getStopCamera(
   const zoom = stops
     .map(other => getSeparationZoom(stop, other, SPLIT_MARKER_DISTANCE))
     .filter(separationZoom => separationZoom <= MAX_ZOOM)
-    .reduce((a, b) => Math.max(a, b), Math.max(minZoom, REGION_ZOOM));
+    .reduce((a, b) => Math.max(a, b), Math.max(minZoom, getRegionZoom(stop)));
   return fitCamera([stop], { ...padFrame(frame), maxZoom: zoom });
 }
 

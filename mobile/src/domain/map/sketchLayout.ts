@@ -1,14 +1,20 @@
 import type { Coordinates } from '../geo/coordinates';
 import type { BaseMapData } from './baseMapFormat';
-import { fitBounds, getBounds, isSinglePlace } from './camera';
+import { fitBounds, isSinglePlace } from './camera';
 import { type Label, layOutLabel } from './labelLayout';
-import { getGroupNeighbors, groupMarkers, type MarkerGroup } from './markerGroups';
+import { groupMarkers, type MarkerGroup } from './markerGroups';
 import { getZoom } from './mercator';
 import { expandRect, getCenteredRect, getFrame, type Point, type Size } from './plane';
-import { buildRouteLines, getRoutePoints, type RouteLine } from './routeLines';
+import { buildMarkerRouteLines, getRouteBounds, type RouteLine } from './routeLines';
 import { layOutSketchLand, type SketchLand } from './sketchLand';
 import { buildLinePath } from './svgPaths';
-import { createViewport, projectToScreen, repeatLine, type Viewport } from './viewport';
+import {
+  createViewport,
+  getScreenSegments,
+  projectToScreen,
+  repeatLine,
+  type Viewport,
+} from './viewport';
 
 export interface SketchPoint extends Coordinates {
   label?: string;
@@ -38,10 +44,10 @@ export type SketchLayout = SketchLand & SketchRoute;
 
 /** In world coordinates, about 900 km. */
 const REGION_EXTENT = 0.022;
-const MARGIN_RATIO = 0.19;
+const MARGIN_RATIO = 0.18;
 
-function fitViewport(routePoints: Point[], size: Size): Viewport {
-  const bounds = getBounds(routePoints);
+function fitViewport(points: readonly Coordinates[], size: Size): Viewport {
+  const bounds = getRouteBounds(points);
   const margin = Math.min(size.width, size.height) * MARGIN_RATIO;
   const camera = fitBounds(isSinglePlace(bounds) ? expandRect(bounds, REGION_EXTENT / 2) : bounds, {
     size,
@@ -59,8 +65,8 @@ function buildRoutePath(viewport: Viewport, lines: RouteLine[]): string {
 }
 
 function layOutLabels(
-  points: readonly SketchPoint[],
   groups: MarkerGroup<SketchPoint>[],
+  lines: RouteLine[],
   viewport: Viewport,
   dotRadius: number,
 ): Label[] {
@@ -70,16 +76,16 @@ function layOutLabels(
   );
   const obstacles = [...targets];
   const fontSize = Math.max(10, Math.round(dotRadius * 2.8));
-  const neighbors = getGroupNeighbors(points, groups);
+  const segments = getScreenSegments(viewport, lines);
+  const space = { frame: getFrame(viewport), obstacles, segments };
   const labelsByText = new Map<string, Label>();
   groups.forEach((group, index) => {
     const text = group.items.find(point => point.label)?.label;
     if (!text || labelsByText.has(text)) {
       return;
     }
-    const lineEnds = neighbors.get(group)?.map(point => projectToScreen(viewport, point));
-    const request = { text, fontSize, target: targets[index], lineEnds };
-    const label = layOutLabel(request, getFrame(viewport), obstacles);
+    const request = { text, fontSize, target: targets[index], canCrossLines: true };
+    const label = layOutLabel(request, space);
     if (label) {
       labelsByText.set(text, label);
       obstacles.push(label.rect);
@@ -94,11 +100,11 @@ export function layOutSketchRoute(options: Omit<SketchOptions, 'countryCodes'>):
   if (!(width > 0 && height > 0)) {
     throw new RangeError(`width and height must be positive, got ${width} and ${height}`);
   }
-  const lines = buildRouteLines(points);
-  const viewport = fitViewport(getRoutePoints(points, lines), { width, height });
+  const viewport = fitViewport(points, { width, height });
   // Symbols grow slower than the frame, so that a thumbnail and a page both look balanced.
   const dotRadius = 1.5 + Math.sqrt(Math.min(width, height)) / 6.5;
-  const groups = groupMarkers(points, { zoom: viewport.zoom, minDistance: dotRadius * 3.2 });
+  const groups = groupMarkers(points, { zoom: viewport.zoom, minDistance: dotRadius * 3.6 });
+  const lines = buildMarkerRouteLines(points, groups);
   const solidLines = lines.filter(line => !line.isDashed);
   const dashedLines = lines.filter(line => line.isDashed);
   return {
@@ -108,7 +114,7 @@ export function layOutSketchRoute(options: Omit<SketchOptions, 'countryCodes'>):
     routeWidth: dotRadius * 0.58,
     dots: groups.map(({ anchor }) => projectToScreen(viewport, anchor)),
     dotRadius,
-    labels: showLabels ? layOutLabels(points, groups, viewport, dotRadius) : [],
+    labels: showLabels ? layOutLabels(groups, lines, viewport, dotRadius) : [],
   };
 }
 

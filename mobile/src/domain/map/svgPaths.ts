@@ -1,53 +1,54 @@
-import { geoClipRectangle, type GeoStream } from 'd3-geo';
+import { geoClipRectangle } from 'd3-geo';
+import { noop } from 'es-toolkit';
 
+import { clipRing } from './clipRing';
 import type { LandPolygon } from './landGeometry';
-import type { Point } from './plane';
+import type { Point, Rect } from './plane';
 import type { Viewport } from './viewport';
 
-/** Paths are clipped outside the frame, so that no line cap shows at its edge. */
-const CLIP_MARGIN = 4;
-
-/** Returns the SVG path data of what `draw` streams, clipped and rounded to 0.1 points. */
-function buildPath(viewport: Viewport, draw: (stream: GeoStream) => void): string {
-  const commands: string[] = [];
-  let command = 'M';
-  let lineEnding = '';
-  const pathStream: GeoStream = {
-    point: (x, y) => {
-      commands.push(`${command}${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`);
-      command = 'L';
-    },
-    lineStart: () => (command = 'M'),
-    lineEnd: () => commands.push(lineEnding),
-    polygonStart: () => (lineEnding = 'Z'),
-    polygonEnd: () => (lineEnding = ''),
-  };
-  const right = viewport.width + CLIP_MARGIN;
-  const bottom = viewport.height + CLIP_MARGIN;
-  draw(geoClipRectangle(-CLIP_MARGIN, -CLIP_MARGIN, right, bottom)(pathStream));
-  return commands.join('');
-}
-
-function streamLine(stream: GeoStream, viewport: Viewport, worldPoints: readonly Point[]): void {
-  const { bounds, worldSize } = viewport;
-  stream.lineStart();
-  for (const { x, y } of worldPoints) {
-    stream.point((x - bounds.left) * worldSize, (y - bounds.top) * worldSize);
+function clipLines(lines: readonly Point[][], { left, top, right, bottom }: Rect): Point[][] {
+  const clippedLines: Point[][] = [];
+  const clip = geoClipRectangle(left, top, right, bottom);
+  const stream = clip({
+    lineStart: () => clippedLines.push([]),
+    point: (x, y) => clippedLines[clippedLines.length - 1].push({ x, y }),
+    lineEnd: noop,
+    polygonStart: noop,
+    polygonEnd: noop,
+  });
+  for (const line of lines) {
+    stream.lineStart();
+    line.forEach(({ x, y }) => stream.point(x, y));
+    stream.lineEnd();
   }
-  stream.lineEnd();
+  return clippedLines;
 }
 
+/** Hermes formats two integers faster than one fraction. `value` must not be negative. */
+function formatNumber(value: number): string {
+  const tenths = Math.round(value * 10);
+  return `${Math.floor(tenths / 10)}.${tenths % 10}`;
+}
+
+function formatLine({ bounds, worldSize }: Viewport, worldPoints: readonly Point[]): string {
+  const vertices = worldPoints.map(
+    ({ x, y }) =>
+      `${formatNumber((x - bounds.left) * worldSize)} ${formatNumber((y - bounds.top) * worldSize)}`,
+  );
+  return `M${vertices.join('L')}`;
+}
+
+/** SVG path data for the visible parts of `lines`, which are in world coordinates. */
 export function buildLinePath(viewport: Viewport, lines: readonly Point[][]): string {
-  return buildPath(viewport, stream => lines.forEach(line => streamLine(stream, viewport, line)));
+  return clipLines(lines, viewport.bounds)
+    .map(line => formatLine(viewport, line))
+    .join('');
 }
 
 export function buildPolygonPath(viewport: Viewport, polygons: readonly LandPolygon[]): string {
-  return buildPath(viewport, stream => {
-    for (const { rings } of polygons) {
-      stream.polygonStart();
-      // A d3 stream takes a ring without its closing vertex.
-      rings.forEach(ring => streamLine(stream, viewport, ring.slice(0, -1)));
-      stream.polygonEnd();
-    }
-  });
+  return polygons
+    .flatMap(({ rings }) => rings.map(ring => clipRing(ring, viewport.bounds)))
+    .filter(ring => ring.length > 0)
+    .map(ring => `${formatLine(viewport, ring)}Z`)
+    .join('');
 }

@@ -9,6 +9,8 @@ import {
   getCenteredRect,
   type Point,
   type Rect,
+  intersectsSegment,
+  type Segment,
   type Size,
 } from './plane';
 
@@ -59,4 +61,22 @@ export function repeatLine({ bounds }: Viewport, line: readonly Point[]): Point[
   return Array.from({ length: copyCount }, (_, index) =>
     line.map(({ x, y }) => ({ x: x + firstOffset + index, y })),
   );
+}
+
+/** The visible segments of `lines`, converted from world to screen coordinates. */
+export function getScreenSegments(
+  viewport: Viewport,
+  lines: readonly { points: Point[] }[],
+): Segment[] {
+  const segments: Segment[] = [];
+  for (const line of lines.flatMap(({ points }) => repeatLine(viewport, points))) {
+    for (let index = 1; index < line.length; index++) {
+      const start = line[index - 1];
+      const end = line[index];
+      if (intersectsSegment(viewport.bounds, [start, end])) {
+        segments.push([toScreenPoint(viewport, start), toScreenPoint(viewport, end)]);
+      }
+    }
+  }
+  return segments;
 }
