@@ -111,7 +111,9 @@ class LibraryGenerator {
         this.day === lastDay ||
         this.random.drawBoolean(tripPhotoDayRate)
       ) {
-        this.addPhotos(this.day, city, this.random.drawInteger(1, maxTripPhotosPerDay));
+        // Every trip gets three photos or more, because fewer look the same as received ones.
+        const minPhotoCount = this.day === firstDay ? 2 : 1;
+        this.addPhotos(this.day, city, this.random.drawInteger(minPhotoCount, maxTripPhotosPerDay));
       }
       if (!isLongStay && this.random.drawBoolean(0.2)) {
         const nextCity = this.random.drawItem(listCitiesAround(city, 0, 700));

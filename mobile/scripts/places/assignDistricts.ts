@@ -4,14 +4,12 @@ import { getDistanceMeters, METERS_PER_LATITUDE_DEGREE } from '../../src/domain/
 import { getCellId, listCellIds } from '../../src/domain/places/grid';
 import type { SourceTown } from './readTowns';
 
-/** In most countries, the third or fourth level of division is the municipality. */
-const MUNICIPALITY_LEVEL = 3;
 const MUNICIPALITY_RADIUS_KM = 8;
 const MIN_POPULATION_RATIO = 3;
 /** The share of a city's radius that is built up without a break. */
 const CORE_RADIUS_SHARE = 0.35;
 /** Travellers give a well-known city's name to more of its suburbs. */
-const WELL_KNOWN_RADIUS_SHARE = 0.55;
+const WELL_KNOWN_RADIUS_SHARE = 0.6;
 const CITY_STATE_CODES = new Set(['HK', 'MC', 'MO', 'SG']);
 
 function isInDivisionOf(town: SourceTown, city: SourceTown): boolean {
@@ -26,7 +24,7 @@ function getMaxReachKm(city: SourceTown): number {
 function getReachKm(city: SourceTown, town: SourceTown): number {
   const isMuchLarger = city.population >= town.population * MIN_POPULATION_RATIO;
   const isInDivision = isInDivisionOf(town, city);
-  const isInMunicipality = isInDivision && city.divisionCodes.length >= MUNICIPALITY_LEVEL;
+  const isInMunicipality = isInDivision && city.hasMunicipalityCode;
 
   if (town.isWellKnown || town.countryCode !== city.countryCode) {
     return -1;

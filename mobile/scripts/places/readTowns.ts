@@ -14,6 +14,8 @@ const POPULATION_EXPONENT = 0.3;
 const SEAT_WEIGHT_FACTOR = 1.4;
 const MIN_RADIUS_KM = 3;
 const RADIUS_KM_PER_ROOT_POPULATION = 0.02;
+/** Elsewhere, the municipality is the third or fourth level of administrative division. */
+const SECOND_LEVEL_MUNICIPALITY_COUNTRIES = new Set(['BR', 'CO', 'JP', 'MX', 'NO', 'PT', 'SE']);
 
 export interface SourceTown extends Town {
   population: number;
@@ -24,6 +26,7 @@ export interface SourceTown extends Town {
   isWellKnown: boolean;
   /** The codes of its administrative divisions, largest first. */
   divisionCodes: (string | undefined)[];
+  hasMunicipalityCode: boolean;
 }
 
 /** The rows of the cities in wellKnownCities.csv, each with the English name given there. */
@@ -47,13 +50,22 @@ function findWellKnownRows(rows: GeoNamesRow[]): Map<GeoNamesRow, string> {
   );
 }
 
+function getDivisions(row: GeoNamesRow): Pick<SourceTown, 'divisionCodes' | 'hasMunicipalityCode'> {
+  const codes = dropRightWhile(
+    [row.admin1Code, row.admin2Code, row.admin3Code, row.admin4Code],
+    code => !code || code === '00',
+  );
+  return SECOND_LEVEL_MUNICIPALITY_COUNTRIES.has(row.countryCode)
+    ? { divisionCodes: codes.slice(0, 2), hasMunicipalityCode: codes.length >= 2 }
+    : { divisionCodes: codes, hasMunicipalityCode: codes.length >= 3 };
+}
+
 function toSourceTown(row: GeoNamesRow, wellKnownName: string | undefined): SourceTown {
   const { population, featureCode = '' } = row;
   const isWellKnown = wellKnownName !== undefined;
   const isSeat = /^PPL[ACG]/.test(featureCode);
   const weight = Math.max(MIN_POPULATION, population) ** POPULATION_EXPONENT;
   const radiusKm = RADIUS_KM_PER_ROOT_POPULATION * Math.sqrt(population);
-  const divisionCodes = [row.admin1Code, row.admin2Code, row.admin3Code, row.admin4Code];
   return {
     name: wellKnownName ?? row.name,
     lat: round(row.latitude, 3),
@@ -66,7 +78,7 @@ function toSourceTown(row: GeoNamesRow, wellKnownName: string | undefined): Sour
     isSection: featureCode === 'PPLX' && !isWellKnown,
     isSeat,
     isWellKnown,
-    divisionCodes: dropRightWhile(divisionCodes, code => !code || code === '00'),
+    ...getDivisions(row),
   };
 }
 
