@@ -1,0 +1,91 @@
+import { sortBy, uniq } from 'es-toolkit';
+
+import type { PrintPhoto, PrintSource } from '../print/printPhoto';
+import { type BookPage, MAX_BOOK_PAGE_COUNT, type PageLayout } from '../records';
+import { getVisiblePages, PHOTO_COUNT_BY_LAYOUT, type VisiblePage } from './bookPages';
+
+export function getUsedPhotoIds(pages: BookPage[]): Set<string> {
+  return new Set(pages.flatMap(page => page.photoIds.slice(0, PHOTO_COUNT_BY_LAYOUT[page.layout])));
+}
+
+/** Every photo's id, best first for `page`: those not yet in the book, then the nearest in time. */
+function suggestPhotoIds(pages: BookPage[], page: VisiblePage, source: PrintSource): string[] {
+  const usedIds = getUsedPhotoIds(pages);
+  const pageTime = page.photos.at(-1)?.takenAt ?? 0;
+  const criteria = [
+    (photo: PrintPhoto): number => Number(usedIds.has(photo.id)),
+    (photo: PrintPhoto): number => Math.abs(photo.takenAt - pageTime),
+  ];
+  return sortBy(source.photos, criteria).map(photo => photo.id);
+}
+
+export function updatePage(
+  pages: BookPage[],
+  { recordIndex }: VisiblePage,
+  changes: Partial<BookPage>,
+): BookPage[] {
+  return pages.map((page, index) => (index === recordIndex ? { ...page, ...changes } : page));
+}
+
+/** Fills new slots. A smaller layout keeps the spare photo ids, so changing back loses nothing. */
+export function setPageLayout(
+  pages: BookPage[],
+  page: VisiblePage,
+  layout: PageLayout,
+  source: PrintSource,
+): BookPage[] {
+  const ownIds = uniq([...page.photos.map(photo => photo.id), ...page.photoIds]).filter(id =>
+    source.photosById.has(id),
+  );
+  const photoCount = Math.max(ownIds.length, PHOTO_COUNT_BY_LAYOUT[layout]);
+  const photoIds = uniq([...ownIds, ...suggestPhotoIds(pages, page, source)]).slice(0, photoCount);
+  return updatePage(pages, page, { layout, photoIds });
+}
+
+/** Swaps the two photos when `newPhotoId` is on the page already. */
+export function replacePhoto(
+  pages: BookPage[],
+  page: VisiblePage,
+  oldPhotoId: string,
+  newPhotoId: string,
+): BookPage[] {
+  const replacements = { [oldPhotoId]: newPhotoId, [newPhotoId]: oldPhotoId };
+  // The substitute on an emptied cover is not in the record.
+  const photoIds = page.photoIds.includes(oldPhotoId) ? page.photoIds : [oldPhotoId];
+  return updatePage(pages, page, { photoIds: photoIds.map(id => replacements[id] ?? id) });
+}
+
+function insertPage(pages: BookPage[], index: number, page: BookPage): BookPage[] {
+  return [...pages.slice(0, index), page, ...pages.slice(index)];
+}
+
+function removeEmptyPages(pages: BookPage[], source: PrintSource): BookPage[] {
+  return getVisiblePages(pages, source).map(page => pages[page.recordIndex]);
+}
+
+/** In a full record, the pages that the traveller cannot see make room. */
+export function addPageAfter(
+  pages: BookPage[],
+  page: VisiblePage,
+  source: PrintSource,
+): BookPage[] {
+  const suggestedIds = suggestPhotoIds(pages, page, source);
+  const photoId = suggestedIds.find(id => !page.photos.some(photo => photo.id === id));
+  const photoIds = [photoId ?? suggestedIds[0]];
+  const newPage: BookPage = { layout: 'one', photoIds, caption: '', style: page.style };
+  const newPages = insertPage(pages, page.recordIndex + 1, newPage);
+  return newPages.length > MAX_BOOK_PAGE_COUNT ? removeEmptyPages(newPages, source) : newPages;
+}
+
+export function removePage(pages: BookPage[], { recordIndex }: VisiblePage): BookPage[] {
+  return pages.filter((_page, index) => index !== recordIndex);
+}
+
+/** `page` takes the position of `targetPage`. */
+export function movePage(
+  pages: BookPage[],
+  page: VisiblePage,
+  targetPage: VisiblePage,
+): BookPage[] {
+  return insertPage(removePage(pages, page), targetPage.recordIndex, pages[page.recordIndex]);
+}

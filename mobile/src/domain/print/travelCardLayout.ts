@@ -1,0 +1,127 @@
+import { uniqBy } from 'es-toolkit';
+
+import { darkColors } from '../../theme/colors';
+import { fonts } from '../../theme/fonts';
+import { travelCardColors as colors } from '../../theme/printColors';
+import { formatDateRange, formatNumber, pluralize } from '../format';
+import type { BaseMapData } from '../map/baseMapFormat';
+import { layOutSketch } from '../map/sketchLayout';
+import { countDays } from '../time';
+import type { TripDetail } from '../trips/tripSummary';
+import { getInsetFrame } from './paper';
+import type { Frame, GradientElement, PageElement, PrintPage } from './printPage';
+import { findCoverPhoto, type PrintSource } from './printPhoto';
+import { buildRouteShapes } from './routeShapes';
+import { buildVerticalPath } from './shapes';
+import { fitText, layOutLine, positionText, type TextStyle } from './textBlock';
+
+/** 9:16, the format of a phone's screen and of stories. */
+export const TRAVEL_CARD_SIZE = { width: 360, height: 640 };
+export const TRAVEL_CARD_PIXEL_SIZE = { width: 1080, height: 1920 };
+export const TRAVEL_CARD_MARGIN = 22;
+
+const { width: WIDTH } = TRAVEL_CARD_SIZE;
+const TEXT_WIDTH = WIDTH - 2 * TRAVEL_CARD_MARGIN;
+const PHOTO_FRAME: Frame = { x: 0, y: 0, width: WIDTH, height: 290 };
+const MAP_FRAME: Frame = { x: 0, y: PHOTO_FRAME.height, width: WIDTH, height: 240 };
+const MAP_FADE_HEIGHT = 34;
+const DATES_TOP = 254;
+const TOTALS_TOP = 538;
+
+const TITLE_STYLE: TextStyle = {
+  fontFamily: fonts.bold,
+  fontSize: 32,
+  leading: 1.08,
+  tracking: -0.03,
+  color: colors.text,
+  fullStopColor: colors.accent,
+};
+const LABEL_STYLE: TextStyle = { fontFamily: fonts.mono, fontSize: 12, color: colors.mutedText };
+const FIGURE_STYLE: TextStyle = { fontFamily: fonts.bold, fontSize: 24, color: colors.text };
+
+export interface TravelTotal {
+  value: number;
+  label: string;
+}
+
+export function getTravelTotals({ trip, stops }: TripDetail): TravelTotal[] {
+  const visitedStops = stops.filter(stop => !stop.inTransit);
+  const cityStops = visitedStops.filter(stop => stop.isInCity);
+  const countryCount = trip.countryCodes.length;
+  const cityCount = uniqBy(cityStops, stop => `${stop.countryCode}:${stop.city}`).length;
+  const dayCount = countDays(trip);
+  const placeCount = uniqBy(visitedStops, stop => stop.placeId ?? stop.id).length;
+  return [
+    { value: countryCount, label: pluralize(countryCount, 'country', 'countries') },
+    { value: cityCount, label: pluralize(cityCount, 'city', 'cities') },
+    { value: dayCount, label: pluralize(dayCount, 'day') },
+    { value: placeCount, label: pluralize(placeCount, 'place') },
+  ];
+}
+
+function createFade(y: number, height: number, opacities: number[]): GradientElement {
+  // The extra point on each side covers the seam that rounding to pixels can leave.
+  const frame = { x: 0, y: y - 1, width: WIDTH, height: height + 2 };
+  return { kind: 'gradient', frame, color: colors.background, opacities };
+}
+
+function layOutHeader(source: PrintSource): PageElement[] {
+  const photo = findCoverPhoto(source);
+  const title = fitText(source.trip.title, TITLE_STYLE, { width: TEXT_WIDTH, height: 84 });
+  const x = TRAVEL_CARD_MARGIN;
+  const datesStyle = { ...LABEL_STYLE, color: colors.text };
+  return [
+    ...(photo ? [{ kind: 'photo', frame: PHOTO_FRAME, photo, style: 'normal' } as const] : []),
+    createFade(110, PHOTO_FRAME.height - 110, [0, 0.16, 0.5, 0.82, 1]),
+    ...positionText(title, { x, y: DATES_TOP - title.height - 6 }),
+    layOutLine(formatDateRange(source.trip), datesStyle, { x, y: DATES_TOP, width: TEXT_WIDTH }),
+  ];
+}
+
+function layOutMap({ trip, stops }: TripDetail, baseMap: BaseMapData): PageElement[] {
+  const { countryCodes } = trip;
+  const sketch = layOutSketch(baseMap, { ...MAP_FRAME, points: stops, countryCodes });
+  const shapes = [
+    { path: sketch.landPath, color: darkColors.land, opacity: 0.4 },
+    { path: sketch.visitedLandPath, color: darkColors.visitedLand },
+    { path: sketch.borderPath + sketch.gridPath, color: colors.background, strokeWidth: 0.4 },
+    ...buildRouteShapes(sketch, colors.accent, colors.background),
+  ];
+  return [
+    { kind: 'drawing', frame: MAP_FRAME, shapes },
+    createFade(MAP_FRAME.y, MAP_FADE_HEIGHT, [1, 0.4, 0]),
+    createFade(MAP_FRAME.y + MAP_FRAME.height - MAP_FADE_HEIGHT, MAP_FADE_HEIGHT, [0, 0.4, 1]),
+  ];
+}
+
+function layOutTotals(totals: TravelTotal[]): PageElement[] {
+  const width = WIDTH / totals.length;
+  const path = totals
+    .slice(1)
+    .map((_total, index) => buildVerticalPath({ x: (index + 1) * width, y: TOTALS_TOP }, 48))
+    .join('');
+  const figureStyle = { ...FIGURE_STYLE, align: 'center' } as const;
+  const labelStyle = { ...LABEL_STYLE, align: 'center' } as const;
+  return [
+    {
+      kind: 'drawing',
+      frame: getInsetFrame(TRAVEL_CARD_SIZE, 0),
+      shapes: [{ path, color: colors.rule, strokeWidth: 1 }],
+    },
+    ...totals.flatMap(({ value, label }, index) => [
+      layOutLine(formatNumber(value), figureStyle, { x: index * width, y: TOTALS_TOP, width }),
+      layOutLine(label, labelStyle, { x: index * width, y: TOTALS_TOP + 30, width }),
+    ]),
+  ];
+}
+
+export function layOutTravelCard(source: PrintSource, baseMap: BaseMapData): PrintPage {
+  const wordmarkStyle = { ...TITLE_STYLE, fontSize: 14, align: 'center' } as const;
+  const elements = [
+    ...layOutMap(source, baseMap),
+    ...layOutHeader(source),
+    ...layOutTotals(getTravelTotals(source)),
+    layOutLine('Wayprint', wordmarkStyle, { x: 0, y: 605, width: WIDTH }),
+  ];
+  return { ...TRAVEL_CARD_SIZE, elements };
+}

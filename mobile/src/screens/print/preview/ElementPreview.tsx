@@ -1,0 +1,117 @@
+import { type ReactElement, useId } from 'react';
+import { Text, type TextStyle } from 'react-native';
+import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+
+import type { Size } from '../../../domain/map/plane';
+import type {
+  DrawingElement,
+  Frame,
+  GradientElement,
+  PageElement,
+  TextElement,
+} from '../../../domain/print/printPage';
+import { StyledPhoto } from './StyledPhoto';
+
+/** Phones clip glyphs to a line box that is tighter than this. */
+const LINE_BOX_HEIGHT_EM = 1.6;
+
+interface ElementProps<Element> {
+  element: Element;
+  /** Screen points per page point. */
+  scale: number;
+}
+
+type FrameStyle = Size & { position: 'absolute'; left: number; top: number };
+
+export function getFrameStyle({ x, y, width, height }: Frame, scale: number): FrameStyle {
+  return {
+    position: 'absolute',
+    left: x * scale,
+    top: y * scale,
+    width: width * scale,
+    height: height * scale,
+  };
+}
+
+/** Scaled by a transform, because Android rounds a font size up to a whole pixel. */
+function TextPreview({ element, scale }: ElementProps<TextElement>): ReactElement {
+  const { frame, fontFamily, fontSize, color, tracking = 0, haloColor, fullStopColor } = element;
+  const lineHeight = fontSize * LINE_BOX_HEIGHT_EM;
+  const style: TextStyle = {
+    position: 'absolute',
+    left: frame.x * scale,
+    top: (frame.y + (frame.height - lineHeight) / 2) * scale,
+    width: frame.width,
+    transform: [{ scale }],
+    transformOrigin: 'left top',
+    fontFamily,
+    fontSize,
+    lineHeight,
+    color,
+    letterSpacing: tracking * fontSize,
+    textAlign: element.align ?? 'left',
+    ...(haloColor && { textShadowColor: haloColor, textShadowRadius: 2 }),
+  };
+  return (
+    <Text allowFontScaling={false} numberOfLines={1} adjustsFontSizeToFit style={style}>
+      {element.text}
+      {fullStopColor !== undefined && <Text style={{ color: fullStopColor }}>.</Text>}
+    </Text>
+  );
+}
+
+function DrawingPreview({ element, scale }: ElementProps<DrawingElement>): ReactElement {
+  const { frame, shapes } = element;
+  return (
+    <Svg viewBox={`0 0 ${frame.width} ${frame.height}`} style={getFrameStyle(frame, scale)}>
+      {shapes.map(({ path, color, strokeWidth, dash, opacity }, index) => (
+        <Path
+          key={index}
+          d={path}
+          fill={strokeWidth === undefined ? color : 'none'}
+          stroke={strokeWidth === undefined ? 'none' : color}
+          strokeWidth={strokeWidth}
+          strokeDasharray={dash}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+          opacity={opacity}
+        />
+      ))}
+    </Svg>
+  );
+}
+
+function GradientPreview({ element, scale }: ElementProps<GradientElement>): ReactElement {
+  const { frame, color, opacities } = element;
+  const gradientId = useId();
+  return (
+    <Svg style={getFrameStyle(frame, scale)}>
+      <Defs>
+        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+          {opacities.map((opacity, index) => (
+            <Stop
+              key={index}
+              offset={index / (opacities.length - 1)}
+              stopColor={color}
+              stopOpacity={opacity}
+            />
+          ))}
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+    </Svg>
+  );
+}
+
+export function ElementPreview({ element, scale }: ElementProps<PageElement>): ReactElement {
+  switch (element.kind) {
+    case 'photo':
+      return <StyledPhoto element={element} frameStyle={getFrameStyle(element.frame, scale)} />;
+    case 'text':
+      return <TextPreview element={element} scale={scale} />;
+    case 'drawing':
+      return <DrawingPreview element={element} scale={scale} />;
+    case 'gradient':
+      return <GradientPreview element={element} scale={scale} />;
+  }
+}

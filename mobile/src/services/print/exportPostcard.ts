@@ -1,0 +1,38 @@
+import { printCaptionSchema } from '../../domain/book/bookPages';
+import { type Postcard, postcardMessageSchema } from '../../domain/postcard/postcard';
+import { layOutPostcard } from '../../domain/postcard/postcardLayout';
+import { createPostcardSheet } from '../../domain/postcard/postcardSheet';
+import { describePhoto } from '../../domain/print/printPhoto';
+import { UserError } from '../errors';
+import { parseInput } from '../parseInput';
+import { createCheckpoint } from '../scheduling';
+import { renderPageImages } from './renderPageImages';
+import { type PdfFile, type PrintDevice, writePdfFile } from './writePdfFile';
+
+export type ExportedPostcard = PdfFile & { pageCount: number };
+
+/** Writes an A4 PDF that has one page, with two copies, for each selected side. */
+export async function exportPostcard(
+  device: PrintDevice,
+  postcard: Postcard,
+  signal?: AbortSignal,
+): Promise<ExportedPostcard> {
+  parseInput(printCaptionSchema, postcard.caption);
+  parseInput(postcardMessageSchema, postcard.message);
+  const checkpoint = createCheckpoint(signal);
+  const cards = layOutPostcard(postcard);
+
+  return writePdfFile(device, `Postcard ${postcard.photo.stopName}`, async writer => {
+    for (const card of cards) {
+      const { images, failedPhotos } = await renderPageImages(device.graphics, card, checkpoint);
+      if (failedPhotos.length > 0) {
+        throw new UserError(
+          'photos_unavailable',
+          `The photo (${describePhoto(postcard.photo)}) couldn’t be loaded. Connect to the internet if it is stored in the cloud, or choose another.`,
+        );
+      }
+      await writer.addSheet(createPostcardSheet(card), images);
+    }
+    return { pageCount: cards.length };
+  });
+}

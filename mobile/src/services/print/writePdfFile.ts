@@ -1,0 +1,34 @@
+import type { DeviceAdapters } from '../../platform/adapters';
+import { createExportFile, throwStorageError } from './exportFile';
+import type { PdfWriter } from './pdf/pdfWriter';
+
+export type PrintDevice = Pick<DeviceAdapters, 'fileSystem' | 'graphics' | 'wakeLock'>;
+
+export interface PdfFile {
+  path: string;
+  sizeBytes: number;
+}
+
+/** Streams the sheets that `addSheets` adds to a new file, and keeps the screen on meanwhile. */
+export async function writePdfFile<Details extends object>(
+  { fileSystem, graphics, wakeLock }: PrintDevice,
+  title: string,
+  addSheets: (writer: PdfWriter) => Promise<Details>,
+): Promise<PdfFile & Details> {
+  const releaseWakeLock = wakeLock.acquire();
+  try {
+    const { createPdfWriter } = await import('./pdf/pdfWriter');
+    return await createExportFile(fileSystem, { title, extension: 'pdf' }, async path => {
+      const writer = await createPdfWriter({
+        graphics,
+        title,
+        appendBytes: bytes => fileSystem.appendBytes(path, bytes).catch(throwStorageError),
+      });
+      const details = await addSheets(writer);
+      await writer.finish();
+      return { ...details, path, sizeBytes: await fileSystem.getSizeBytes(path) };
+    });
+  } finally {
+    releaseWakeLock();
+  }
+}
