@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { AssetImage } from '../../../components/AssetImage';
+import { NumberBadge } from '../../../components/NumberBadge';
+import { Touchable } from '../../../components/Touchable';
+import { formatCount, formatLocalTime } from '../../../domain/format';
+import type { RouteStop } from '../../../domain/trips/tripSummary';
+import { useRootNavigation } from '../../../navigation/routes';
+import { createThemedStyles, radii, spacing } from '../../../theme';
+
+const THUMBNAIL_SIZE = 46;
+const MIN_WIDTH_FOR_THREE_THUMBNAILS = 375;
+
+interface StopRowProps {
+  stop: RouteStop;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** The name selects the stop on the map, and the thumbnails open it in the blog. */
+export function StopRow({ stop, isSelected, onPress }: StopRowProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useRootNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const thumbnailCount = width / fontScale >= MIN_WIDTH_FOR_THREE_THUMBNAILS ? 3 : 2;
+  const arrivalTime = formatLocalTime(stop.arrivedAt, stop.utcOffsetMinutes);
+  const details = `${arrivalTime} · ${formatCount(stop.photoCount, 'photo')}`;
+  return (
+    <View style={[styles.row, isSelected && styles.selectedRow]}>
+      <Touchable
+        aria-label={`${stop.number}. ${stop.name}, ${details}`}
+        onPress={onPress}
+        style={styles.summary}>
+        <NumberBadge value={stop.number} tone={isSelected ? 'primary' : 'accent'} />
+        <View style={styles.text}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {stop.name}
+          </AppText>
+          <AppText variant="mono" color="textMuted">
+            {details}
+          </AppText>
+        </View>
+      </Touchable>
+      {stop.photoCount > 0 && (
+        <Touchable
+          aria-label={`Photos of ${stop.name}`}
+          onPress={() => navigation.navigate('Blog', { tripId: stop.tripId, stopId: stop.id })}
+          style={styles.thumbnails}>
+          {stop.previewPhotos.slice(0, thumbnailCount).map(photo => (
+            <AssetImage key={photo.id} uri={photo.uri} style={styles.thumbnail} />
+          ))}
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: 10,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.input,
+  },
+  selectedRow: { backgroundColor: colors.surfaceMuted },
+  summary: { flex: 1, minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1, paddingVertical: 6 },
+  thumbnails: { flexDirection: 'row', gap: spacing.xs },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.thumbnail },
+}));

@@ -1,0 +1,111 @@
+import BottomSheet, { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
+import { useBottomClearance } from '../../../components/Screen';
+import { getStopListItems, type StopListItem } from '../../../domain/trips/groupStopsByDay';
+import type { RouteStop, TripDetail } from '../../../domain/trips/tripSummary';
+import { spacing } from '../../../theme';
+import { SheetBackground, SheetHandle, SNAP_INDEX } from './SheetChrome';
+import { StopRow } from './StopRow';
+
+const COLLAPSED_HEIGHT = 90;
+
+interface StopSheetProps extends TripDetail {
+  header: ReactElement;
+  restingHeight: number;
+  topInset: number;
+  selectedStopId: string | null;
+  onSelectStop: (stopId: string) => void;
+}
+
+export function StopSheet({
+  trip,
+  stops,
+  header,
+  restingHeight,
+  topInset,
+  selectedStopId,
+  onSelectStop,
+}: StopSheetProps): ReactElement {
+  const bottomClearance = useBottomClearance();
+  const sheetRef = useRef<BottomSheet>(null);
+  const listRef = useRef<FlashListRef<StopListItem<RouteStop>>>(null);
+  const SheetScrollView = useBottomSheetScrollableCreator();
+  const items = useMemo(() => getStopListItems(stops, trip.startDate), [stops, trip.startDate]);
+  const snapPoints = useMemo(
+    () => [COLLAPSED_HEIGHT + bottomClearance, restingHeight, '100%'],
+    [bottomClearance, restingHeight],
+  );
+  const selectedIndex = stops.findIndex(stop => stop.id === selectedStopId);
+
+  useEffect(() => {
+    if (selectedIndex >= 0) {
+      sheetRef.current?.snapToIndex(SNAP_INDEX.resting);
+      void listRef.current?.scrollToIndex({
+        index: selectedIndex,
+        viewPosition: 0.2,
+        animated: true,
+      });
+    }
+  }, [selectedIndex]);
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      index={SNAP_INDEX.resting}
+      snapPoints={snapPoints}
+      topInset={topInset}
+      animateOnMount={false}
+      enableDynamicSizing={false}
+      // By default the sheet is one "adjustable" element, which hides its content from VoiceOver.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel=""
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}>
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={item => item.stop.id}
+        renderScrollComponent={SheetScrollView}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: bottomClearance }}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <View style={styles.empty}>
+            <Banner
+              icon={EyeOff}
+              tone="accent"
+              title="No stops to show."
+              message="Widen the dates or show hidden photos in Edit trip."
+            />
+          </View>
+        }
+        renderItem={({ item: { stop, heading } }) => (
+          <>
+            {heading !== null && (
+              <AppText role="heading" variant="mono" color="accentText" style={styles.dayHeading}>
+                {heading}
+              </AppText>
+            )}
+            <StopRow
+              stop={stop}
+              isSelected={stop.id === selectedStopId}
+              onPress={() => onSelectStop(stop.id)}
+            />
+          </>
+        )}
+      />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  dayHeading: { paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
+  empty: { padding: spacing.gutter },
+});

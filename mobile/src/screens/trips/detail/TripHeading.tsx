@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { FlagRow } from '../../../components/FlagRow';
+import { Title } from '../../../components/Title';
+import { formatTripTotals } from '../../../domain/trips/formatTripTotals';
+import type { TripSummary } from '../../../domain/trips/tripSummary';
+import { useSettings } from '../../../hooks/useSettings';
+import { spacing } from '../../../theme';
+
+export function TripHeading({ trip }: { trip: TripSummary }): ReactElement {
+  const { distanceUnit } = useSettings();
+  return (
+    <View style={styles.heading}>
+      <View style={styles.titleRow}>
+        <Title style={styles.title}>{trip.title}</Title>
+        <FlagRow countryCodes={trip.countryCodes} size={24} />
+      </View>
+      <AppText variant="mono" color="textMuted">
+        {formatTripTotals(trip, distanceUnit)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
+});

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { AssetImage } from '../../../components/AssetImage';
+import { FlagRow } from '../../../components/FlagRow';
+import { RouteSketch } from '../../../components/RouteSketch';
+import { Scrim } from '../../../components/Scrim';
+import { Touchable } from '../../../components/Touchable';
+import { formatCount, formatDateRange } from '../../../domain/format';
+import type { TripSummary } from '../../../domain/trips/tripSummary';
+import { useRootNavigation } from '../../../navigation/routes';
+import { createThemedStyles, radii, spacing } from '../../../theme';
+
+const SKETCH_SIZE = 70;
+
+export function TripCard({ trip }: { trip: TripSummary }): ReactElement {
+  const styles = useStyles();
+  const navigation = useRootNavigation();
+  const details = `${formatDateRange(trip)} · ${formatCount(trip.photoCount, 'photo')}`;
+  return (
+    <Touchable
+      aria-label={`${trip.title}, ${details}`}
+      onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
+      style={styles.card}>
+      <AssetImage
+        uri={trip.coverPhoto?.uri ?? null}
+        placeholderIconSize={36}
+        style={StyleSheet.absoluteFill}
+      />
+      <Scrim height="62%" />
+      <FlagRow countryCodes={trip.countryCodes} size={24} />
+      <View style={styles.footer}>
+        <View style={styles.text}>
+          <AppText variant="title" color="onPhoto" numberOfLines={2}>
+            {trip.title}
+          </AppText>
+          <AppText variant="mono" color="onPhoto">
+            {details}
+          </AppText>
+        </View>
+        {trip.outline.length > 0 && (
+          <View style={styles.sketch}>
+            <RouteSketch
+              points={trip.outline}
+              countryCodes={trip.countryCodes}
+              width={SKETCH_SIZE}
+              height={SKETCH_SIZE}
+            />
+          </View>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: {
+    minHeight: 236,
+    alignItems: 'flex-start',
+    padding: spacing.lg,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+  },
+  footer: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.md,
+    marginTop: 'auto',
+    paddingTop: spacing.xxl,
+  },
+  text: { flex: 1, gap: spacing.xs },
+  sketch: {
+    margin: -spacing.xs,
+    overflow: 'hidden',
+    borderRadius: radii.input,
+    borderWidth: 2,
+    borderColor: colors.onPhoto,
+  },
+}));
