@@ -9,6 +9,7 @@ import { IconTile } from '../../components/IconTile';
 import { isScanBlocked, PhotoAccessState } from '../../components/PhotoAccessState';
 import { Screen } from '../../components/Screen';
 import { Title } from '../../components/Title';
+import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { useUpdateSettings } from '../../hooks/useSettings';
 import type { StackScreenProps } from '../../navigation/routes';
 import {
@@ -24,6 +25,7 @@ const PRIVACY_POINTS = [
 ];
 
 export function OnboardingScreen({ navigation }: StackScreenProps<'Onboarding'>): ReactElement {
+  const titleVariant = useIsCompactWidth() ? 'title' : 'largeTitle';
   const updateSettings = useUpdateSettings();
   const { data: permission } = useGetPhotoPermissionQuery();
   const [requestPermission, permissionRequest] = useRequestPhotoPermissionMutation();
@@ -69,7 +71,7 @@ export function OnboardingScreen({ navigation }: StackScreenProps<'Onboarding'>)
       }>
       <OnboardingIllustration />
       <View style={styles.text}>
-        <Title variant="largeTitle">Your photos already know the way</Title>
+        <Title variant={titleVariant}>Your photos already know the way</Title>
         <AppText color="textSecondary">
           Pick the dates and get your route back: every place, in order, with what you saw there.
         </AppText>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { AssetImage } from '../../../components/AssetImage';
@@ -7,11 +7,11 @@ import { NumberBadge } from '../../../components/NumberBadge';
 import { Touchable } from '../../../components/Touchable';
 import { formatCount, formatLocalTime } from '../../../domain/format';
 import type { RouteStop } from '../../../domain/trips/tripSummary';
+import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
 import { useRootNavigation } from '../../../navigation/routes';
 import { createThemedStyles, radii, spacing } from '../../../theme';
 
 const THUMBNAIL_SIZE = 46;
-const MIN_WIDTH_FOR_THREE_THUMBNAILS = 375;
 
 interface StopRowProps {
   stop: RouteStop;
@@ -23,8 +23,7 @@ interface StopRowProps {
 export function StopRow({ stop, isSelected, onPress }: StopRowProps): ReactElement {
   const styles = useStyles();
   const navigation = useRootNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const thumbnailCount = width / fontScale >= MIN_WIDTH_FOR_THREE_THUMBNAILS ? 3 : 2;
+  const thumbnailCount = useIsCompactWidth() ? 2 : 3;
   const arrivalTime = formatLocalTime(stop.arrivedAt, stop.utcOffsetMinutes);
   const details = `${arrivalTime} · ${formatCount(stop.photoCount, 'photo')}`;
   return (

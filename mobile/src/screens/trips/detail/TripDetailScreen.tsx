@@ -1,5 +1,4 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import Maximize from 'lucide-react-native/icons/maximize';
 import Play from 'lucide-react-native/icons/play';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useMemo, useState } from 'react';
@@ -49,6 +48,7 @@ function TripOverview({ trip, stops, route, navigation }: TripDetail & ScreenPro
         padding={mapPadding}
         selectedStopId={selectedStopId}
         onStopPress={setSelectedStopId}
+        onClearSelection={() => setSelectedStopId(null)}
       />
       <View style={[styles.toolbar, { top: toolbarTop }]}>
         <IconButton
@@ -65,14 +65,6 @@ function TripOverview({ trip, stops, route, navigation }: TripDetail & ScreenPro
         <TripMenu trip={trip} />
       </View>
       <View style={[styles.toolbar, { bottom: sheetHeight + spacing.md }]}>
-        {selectedStopId !== null && (
-          <IconButton
-            icon={Maximize}
-            label="Show the whole route"
-            onPress={() => setSelectedStopId(null)}
-            style={styles.leadingButton}
-          />
-        )}
         {stops.length > 1 && (
           <IconButton
             icon={Play}

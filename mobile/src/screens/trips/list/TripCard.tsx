@@ -9,6 +9,7 @@ import { Scrim } from '../../../components/Scrim';
 import { Touchable } from '../../../components/Touchable';
 import { formatCount, formatDateRange } from '../../../domain/format';
 import type { TripSummary } from '../../../domain/trips/tripSummary';
+import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
 import { useRootNavigation } from '../../../navigation/routes';
 import { createThemedStyles, radii, spacing } from '../../../theme';
 
@@ -17,10 +18,11 @@ const SKETCH_SIZE = 70;
 export function TripCard({ trip }: { trip: TripSummary }): ReactElement {
   const styles = useStyles();
   const navigation = useRootNavigation();
-  const details = `${formatDateRange(trip)} · ${formatCount(trip.photoCount, 'photo')}`;
+  const isCompactWidth = useIsCompactWidth();
+  const details = [formatDateRange(trip), formatCount(trip.photoCount, 'photo')];
   return (
     <Touchable
-      aria-label={`${trip.title}, ${details}`}
+      aria-label={[trip.title, ...details].join(', ')}
       onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
       style={styles.card}>
       <AssetImage
@@ -32,11 +34,11 @@ export function TripCard({ trip }: { trip: TripSummary }): ReactElement {
       <FlagRow countryCodes={trip.countryCodes} size={24} />
       <View style={styles.footer}>
         <View style={styles.text}>
-          <AppText variant="title" color="onPhoto" numberOfLines={2}>
+          <AppText variant={isCompactWidth ? 'figure' : 'title'} color="onPhoto" numberOfLines={2}>
             {trip.title}
           </AppText>
           <AppText variant="mono" color="onPhoto">
-            {details}
+            {details.join(isCompactWidth ? '\n' : ' · ')}
           </AppText>
         </View>
         {trip.outline.length > 0 && (
