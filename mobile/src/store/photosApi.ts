@@ -1,0 +1,27 @@
+import {
+  type CaptionChange,
+  type CoverChange,
+  setCaption,
+  setCoverPhoto,
+  setPhotosHidden,
+  type VisibilityChange,
+} from '../services/photos/editPhotos';
+import { baseApi } from './baseApi';
+
+export const { useSetCaptionMutation, useSetPhotosHiddenMutation, useSetCoverPhotoMutation } =
+  baseApi.injectEndpoints({
+    endpoints: build => ({
+      setCaption: build.mutation<void, CaptionChange>({
+        query: change => context => setCaption(context.database, change),
+        invalidatesTags: ['Trips'],
+      }),
+      setPhotosHidden: build.mutation<void, VisibilityChange>({
+        query: change => context => setPhotosHidden(context.database, change),
+        invalidatesTags: ['Trips'],
+      }),
+      setCoverPhoto: build.mutation<void, CoverChange>({
+        query: change => context => setCoverPhoto(context.database, change),
+        invalidatesTags: ['Trips'],
+      }),
+    }),
+  });
