@@ -1,12 +1,11 @@
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, readdir, readFile, rename, rm, utimes, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, readFile, rename, rm } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
-import { encodePhoto } from './media/encodePhoto';
-import { encodeVideo } from './media/encodeVideo';
-import { getCaptureTime, SAMPLE_ITEMS } from './sampleItems';
+import { writeSampleItem } from './media/writeSampleItem';
+import { SAMPLE_ITEMS } from './sampleItems';
 
 // Relative to the repository root: `__dirname` and `import.meta` each exist in one module format only.
 const SOURCE_DIRECTORY = 'dev/samples';
@@ -44,12 +43,7 @@ async function hashGeneratorSource(): Promise<string> {
 async function writeSampleItems(outputDirectory: string): Promise<void> {
   const queue = SAMPLE_ITEMS.values();
   async function drainQueue(): Promise<void> {
-    for (const item of queue) {
-      const filePath = path.join(outputDirectory, item.fileName);
-      const encodeItem = item.format === 'video' ? encodeVideo : encodePhoto;
-      await writeFile(filePath, await encodeItem(item));
-      await utimes(filePath, getCaptureTime(item), getCaptureTime(item));
-    }
+    for (const item of queue) await writeSampleItem(item, outputDirectory);
   }
   await Promise.all(Array.from({ length: availableParallelism() }, drainQueue));
 }

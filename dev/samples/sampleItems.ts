@@ -6,7 +6,7 @@ import { ITALY } from './itineraries/italy';
 import { JAPAN } from './itineraries/japan';
 import type { Shot, Visit } from './itineraries/visit';
 
-export interface SampleItem extends Shot, Omit<Visit, 'shots'> {
+export interface SampleItem extends Omit<Shot, 'scene'>, Omit<Visit, 'shots'> {
   fileName: string;
 }
 

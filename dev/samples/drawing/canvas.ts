@@ -10,6 +10,7 @@ export interface Placement {
   x?: number;
   y?: number;
   scale?: number;
+  scaleY?: number;
   rotation?: number;
   isMirrored?: boolean;
 }
@@ -17,12 +18,15 @@ export interface Placement {
 interface Shading {
   /** How far colours fade into the atmosphere, 0…1. */
   haze: number;
-  /** After dark, `floodlit` shapes stay bright. `emissive` shapes ignore the light altogether. */
-  lighting: 'ambient' | 'floodlit' | 'emissive';
+  /**
+   * `floodlit` shapes stay bright after dark, `translucent` ones (water, ice) take half of the
+   * light's tint, and `emissive` ones take none.
+   */
+  lighting: 'ambient' | 'floodlit' | 'translucent' | 'emissive';
 }
 
 interface GroupOptions extends Placement, Partial<Shading> {
-  scaleY?: number;
+  skewY?: number;
   clipPath?: string;
 }
 
@@ -34,6 +38,9 @@ interface CanvasOptions {
   /** Position in the animation loop, 0…1. */
   animationPhase: number;
 }
+
+const FLOODLIGHT_SHADOW_TINT = '#74548c';
+const FLOODLIGHT_HIGHLIGHT_TINT = '#ffe2a8';
 
 /** Builds an SVG document. Scenes pass daylight colours, and the canvas grades them for `light`. */
 export class Canvas {
@@ -74,9 +81,9 @@ export class Canvas {
   }
 
   drawGroup(options: GroupOptions, drawContent: () => void): void {
-    const { x = 0, y = 0, scale = 1, scaleY = scale, rotation = 0, clipPath } = options;
+    const { x = 0, y = 0, scale = 1, scaleY = scale, rotation = 0, skewY = 0, clipPath } = options;
     const scaleX = options.isMirrored ? -scale : scale;
-    const transform = `translate(${x} ${y}) rotate(${rotation}) scale(${scaleX} ${scaleY})`;
+    const transform = `translate(${x} ${y}) rotate(${rotation}) skewY(${skewY}) scale(${scaleX} ${scaleY})`;
     const clip = clipPath ? this.addDefinition('clipPath', '', `<path d="${clipPath}"/>`) : 'none';
     const outerShading = this.shading;
     const { haze = outerShading.haze, lighting = outerShading.lighting } = options;
@@ -88,6 +95,14 @@ export class Canvas {
     this.shading = outerShading;
   }
 
+  /** Runs `drawContent` and returns a function that draws the identical shapes again. */
+  recordShapes(drawContent: () => void): () => void {
+    const startIndex = this.elements.length;
+    drawContent();
+    const markup = this.elements.slice(startIndex).join('');
+    return () => this.elements.push(markup);
+  }
+
   toSvg(viewBox: Bounds, longEdgePixels: number): string {
     const [, , width, height] = viewBox;
     const scale = longEdgePixels / Math.max(width, height);
@@ -97,13 +112,19 @@ export class Canvas {
   }
 
   private gradeColor(color: string): string {
-    const { haze, lighting } = this.shading;
-    if (lighting === 'emissive') return color;
-    const tintedColor =
-      lighting === 'floodlit' && this.light.isDark
-        ? tintColor(color, '#74548c', '#ffdc9c')
-        : tintColor(color, this.light.shadowTint, this.light.highlightTint);
-    return mixColors(tintedColor, this.light.haze, haze);
+    if (this.shading.lighting === 'emissive') return color;
+    return mixColors(this.applyLighting(color), this.light.haze, this.shading.haze);
+  }
+
+  private applyLighting(color: string): string {
+    const { shadowTint, highlightTint, isDark } = this.light;
+    if (this.shading.lighting === 'floodlit' && isDark) {
+      return tintColor(color, FLOODLIGHT_SHADOW_TINT, FLOODLIGHT_HIGHLIGHT_TINT);
+    }
+    const tintedColor = tintColor(color, shadowTint, highlightTint);
+    return this.shading.lighting === 'translucent'
+      ? mixColors(tintedColor, color, 0.5)
+      : tintedColor;
   }
 
   private resolvePaint(paint: Paint): string {

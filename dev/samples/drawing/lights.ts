@@ -8,6 +8,7 @@ export interface Light {
   /** The colour that distant objects fade to. */
   haze: string;
   cloud: { lit: string; shaded: string; count: number };
+  /** The sun or the moon. `radius` is 0 unless the disc is low enough to be in the picture. */
   sun: { x: number; y: number; radius: number; glow: string };
   /** Turns on stars, lamps, windows and floodlights. */
   isDark?: boolean;
@@ -40,7 +41,7 @@ export const LIGHTS = {
     sun: { x: -420, y: -20, radius: 0, glow: '#dff3ff' },
   },
   mist: {
-    sky: ['#66849a', '#94adba', '#cbd8d8', '#f1eee0'],
+    sky: ['#4c7494', '#84a8c0', '#c4d8dc', '#f8f0dc'],
     highlightTint: '#eef2f0',
     shadowTint: '#c0d4e4',
     haze: '#cfdcdc',
@@ -49,15 +50,15 @@ export const LIGHTS = {
   },
   golden: {
     sky: ['#23748f', '#6fb0b4', '#f5d9a0', '#ffb568'],
-    highlightTint: '#ffe9bc',
+    highlightTint: '#ffefd0',
     shadowTint: '#b4a6cc',
-    haze: '#e6c09c',
+    haze: '#dcbcb0',
     cloud: { lit: '#fff0cc', shaded: '#dfae9c', count: 5 },
     sun: { x: -335, y: 225, radius: 22, glow: '#ffe3a0' },
   },
   sunset: {
     sky: ['#2e3277', '#95508f', '#f57f62', '#ffcf70'],
-    highlightTint: '#ffbf96',
+    highlightTint: '#ffcaa8',
     shadowTint: '#8468b4',
     haze: '#d5808a',
     cloud: { lit: '#ffb488', shaded: '#93508c', count: 5 },
@@ -83,8 +84,8 @@ export const LIGHTS = {
   },
   aurora: {
     sky: ['#040b22', '#08203f', '#0b4a58', '#2c9080'],
-    highlightTint: '#84c4c8',
-    shadowTint: '#386488',
+    highlightTint: '#80b8d8',
+    shadowTint: '#30548c',
     haze: '#17595f',
     cloud: { lit: '#2f8078', shaded: '#0c3848', count: 0 },
     sun: { x: 60, y: 300, radius: 0, glow: '#22b08c' },
@@ -94,3 +95,7 @@ export const LIGHTS = {
 } satisfies Record<string, Light>;
 
 export type LightName = keyof typeof LIGHTS;
+
+export function isLowLight(light: Light): boolean {
+  return light.isDark === true || light.sun.radius > 0;
+}

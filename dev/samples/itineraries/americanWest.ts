@@ -8,8 +8,8 @@ export const AMERICAN_WEST: Visit[] = [
     utcOffset: '-07:00',
     position: { lat: 37.8199, lon: -122.4783 },
     shots: [
-      { time: '17:15', light: 'golden', framing: 'wide' },
-      { time: '18:35', light: 'sunset', framing: 'portrait' },
+      { time: '17:15', light: 'golden', framing: 'portrait' },
+      { time: '18:35', light: 'sunset', framing: 'wide' },
       { time: '19:15', light: 'dusk', framing: 'left' },
     ],
   },

@@ -8,7 +8,7 @@ export const IBERIA: Visit[] = [
     utcOffset: '+01:00',
     position: { lat: 41.1399, lon: -8.6094 },
     shots: [
-      { time: '19:20', light: 'golden', framing: 'wide' },
+      { time: '19:20', light: 'day', framing: 'wide' },
       { time: '20:50', light: 'sunset', framing: 'portrait' },
       { time: '21:45', light: 'dusk', framing: 'close' },
     ],
@@ -20,7 +20,7 @@ export const IBERIA: Visit[] = [
     position: { lat: 38.6916, lon: -9.216 },
     shots: [
       { time: '17:10', light: 'day', framing: 'wide' },
-      { time: '19:30', light: 'golden', framing: 'portrait' },
+      { time: '19:30', light: 'golden', framing: 'portrait', scene: 'lisbonTram' },
       { time: '20:50', light: 'sunset', framing: 'left' },
     ],
   },
@@ -53,7 +53,7 @@ export const IBERIA: Visit[] = [
     position: { lat: 37.1761, lon: -3.5881 },
     shots: [
       { time: '19:50', light: 'golden', framing: 'wide' },
-      { time: '21:20', light: 'sunset', framing: 'portrait' },
+      { time: '21:20', light: 'sunset', framing: 'portrait', scene: 'courtOfTheMyrtles' },
       { time: '22:10', light: 'dusk', framing: 'close' },
     ],
   },

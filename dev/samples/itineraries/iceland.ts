@@ -21,7 +21,7 @@ export const ICELAND: Visit[] = [
     shots: [
       { time: '09:40', light: 'morning', framing: 'wide' },
       { time: '10:20', light: 'mist', framing: 'portrait' },
-      { time: '11:35', light: 'day', framing: 'close' },
+      { time: '11:35', light: 'day', framing: 'right' },
     ],
   },
   {
@@ -31,7 +31,7 @@ export const ICELAND: Visit[] = [
     position: { lat: 63.5321, lon: -19.5114 },
     shots: [
       { time: '10:50', light: 'day', framing: 'wide' },
-      { time: '11:05', light: 'day', framing: 'close', format: 'video' },
+      { time: '11:05', light: 'morning', framing: 'right', format: 'video' },
       { time: '11:50', light: 'mist', framing: 'portrait' },
     ],
   },
@@ -74,10 +74,10 @@ export const ICELAND: Visit[] = [
     utcOffset: '+00:00',
     position: { lat: 64.9271, lon: -23.3071 },
     shots: [
-      { time: '19:35', light: 'sunset', framing: 'left' },
+      { time: '19:35', light: 'sunset', framing: 'portrait' },
       { time: '22:20', light: 'aurora', framing: 'wide' },
-      { time: '22:45', light: 'aurora', framing: 'portrait' },
-      { time: '23:15', light: 'aurora', framing: 'close' },
+      { time: '22:45', light: 'aurora', framing: 'wide', scene: 'countryChurch' },
+      { time: '23:15', light: 'night', framing: 'wide' },
     ],
   },
 ];

@@ -115,7 +115,7 @@ export const ITALY: Visit[] = [
     scene: 'lemonTree',
     date: '2026-05-15',
     utcOffset: '+02:00',
-    shots: [{ time: '08:20', light: 'morning', framing: 'close' }],
+    shots: [{ time: '08:20', light: 'morning', framing: 'close', scene: 'vespa' }],
   },
   {
     scene: 'rialtoBridge',
@@ -135,7 +135,7 @@ export const ITALY: Visit[] = [
     position: { lat: 45.4342, lon: 12.3385 },
     shots: [
       { time: '05:55', light: 'dawn', framing: 'wide' },
-      { time: '07:40', light: 'morning', framing: 'portrait' },
+      { time: '07:40', light: 'morning', framing: 'portrait', scene: 'gondolas' },
       { time: '10:15', light: 'day', framing: 'right' },
     ],
   },

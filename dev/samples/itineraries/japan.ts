@@ -41,7 +41,7 @@ export const JAPAN: Visit[] = [
     position: { lat: 35.7148, lon: 139.7967 },
     shots: [
       { time: '14:10', light: 'day', framing: 'wide' },
-      { time: '15:35', light: 'golden', framing: 'portraitClose' },
+      { time: '15:35', light: 'golden', framing: 'portraitClose', scene: 'sensojiLantern' },
       { time: '17:05', light: 'dusk', framing: 'left' },
     ],
   },
@@ -51,7 +51,7 @@ export const JAPAN: Visit[] = [
     utcOffset: '+09:00',
     position: { lat: 35.5013, lon: 138.8014 },
     shots: [
-      { time: '13:40', light: 'day', framing: 'wide' },
+      { time: '13:40', light: 'morning', framing: 'wide' },
       { time: '15:20', light: 'golden', framing: 'portrait' },
       { time: '16:20', light: 'sunset', framing: 'wide' },
       { time: '17:00', light: 'dusk', framing: 'close' },

@@ -13,6 +13,8 @@ export interface Shot {
   time: string;
   light: LightName;
   framing: FramingName;
+  /** Replaces the scene of the visit with another view from the same spot. */
+  scene?: SceneName;
   /** Absent for a full-size photo. */
   format?: 'lowResolution' | 'video';
 }
