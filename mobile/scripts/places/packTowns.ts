@@ -1,4 +1,4 @@
-import { groupBy, mapValues, uniqBy } from 'es-toolkit';
+import { groupBy, uniqBy } from 'es-toolkit';
 
 import { getCellId } from '../../src/domain/places/grid';
 import type { PackedTown, PackedTowns, Town } from '../../src/domain/places/townIndex';
@@ -41,8 +41,9 @@ export function packTowns(towns: Town[], citiesByDistrict: ReadonlyMap<Town, Tow
     return [getDistrictName(town, city), lat, lon, weight, radiusKm, zoneIndex, [cellId, index]];
   }
 
-  return {
-    zones,
-    cells: mapValues(townsByCellId, cellTowns => stringifyAsAscii(cellTowns.map(packTown))),
-  };
+  const cellIds = Object.keys(townsByCellId)
+    .map(Number)
+    .sort((a, b) => a - b);
+  const cells = cellIds.map(cellId => stringifyAsAscii(townsByCellId[cellId].map(packTown)));
+  return { zones, cellIds, cells };
 }

@@ -1,5 +1,5 @@
 import { featuresContaining } from '@rapideditor/country-coder';
-import { minBy } from 'es-toolkit';
+import { clamp, minBy } from 'es-toolkit';
 
 import type { Coordinates } from '../geo/coordinates';
 import { MAX_TOWN_DISTANCE_METERS } from './findCity';
@@ -14,9 +14,12 @@ const DISPUTED_POLYGON_CODES = new Set(['RU', 'MA', 'IL', null]);
 /** The British bases of Akrotiri and Dhekelia, which ISO 3166 counts as Cyprus. */
 const CYPRUS_BASES_WIKIDATA_ID = 'Q37362';
 
+/** The polygons are cut at the antimeridian, and a point on the cut is in neither half. */
+const MAX_POLYGON_LON = 179.9999;
+
 /** Skips ISO's exceptionally reserved codes, so that the Canary Islands are ES and not IC. */
 function findPolygonCode({ lat, lon }: Coordinates): string | null {
-  const regions = featuresContaining([lon, lat]);
+  const regions = featuresContaining([clamp(lon, -MAX_POLYGON_LON, MAX_POLYGON_LON), lat]);
   if (regions.some(({ properties }) => properties.wikidata === CYPRUS_BASES_WIKIDATA_ID)) {
     return 'CY';
   }

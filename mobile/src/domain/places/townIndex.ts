@@ -1,3 +1,5 @@
+import sortedIndexOf from 'es-toolkit/compat/sortedIndexOf';
+
 import type { Coordinates } from '../geo/coordinates';
 import { getDistanceMeters, METERS_PER_LATITUDE_DEGREE } from '../geo/distance';
 import { listCellIds } from './grid';
@@ -28,11 +30,13 @@ export type PackedTown = [
 
 export interface PackedTowns {
   zones: Pick<Town, 'countryCode' | 'timeZone'>[];
+  /** Ascending. Hermes loads two arrays far faster than one object with as many keys. */
+  cellIds: number[];
   /**
-   * `PackedTown[]` in descending weight, by cell id. Each is JSON text, so that a trip parses
-   * only the cells that it visits.
+   * For each of `cellIds`, its `PackedTown[]` in descending weight. It is JSON text, so that a
+   * trip parses only the cells that it visits.
    */
-  cells: Record<number, string>;
+  cells: string[];
 }
 
 export interface NearbyTown {
@@ -46,7 +50,7 @@ export interface TownIndex {
   getCity(town: Town): Town;
 }
 
-export function createTownIndex({ zones, cells }: PackedTowns): TownIndex {
+export function createTownIndex({ zones, cellIds, cells }: PackedTowns): TownIndex {
   const townsByCellId = new Map<number, Town[]>();
 
   function unpackTown([
@@ -65,7 +69,8 @@ export function createTownIndex({ zones, cells }: PackedTowns): TownIndex {
   function getTowns(cellId: number): Town[] {
     let towns = townsByCellId.get(cellId);
     if (!towns) {
-      towns = (JSON.parse(cells[cellId] ?? '[]') as PackedTown[]).map(unpackTown);
+      const index = sortedIndexOf(cellIds, cellId);
+      towns = index < 0 ? [] : (JSON.parse(cells[index]) as PackedTown[]).map(unpackTown);
       townsByCellId.set(cellId, towns);
     }
     return towns;

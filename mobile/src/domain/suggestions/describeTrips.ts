@@ -34,7 +34,7 @@ interface NamedSighting extends Sighting, StopDescription, DateRange {
 /** A scan reruns the detection on mostly the same sightings, and geocoding is its main cost. */
 const namedSightings = new WeakMap<Sighting, NamedSighting>();
 
-function nameSighting(sighting: Sighting, placeData: PlaceData): NamedSighting {
+export function nameSighting(sighting: Sighting, placeData: PlaceData): NamedSighting {
   let namedSighting = namedSightings.get(sighting);
   if (!namedSighting) {
     const { lat, lon, startTime: arrivedAt, endTime: leftAt } = sighting;
@@ -85,12 +85,11 @@ function createSuggestion(
 
 /** One suggestion for `run`, or several when it exceeds the longest trip that can be saved. */
 export function describeTrips(
-  run: readonly Sighting[],
-  placeData: PlaceData,
+  run: readonly NamedSighting[],
   homeCountryCode: string | null,
 ): TripSuggestion[] {
   const suggestions: TripSuggestion[] = [];
-  let remainingSightings = run.map(sighting => nameSighting(sighting, placeData));
+  let remainingSightings = run;
   while (remainingSightings.length > 0) {
     // Local dates can run backward across the date line, so the bounds come from sorting.
     const [startDate] = remainingSightings.map(sighting => sighting.startDate).sort();

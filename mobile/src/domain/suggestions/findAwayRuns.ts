@@ -13,8 +13,8 @@ const COMMUTE_WINDOW_WEEKS = 16;
 const MIN_COMMUTE_WEEK_COUNT = 7;
 
 const SAME_REGION_METERS = 300_000;
-const MAX_GAP_DAYS = { betweenRegions: 7, withinRegion: 16, withoutHomePhoto: 60 };
-const MIN_MISSING_HOME_DAY_COUNT = 3;
+const MAX_GAP_DAYS = { betweenRegions: 7, withinRegion: 14, withoutHomePhoto: 60 };
+const MIN_MISSING_HOME_DAY_COUNT = 2;
 
 function getHomeDistanceMeters(sighting: Sighting, homes: readonly Home[]): number {
   return Math.min(

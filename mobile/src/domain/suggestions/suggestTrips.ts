@@ -1,6 +1,8 @@
+import { chunk } from 'es-toolkit';
+
 import type { PlaceData } from '../places/placeData';
 import { createAreaLookup } from './areas';
-import { describeTrips, type TripSuggestion } from './describeTrips';
+import { describeTrips, nameSighting, type TripSuggestion } from './describeTrips';
 import { findAwayRuns } from './findAwayRuns';
 import { type Home, inferHomes, listHomesOnDay } from './inferHomes';
 import { dropUnreachableSightings, trimStraySightings } from './receivedPhotos';
@@ -8,6 +10,7 @@ import { countPhotoDays, countPhotos, type Sighting } from './sightings';
 
 const MIN_ONE_DAY_PHOTO_COUNT = 6;
 const MIN_PHOTO_COUNT = 3;
+const NAMING_BATCH_SIZE = 50;
 /** A partial scan needs this much history before a run to tell a trip from a former home. */
 const PARTIAL_SCAN_MARGIN_DAYS = 30;
 
@@ -42,10 +45,14 @@ export async function suggestTrips(
 
   const suggestions: TripSuggestion[] = [];
   for (const run of runs) {
-    await checkpoint?.();
+    const namedRun = [];
+    for (const batch of chunk(run, NAMING_BATCH_SIZE)) {
+      await checkpoint?.();
+      namedRun.push(...batch.map(sighting => nameSighting(sighting, placeData)));
+    }
     const home = findHome(run);
     const homeCountryCode = home ? placeData.geocoder.geocode(home).countryCode : null;
-    suggestions.push(...describeTrips(run, placeData, homeCountryCode));
+    suggestions.push(...describeTrips(namedRun, homeCountryCode));
   }
   return suggestions;
 }
