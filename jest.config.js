@@ -20,11 +20,22 @@ const ESM_PACKAGES = [
   '@rapideditor',
   '@exodus',
   '@noble',
+  'fontkit',
+  'linebreak',
+  'png-js',
+  'brotli',
+  'dfa',
+  'unicode-[^/]*',
 ];
 
 const sharedOptions = {
   roots: ['<rootDir>/mobile', '<rootDir>/dev'],
   transform: {
+    // A dependency of pdfkit locates its data with import.meta.url.
+    'unicode-properties/.+\\.js$': [
+      'babel-jest',
+      { configFile: './mobile/babel.config.js', plugins: ['babel-plugin-transform-import-meta'] },
+    ],
     '\\.(mjs|js|ts|tsx)$': [
       'babel-jest',
       {
