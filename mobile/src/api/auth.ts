@@ -1,4 +1,4 @@
-import type { ApiClient } from './client';
+import { type ApiClient, createTokenConfig } from './client';
 import type { LoginRequest, SessionResponse, SignupRequest } from './schema';
 
 export async function postSignup(api: ApiClient, body: SignupRequest): Promise<SessionResponse> {
@@ -10,5 +10,5 @@ export async function postLogin(api: ApiClient, body: LoginRequest): Promise<Ses
 }
 
 export async function postLogout(api: ApiClient, token: string): Promise<void> {
-  await api.post('/auth/logout', undefined, { headers: { Authorization: `Bearer ${token}` } });
+  await api.post('/auth/logout', undefined, createTokenConfig(token));
 }

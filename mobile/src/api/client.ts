@@ -1,4 +1,4 @@
-import axios, { type AxiosError, type AxiosInstance } from 'axios';
+import axios, { type AxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 
 import type { ErrorCode, ErrorResponse } from './schema';
 
@@ -19,6 +19,10 @@ export class ApiError extends Error {
     this.status = response?.status ?? null;
     this.code = response?.data?.code ?? null;
   }
+}
+
+export function createTokenConfig(token: string): AxiosRequestConfig {
+  return { headers: { Authorization: `Bearer ${token}` } };
 }
 
 /** Adds the token from `getToken` to each request that does not bring its own. */

@@ -2,6 +2,12 @@ import { SYNCED_TABLES } from './recordTables';
 import type { Database } from './schema';
 
 export async function assignGuestRecords(database: Database, ownerId: string): Promise<void> {
+  // A guest can restore and delete a copy of the account's trip, which must not delete the original.
+  await database
+    .deleteFrom('tombstones')
+    .where('ownerId', 'is', null)
+    .where('kind', 'in', ['trip', 'pin'])
+    .execute();
   for (const table of SYNCED_TABLES) {
     await database.updateTable(table).set({ ownerId }).where('ownerId', 'is', null).execute();
   }

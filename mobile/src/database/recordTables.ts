@@ -1,4 +1,5 @@
 import type { RecordKind, RecordsByKind } from '../domain/records';
+import type { RecordVersion } from '../domain/sync/recordVersion';
 import type { Schema } from './schema';
 
 export const TABLE_BY_KIND = {
@@ -63,3 +64,7 @@ export const SYNCED_TABLES = [
 ] as const satisfies (keyof Schema)[];
 
 export type SyncedTable = (typeof SYNCED_TABLES)[number];
+
+export function getTableName({ kind, data }: RecordVersion): SyncedTable {
+  return data === null ? 'tombstones' : TABLE_BY_KIND[kind];
+}

@@ -2,19 +2,13 @@ import { pick } from 'es-toolkit';
 import { type InsertObject, sql } from 'kysely';
 
 import type { RecordKind, RecordsByKind } from '../domain/records';
-import type { Timestamp } from '../domain/time';
 import { splitIntoBatches } from './batches';
-import { getDeviceState } from './deviceState';
+import { getCorrectedTime, getDeviceState } from './deviceState';
 import { DATA_FIELDS_BY_KIND, type RecordTable, TABLE_BY_KIND } from './recordTables';
 import type { Database, Schema } from './schema';
 
 // Every edit made on this phone goes through this module, which marks the record dirty and stamps
 // it later than the version that it replaces, whatever the phone's clock says.
-
-async function getCorrectedTime(database: Database): Promise<Timestamp> {
-  const { clockOffsetMs } = await getDeviceState(database);
-  return Date.now() + clockOffsetMs;
-}
 
 async function getOwnerId(
   database: Database,

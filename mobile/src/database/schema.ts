@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import type { Generated, Kysely } from 'kysely';
 
 import type { Account } from '../domain/account/session';
 import type { AwardKind, RecordKind, RecordsByKind } from '../domain/records';
@@ -48,6 +48,8 @@ export interface DeviceStateRow {
   signedInUserId: string | null;
   /** The signed-in account, or else the last one. Other accounts' records are not shown. */
   visibleOwnerId: string | null;
+  /** `visibleOwnerId` has changed, and records are still to move to or from the archive. */
+  isOwnerSwitchPending: boolean;
   /** The server's clock minus this phone's. */
   clockOffsetMs: number;
 }
@@ -71,6 +73,7 @@ export interface ArchivedRecordRow {
 
 /** Work that a trip still needs after a pull or a restore wrote its records. */
 export interface TripJobRow {
+  id: Generated<number>;
   tripId: string;
   type: 'refresh' | 'resolvePhotos';
 }

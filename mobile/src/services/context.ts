@@ -3,7 +3,6 @@ import type { AppConfig } from '../config';
 import { openDatabase } from '../database/openDatabase';
 import type { Database } from '../database/schema';
 import type { DeviceAdapters } from '../platform/adapters';
-import { discardOrphanedToken } from './account/session';
 
 /** Everything that a service can reach. */
 export interface ServiceContext {
@@ -18,7 +17,5 @@ export async function createServiceContext(
   config: AppConfig,
 ): Promise<ServiceContext> {
   const api = createApiClient(config.apiUrl, () => device.keychain.getToken());
-  const context = { api, config, device, database: await openDatabase(device.databaseDriver) };
-  await discardOrphanedToken(context);
-  return context;
+  return { api, config, device, database: await openDatabase(device.databaseDriver) };
 }

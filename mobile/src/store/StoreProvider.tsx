@@ -5,6 +5,7 @@ import { Provider } from 'react-redux';
 import type { AppConfig } from '../config';
 import type { DeviceAdapters } from '../platform/adapters';
 import { createServiceContext } from '../services/context';
+import { startBackgroundWork } from './startBackgroundWork';
 import { type AppStore, createAppStore } from './store';
 import { watchDevice } from './watchDevice';
 
@@ -28,6 +29,7 @@ export function StoreProvider({
   }, [device, config, showBoundary]);
 
   useEffect(() => (store ? watchDevice(store, device) : undefined), [store, device]);
+  useEffect(() => (store ? startBackgroundWork(store) : undefined), [store]);
 
   return store && <Provider store={store}>{children}</Provider>;
 }

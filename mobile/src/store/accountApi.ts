@@ -1,22 +1,42 @@
+import { countCopyableRecords } from '../database/archive';
 import type { Credentials } from '../domain/account/credentials';
 import type { Session } from '../domain/account/session';
+import type { ImportSummary } from '../domain/backup/importSummary';
 import { signIn, signOut, signUp } from '../services/account/authentication';
+import { copyArchivedTrips } from '../services/account/copyArchivedTrips';
+import { deleteAccount } from '../services/account/deleteAccount';
+import { shareAccountData } from '../services/account/shareAccountData';
 import { redeemProCode } from '../services/pro/redeemProCode';
-import { baseApi } from './baseApi';
+import { baseApi, RECORD_TAGS } from './baseApi';
 
 export const accountApi = baseApi.injectEndpoints({
   endpoints: build => ({
     signUp: build.mutation<Session, Credentials>({
       query: credentials => context => signUp(context, credentials),
-      invalidatesTags: ['Account', 'Trips', 'Pins', 'Books', 'Suggestions'],
+      invalidatesTags: ['Account', ...RECORD_TAGS],
     }),
     signIn: build.mutation<Session, Credentials>({
       query: credentials => context => signIn(context, credentials),
-      invalidatesTags: ['Account', 'Trips', 'Pins', 'Books', 'Suggestions'],
+      invalidatesTags: ['Account', ...RECORD_TAGS],
     }),
     signOut: build.mutation<Session, void>({
       query: () => signOut,
       invalidatesTags: ['Account'],
+    }),
+    deleteAccount: build.mutation<Session, void>({
+      query: () => deleteAccount,
+      invalidatesTags: ['Account', ...RECORD_TAGS],
+    }),
+    shareAccountData: build.mutation<void, void>({
+      query: () => shareAccountData,
+    }),
+    getCopyableCount: build.query<number, 'trip' | 'pin'>({
+      query: kind => context => countCopyableRecords(context.database, kind),
+      providesTags: RECORD_TAGS,
+    }),
+    copyArchivedTrips: build.mutation<ImportSummary, void>({
+      query: () => context => copyArchivedTrips(context.database),
+      invalidatesTags: RECORD_TAGS,
     }),
     redeemProCode: build.mutation<Session, string>({
       query: code => context => redeemProCode(context, code),
@@ -29,5 +49,9 @@ export const {
   useSignUpMutation,
   useSignInMutation,
   useSignOutMutation,
+  useDeleteAccountMutation,
+  useShareAccountDataMutation,
+  useGetCopyableCountQuery,
+  useCopyArchivedTripsMutation,
   useRedeemProCodeMutation,
 } = accountApi;

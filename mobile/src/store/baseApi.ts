@@ -31,6 +31,9 @@ const CACHE_TAGS = [
 
 export type CacheTag = (typeof CACHE_TAGS)[number];
 
+/** What a pull, a restore or a change of account can make outdated. */
+export const RECORD_TAGS: CacheTag[] = ['Trips', 'Pins', 'Books'];
+
 /** Each area adds its endpoints with `injectEndpoints`. */
 export const baseApi = createApi({
   baseQuery: runServiceCall,

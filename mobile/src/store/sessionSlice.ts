@@ -3,7 +3,15 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { GUEST_SESSION, type Session } from '../domain/account/session';
 import { accountApi } from './accountApi';
 
-const { signUp, signIn, signOut, redeemProCode } = accountApi.endpoints;
+const { signUp, signIn, signOut, deleteAccount, redeemProCode } = accountApi.endpoints;
+
+export const isSessionResult = isAnyOf(
+  signUp.matchFulfilled,
+  signIn.matchFulfilled,
+  signOut.matchFulfilled,
+  deleteAccount.matchFulfilled,
+  redeemProCode.matchFulfilled,
+);
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -12,15 +20,7 @@ export const sessionSlice = createSlice({
     setSession: (_session, action: PayloadAction<Session>) => action.payload,
   },
   extraReducers: builder =>
-    builder.addMatcher(
-      isAnyOf(
-        signUp.matchFulfilled,
-        signIn.matchFulfilled,
-        signOut.matchFulfilled,
-        redeemProCode.matchFulfilled,
-      ),
-      (_session, action) => action.payload,
-    ),
+    builder.addMatcher(isSessionResult, (_session, action) => action.payload),
 });
 
 export const { setSession } = sessionSlice.actions;

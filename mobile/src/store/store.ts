@@ -1,10 +1,12 @@
 import {
+  type Action,
   combineSlices,
   configureStore,
   createListenerMiddleware,
   type Store,
   type ThunkDispatch,
   type UnknownAction,
+  type UnsubscribeListener,
 } from '@reduxjs/toolkit';
 
 import { getSession } from '../services/account/session';
@@ -14,12 +16,14 @@ import { baseApi } from './baseApi';
 import { networkSlice } from './networkSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice, updateSettings } from './settingsSlice';
+import { syncSlice } from './syncSlice';
 
-const rootReducer = combineSlices(baseApi, networkSlice, sessionSlice, settingsSlice);
+const rootReducer = combineSlices(baseApi, networkSlice, sessionSlice, settingsSlice, syncSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, ServiceContext, UnknownAction>;
-export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+type ListenerDispatch = (action: Action<'listenerMiddleware/add'>) => UnsubscribeListener;
+export type AppStore = { dispatch: ListenerDispatch & AppDispatch } & Store<RootState>;
 
 export async function createAppStore(context: ServiceContext): Promise<AppStore> {
   const { network, storage } = context.device;

@@ -37,16 +37,17 @@ const RECORD_TABLES = [
     ${SYNC_COLUMNS}
   )`,
   `create table tombstones (
-    kind text not null, id text not null, ${SYNC_COLUMNS}, primary key (kind, id)
+    kind text not null, id text not null, ${SYNC_COLUMNS}, primary key (id, kind)
   )`,
   'create index dirtyTombstones on tombstones (ownerId) where isDirty = 1',
 ];
 
 const LOCAL_TABLES = [
   `create table deviceState (
-    deviceId text not null, signedInUserId text, visibleOwnerId text, clockOffsetMs integer not null
+    deviceId text not null, signedInUserId text, visibleOwnerId text,
+    isOwnerSwitchPending integer not null default 0, clockOffsetMs integer not null default 0
   )`,
-  'insert into deviceState (deviceId, clockOffsetMs) values (lower(hex(randomblob(16))), 0)',
+  'insert into deviceState (deviceId) values (lower(hex(randomblob(16))))',
   `create table accounts (
     userId text primary key, username text not null, proUntil integer,
     proCheckedAt integer not null, lastSyncAt integer, syncCursor text,
@@ -54,9 +55,12 @@ const LOCAL_TABLES = [
   )`,
   `create table archivedRecords (
     ownerId text not null, kind text not null, id text not null, updatedAt integer not null,
-    isDirty integer not null, dataJson text not null, primary key (kind, ownerId, id)
+    isDirty integer not null, dataJson text not null, primary key (ownerId, kind, id)
   )`,
-  'create table tripJobs (tripId text not null, type text not null, primary key (tripId, type))',
+  `create table tripJobs (
+    id integer primary key autoincrement, tripId text not null, type text not null,
+    unique (tripId, type)
+  )`,
   `create table localAssets (
     photoId text primary key references tripPhotos (id) on delete cascade,
     assetId text not null, uri text, isMissing integer not null

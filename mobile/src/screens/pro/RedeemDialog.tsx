@@ -18,8 +18,7 @@ export function RedeemDialog({ onClose }: { onClose: () => void }): ReactElement
   const showSnackbar = useSnackbar();
   const [code, setCode] = useState('');
   const [redeemProCode, redemption] = useRedeemProCodeMutation();
-  const needsSignIn =
-    session.status !== 'signedIn' || redemption.error?.code === 'sign_in_required';
+  const needsSignIn = session.status !== 'signedIn';
 
   async function submitCode(): Promise<void> {
     const { error } = await redeemProCode(code);

@@ -17,12 +17,14 @@ export async function signIn(context: ServiceContext, credentials: Credentials):
   return startSession(context, response);
 }
 
-export async function signOut(context: ServiceContext): Promise<Session> {
-  const token = await context.device.keychain.getToken();
-  await endSession(context, 'signedOut');
+export async function signOut({ api, database, device }: ServiceContext): Promise<Session> {
+  const token = await device.keychain.getToken();
+  await database
+    .transaction()
+    .execute(transaction => endSession(transaction, device.keychain, 'signedOut'));
   if (token !== null) {
     // Signing out works offline too. The token, which the phone no longer has, then just expires.
-    postLogout(context.api, token).catch(noop);
+    postLogout(api, token).catch(noop);
   }
-  return getSession(context.database);
+  return getSession(database);
 }

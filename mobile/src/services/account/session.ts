@@ -4,6 +4,7 @@ import { getDeviceState, updateDeviceState } from '../../database/deviceState';
 import { assignGuestRecords, clearAwards } from '../../database/ownership';
 import type { Database } from '../../database/schema';
 import { type Account, GUEST_SESSION, type Session } from '../../domain/account/session';
+import type { Keychain } from '../../platform/keychain';
 import { refreshAwards } from '../awards/refreshAwards';
 import type { ServiceContext } from '../context';
 
@@ -47,6 +48,7 @@ export async function startSession(
     await updateDeviceState(transaction, { signedInUserId: userId, visibleOwnerId: userId });
     await assignGuestRecords(transaction, userId);
     if (previousOwnerId !== userId) {
+      await updateDeviceState(transaction, { isOwnerSwitchPending: true });
       await clearAwards(transaction);
       await refreshAwards(transaction);
     }
@@ -54,25 +56,16 @@ export async function startSession(
   return getSession(database);
 }
 
-/** The account's records stay visible and keep their owner. */
+/** The account's records stay visible and keep their owner. Call it inside a transaction. */
 export async function endSession(
-  { database, device }: ServiceContext,
+  transaction: Database,
+  keychain: Keychain,
   reason: 'signedOut' | 'expired',
 ): Promise<void> {
-  await database.transaction().execute(async transaction => {
-    const { visibleOwnerId } = await getDeviceState(transaction);
-    await updateDeviceState(transaction, { signedInUserId: null });
-    if (visibleOwnerId !== null) {
-      await updateAccount(transaction, visibleOwnerId, { isSessionExpired: reason === 'expired' });
-    }
-  });
-  await device.keychain.clearToken();
-}
-
-/** On iOS the keychain outlives the app, so a new install can find the token of an old one. */
-export async function discardOrphanedToken({ database, device }: ServiceContext): Promise<void> {
-  const { signedInUserId } = await getDeviceState(database);
-  if (signedInUserId === null && (await device.keychain.getToken()) !== null) {
-    await device.keychain.clearToken();
+  const { visibleOwnerId } = await getDeviceState(transaction);
+  await updateDeviceState(transaction, { signedInUserId: null });
+  if (visibleOwnerId !== null) {
+    await updateAccount(transaction, visibleOwnerId, { isSessionExpired: reason === 'expired' });
   }
+  await keychain.clearToken();
 }

@@ -10,8 +10,11 @@ function toAward({ kind, key, visitedAt, tripId }: VisitRow): Award & { tripId: 
   return { id: getAwardId({ kind, key }), kind, key, earnedAt: visitedAt, tripId };
 }
 
-/** Makes the award records match the visits of the visible trips, writing only what differs. */
-export async function refreshAwards(database: Database): Promise<void> {
+/**
+ * Makes the award records match the visits of the visible trips, writing only what differs.
+ * Resolves with the ids that it wrote or deleted.
+ */
+export async function refreshAwards(database: Database): Promise<string[]> {
   const earnedAwards = (await getFirstVisits(database)).map(toAward);
   const storedAwards = await getAwards(database);
   const storedAwardsById = keyBy(storedAwards, getAwardId);
@@ -22,4 +25,5 @@ export async function refreshAwards(database: Database): Promise<void> {
   }
   const lostAwards = differenceBy(storedAwards, earnedAwards, getAwardId);
   await deleteRecords(database, 'award', lostAwards.map(getAwardId));
+  return [...changedAwards, ...lostAwards].map(getAwardId);
 }

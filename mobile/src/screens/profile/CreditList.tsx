@@ -1,0 +1,50 @@
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import type { ReactElement } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { ListGroup } from '../../components/ListGroup';
+import { useSnackbar } from '../../components/Snackbar';
+import { Touchable } from '../../components/Touchable';
+import { spacing } from '../../theme';
+import type { Credit } from './credits';
+
+export function CreditList({ credits }: { credits: Credit[] }): ReactElement {
+  const showSnackbar = useSnackbar();
+
+  function openWebsite(url: string): void {
+    Linking.openURL(url).catch(() => showSnackbar({ text: 'We couldn’t open your browser.' }));
+  }
+
+  return (
+    <ListGroup>
+      {credits.map(({ name, purpose, license, url }) => (
+        <Touchable key={name} role="link" onPress={() => openWebsite(url)} style={styles.row}>
+          <View style={styles.text}>
+            <AppText variant="bodyStrong">{name}</AppText>
+            <AppText variant="footnote" color="textMuted">
+              {purpose}
+            </AppText>
+          </View>
+          <AppText variant="mono" color="textMuted" align="right" style={styles.license}>
+            {license}
+          </AppText>
+          <Icon glyph={ArrowUpRight} size={16} color="textMuted" />
+        </Touchable>
+      ))}
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 11,
+  },
+  text: { flex: 1, gap: 2 },
+  license: { maxWidth: '35%' },
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { ProgressBar } from '../../components/ProgressBar';
+import { formatNumber } from '../../domain/format';
+import { MIN_TOUCH_TARGET, spacing, useTheme } from '../../theme';
+
+interface LabelledProgressProps {
+  label: string;
+  completedCount: number;
+  /** Without a total, a spinner takes the position of the bar. */
+  totalCount?: number;
+}
+
+export function LabelledProgress({
+  label,
+  completedCount,
+  totalCount = 0,
+}: LabelledProgressProps): ReactElement {
+  const { colors } = useTheme();
+  const hasTotal = totalCount > 0;
+  return (
+    <View style={styles.container}>
+      <View style={styles.labels}>
+        {!hasTotal && <ActivityIndicator aria-hidden size="small" color={colors.accent} />}
+        <AppText variant="label" color="textSecondary" style={styles.label}>
+          {label}
+        </AppText>
+        {completedCount > 0 && (
+          <AppText variant="mono" color="textMuted">
+            {formatNumber(completedCount)} {hasTotal ? `of ${formatNumber(totalCount)}` : 'so far'}
+          </AppText>
+        )}
+      </View>
+      {hasTotal && (
+        <ProgressBar label={label} completedCount={completedCount} totalCount={totalCount} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center', gap: spacing.sm },
+  labels: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  label: { flex: 1 },
+});

@@ -1,0 +1,68 @@
+import { attempt } from 'es-toolkit';
+
+import { decodeRecord } from '../../api/recordCodec';
+import { splitIntoBatches } from '../../database/batches';
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  backupHeaderSchema,
+  backupRecordSchema,
+  backupSchema,
+} from '../../domain/backup/backupFormat';
+import { formatNumber } from '../../domain/format';
+import type { RecordVersion } from '../../domain/sync/recordVersion';
+import type { CountProgress } from '../../domain/sync/syncState';
+import { UserError } from '../errors';
+import { createCheckpoint, type TaskOptions } from '../scheduling';
+
+function createDamageError(cause: string): UserError {
+  return new UserError('backup_damaged', `This backup is damaged: ${cause}.`);
+}
+
+function parseRawRecords(text: string): unknown[] {
+  // Trimming also removes the byte order mark that some editors add.
+  const [syntaxError, document] = attempt((): unknown => JSON.parse(text.trimStart()));
+  if (syntaxError && text.includes(`"${BACKUP_FORMAT}"`)) {
+    throw createDamageError('the file is cut short or garbled');
+  }
+  const header = backupHeaderSchema.safeParse(document).data;
+  if (!header) {
+    throw new UserError('backup_foreign', 'This file isn’t a Wayprint backup.');
+  }
+  if (Number(header.version) > BACKUP_VERSION) {
+    throw new UserError(
+      'backup_too_new',
+      'This backup is from a newer version of Wayprint. Update the app to restore it.',
+    );
+  }
+  const { data: backup, error } = backupSchema.safeParse(document);
+  if (error) {
+    throw createDamageError(`it has no valid “${error.issues[0].path.join('.')}”`);
+  }
+  return backup.records;
+}
+
+/** Throws a `UserError` that names the cause unless every record in `text` is valid. */
+export async function parseBackup(
+  text: string,
+  { signal, onProgress }: TaskOptions<CountProgress>,
+): Promise<RecordVersion[]> {
+  const checkpoint = createCheckpoint(signal);
+  const rawRecords = parseRawRecords(text);
+  const records: RecordVersion[] = [];
+  for (const batch of splitIntoBatches(rawRecords)) {
+    onProgress?.({ completedCount: records.length, totalCount: rawRecords.length });
+    await checkpoint();
+    for (const rawRecord of batch) {
+      const { data: record, error } = backupRecordSchema.safeParse(rawRecord);
+      if (error) {
+        const field = String(error.issues[0].path.at(-1) ?? 'data');
+        throw createDamageError(
+          `entry ${formatNumber(records.length + 1)} has no valid “${field}”`,
+        );
+      }
+      records.push(decodeRecord(record));
+    }
+  }
+  return records;
+}
