@@ -34,7 +34,8 @@ export type RootStackParamList = {
   Blog: { tripId: string; stopId?: string; photoId?: string };
   PlaceCard: { stopId: string };
   PinCard: { pinId: string };
-  ShareTrip: { tripId: string };
+  /** Starts with only `photoId` selected, or else with photos from across the trip. */
+  ShareTrip: { tripId: string; photoId?: string };
 
   BookEditor: { tripId: string };
   Postcard: { tripId: string; photoId?: string };
