@@ -1,12 +1,7 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 import './map.css';
 
-import {
-  AttributionControl,
-  Map as MapLibreMap,
-  setWorkerUrl,
-  type StyleSpecification,
-} from 'maplibre-gl';
+import { AttributionControl, Map as MapLibreMap, setWorkerUrl } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import {
   type CSSProperties,
@@ -89,7 +84,7 @@ export function BrowserMapView(props: MapViewProps): ReactElement {
 
   useEffect(() => {
     addedSourcesRef.current = null;
-    map?.setStyle(mapStyle as StyleSpecification | string, { diff: false });
+    map?.setStyle(mapStyle, { diff: false });
   }, [map, mapStyle]);
 
   useEffect(() => {

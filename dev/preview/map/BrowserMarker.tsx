@@ -12,7 +12,7 @@ interface BrowserMarkerProps {
 function createMapLibreMarker(): Marker {
   const element = document.createElement('div');
   element.style.pointerEvents = 'none';
-  return new Marker({ element, subpixelPositioning: true });
+  return new Marker({ element });
 }
 
 function MarkerContent({ marker }: { marker: MapMarker }): ReactElement {

@@ -5,7 +5,9 @@
 }
 
 .map-view .maplibregl-ctrl-bottom-left {
+  right: 72px;
   bottom: var(--attribution-inset);
+  left: 62px;
 }
 
 .map-marker {

@@ -27,7 +27,5 @@ export function syncSources(
 }
 
 function listLayers(sources: MapSource[]): AddLayerObject[] {
-  return sources.flatMap(({ id, layers }) =>
-    layers.map(layer => ({ ...layer, source: id }) as AddLayerObject),
-  );
+  return sources.flatMap(({ id, layers }) => layers.map(layer => ({ ...layer, source: id })));
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { loadMapPlaces } from '../../domain/map/loadBaseMap';
 import { layOutMapLabels } from '../../domain/map/mapLabels';
 import { findMapPlaces } from '../../domain/map/mapPlaces';
-import { expandRect, getFrame, type Padding } from '../../domain/map/plane';
+import { expandRect, getFrame, type Padding, type Rect } from '../../domain/map/plane';
 import type { RouteLine } from '../../domain/map/routeLines';
 import { getScreenSegments, type Viewport } from '../../domain/map/viewport';
 import { useNetworkStatus } from '../../hooks/useNetworkStatus';
@@ -34,7 +34,17 @@ interface BaseMapProps extends Omit<MapViewProps, 'mapStyle' | 'attributionInset
 }
 
 /** The height that the offline chip takes below the top padding. */
-export const OFFLINE_CHIP_HEIGHT = 34;
+export const OFFLINE_CHIP_HEIGHT = 38;
+const CORNER_CONTROL_SIZE = 56;
+
+/** Screens put round buttons in the bottom corners of an interactive map. */
+function getCornerControls({ left, right, bottom }: Rect): Rect[] {
+  const top = bottom - CORNER_CONTROL_SIZE;
+  return [
+    { left, top, right: left + CORNER_CONTROL_SIZE, bottom },
+    { left: right - CORNER_CONTROL_SIZE, top, right, bottom },
+  ];
+}
 
 /** Draws `sources` and `markers` on street tiles if they are reachable, or on the bundled map. */
 export function BaseMap(props: BaseMapProps): ReactElement {
@@ -57,7 +67,8 @@ export function BaseMap(props: BaseMapProps): ReactElement {
     () => getScreenSegments(viewport, routeLines ?? []),
     [viewport, routeLines],
   );
-  const labels = layOutMapLabels({ viewport, frame, markers, segments, places });
+  const controls = props.isInteractive ? getCornerControls(frame) : [];
+  const labels = layOutMapLabels({ viewport, frame, controls, markers, segments, places });
 
   return (
     <View style={{ width: viewport.width, height: viewport.height }}>
@@ -70,7 +81,7 @@ export function BaseMap(props: BaseMapProps): ReactElement {
         onLoadError={onLoadError}
       />
       {!isOnline && (
-        <View style={[styles.offlineChip, { top: Math.max(padding.top, spacing.sm) }]}>
+        <View style={[styles.offlineChip, { top: padding.top + spacing.sm }]}>
           <Chip icon={CloudOff} tone="neutral" label="Map unavailable offline" />
         </View>
       )}

@@ -18,7 +18,11 @@ import type { MapViewProps } from '../../platform/mapView';
 import { networkSlice, setNetworkStatus } from '../../store/networkSlice';
 import { RouteMap } from './RouteMap';
 
-jest.mock('react-native-reanimated', () => ({ useReducedMotion: jest.fn() }));
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: jest.fn(),
+}));
 
 const STYLE_URL = 'https://tiles.example/style.json';
 const platform = { views: { MapView: FakeMapView } } as PlatformAdapters;
@@ -78,6 +82,24 @@ describe('RouteMap', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Stops 1 to 2, Rome' }));
 
     expect(screen.getByRole('button', { name: 'Stop 2, Pantheon' })).toBeOnTheScreen();
+  });
+
+  it('returns to the whole route after zooming in', async () => {
+    await renderRouteMap();
+    fireEvent.press(screen.getByRole('button', { name: 'Stops 1 to 2, Rome' }));
+
+    fireEvent.press(screen.getByRole('button', { name: 'Show the whole route' }));
+
+    expect(screen.getByRole('button', { name: 'Stop 3, Venice' })).toBeOnTheScreen();
+  });
+
+  it('clears the selection to show the whole route', async () => {
+    const onClearSelection = jest.fn();
+    await renderRouteMap({ selectedStopId: 'stop-2', onClearSelection });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Show the whole route' }));
+
+    expect(onClearSelection).toHaveBeenCalledTimes(1);
   });
 
   it('selects the next visit when a marker cannot be split', async () => {

@@ -1,3 +1,4 @@
+import { orderBy } from 'es-toolkit';
 import { type ReactElement, useMemo } from 'react';
 
 import { buildRouteFeatures } from '../../domain/map/mapFeatures';
@@ -12,11 +13,12 @@ import type { Padding, Size } from '../../domain/map/plane';
 import { getGroupCamera, MIN_MARKER_DISTANCE } from '../../domain/map/routeCamera';
 import { buildMarkerRouteLines } from '../../domain/map/routeLines';
 import type { RouteStop } from '../../domain/map/routeStop';
-import { isNearViewport } from '../../domain/map/viewport';
+import { isNearViewport, showsCamera } from '../../domain/map/viewport';
 import { useNetworkStatus } from '../../hooks/useNetworkStatus';
 import { useTheme } from '../../theme';
 import { BaseMap, OFFLINE_CHIP_HEIGHT } from './BaseMap';
 import { type BaseMapMarker, createPhotoMarker } from './baseMapMarker';
+import { FitRouteButton } from './FitRouteButton';
 import { MapContainer } from './MapContainer';
 import { createRouteLayers } from './routeLayers';
 import { useMapViewport } from './useMapViewport';
@@ -32,6 +34,8 @@ interface RouteMapProps {
   padding: Padding;
   selectedStopId?: string | null;
   onStopPress?: (stopId: string) => void;
+  /** Called by the "Show the whole route" button. Without it, a selection hides the button. */
+  onClearSelection?: () => void;
   isInteractive?: boolean;
 }
 
@@ -41,7 +45,7 @@ function SizedRouteMap(props: RouteMapProps & { size: Size }): ReactElement {
   const { isOnline } = useNetworkStatus();
   const selectedStop = stops.find(stop => stop.id === props.selectedStopId);
 
-  const { camera, frame, moveCamera } = useRouteCamera({
+  const { camera, frame, moveCamera, routeCamera, holdZoom } = useRouteCamera({
     stops,
     selectedStop,
     size,
@@ -68,7 +72,9 @@ function SizedRouteMap(props: RouteMapProps & { size: Size }): ReactElement {
     }
     // No zoom splits repeated visits to one place, so each press selects the next visit.
     const nextIndex = group.items.findIndex(stop => stop === selectedStop) + 1;
-    onStopPress?.(group.items[nextIndex % group.items.length].id);
+    const { id } = group.items[nextIndex % group.items.length];
+    holdZoom(id, zoom);
+    onStopPress?.(id);
   }
 
   function createGroupMarker(group: MarkerGroup<RouteStop>): BaseMapMarker {
@@ -88,20 +94,32 @@ function SizedRouteMap(props: RouteMapProps & { size: Size }): ReactElement {
     });
   }
 
+  // The order is the priority of the labels.
+  const nearbyGroups = orderBy(
+    groups.filter(({ anchor }) => isNearViewport(viewport, anchor)),
+    [group => group.anchor === selectedStop, group => group.items.length],
+    ['desc'],
+  );
+  const resetCamera = showsCamera(viewport, routeCamera)
+    ? undefined
+    : () => moveCamera(routeCamera);
+  const fitRoute = selectedStop ? props.onClearSelection : resetCamera;
+
   return (
-    <BaseMap
-      camera={camera}
-      viewport={viewport}
-      onRegionChange={onRegionChange}
-      padding={{ ...frame.padding, top: padding.top }}
-      countryCodes={countryCodes}
-      sources={[routeSource]}
-      routeLines={lines}
-      markers={groups
-        .filter(({ anchor }) => isNearViewport(viewport, anchor))
-        .map(createGroupMarker)}
-      isInteractive={isInteractive}
-    />
+    <>
+      <BaseMap
+        camera={camera}
+        viewport={viewport}
+        onRegionChange={onRegionChange}
+        padding={{ ...frame.padding, top: padding.top }}
+        countryCodes={countryCodes}
+        sources={[routeSource]}
+        routeLines={lines}
+        markers={nearbyGroups.map(createGroupMarker)}
+        isInteractive={isInteractive}
+      />
+      {isInteractive && fitRoute && <FitRouteButton padding={padding} onPress={fitRoute} />}
+    </>
   );
 }
 

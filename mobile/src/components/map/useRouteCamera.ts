@@ -23,6 +23,10 @@ interface RouteCamera {
   frame: MapFrame;
   /** Overrides `camera` until the route, the selection or the frame changes. */
   moveCamera: (camera: Camera) => void;
+  /** Shows the whole route. */
+  routeCamera: Camera;
+  /** Keeps the camera from zooming out below `zoom` when `stopId` gets selected. */
+  holdZoom: (stopId: string, zoom: number) => void;
 }
 
 const MOVE_DURATION_MS = 900;
@@ -39,16 +43,22 @@ export function useRouteCamera(options: RouteCameraOptions): RouteCamera {
     () => trimMapFrame(bounds, { size: { width, height }, padding: { left, top, right, bottom } }),
     [bounds, width, height, left, top, right, bottom],
   );
+  const routeCamera = useMemo(() => getRouteCamera(bounds, frame), [bounds, frame]);
+
+  const [heldZoom, setHeldZoom] = useState<{ stopId: string; zoom: number }>();
+  const minZoom =
+    heldZoom && heldZoom.stopId === selectedStop?.id ? heldZoom.zoom : routeCamera.zoom;
   const defaultCamera = useMemo(() => {
-    const routeCamera = getRouteCamera(bounds, frame);
-    const stopCamera = selectedStop && getStopCamera(selectedStop, stops, frame, routeCamera.zoom);
-    return { ...(stopCamera ?? routeCamera), durationMs };
-  }, [bounds, frame, selectedStop, stops, durationMs]);
+    const camera = selectedStop ? getStopCamera(selectedStop, stops, frame, minZoom) : routeCamera;
+    return { ...camera, durationMs };
+  }, [selectedStop, stops, frame, minZoom, routeCamera, durationMs]);
 
   const [override, setOverride] = useState<{ camera: MapCamera; defaultCamera: MapCamera }>();
   return {
     camera: override?.defaultCamera === defaultCamera ? override.camera : defaultCamera,
     frame,
     moveCamera: camera => setOverride({ camera: { ...camera, durationMs }, defaultCamera }),
+    routeCamera,
+    holdZoom: (stopId, zoom) => setHeldZoom({ stopId, zoom }),
   };
 }

@@ -79,7 +79,7 @@ export function fitCamera(points: readonly Coordinates[], options: FitOptions): 
   return fitBounds(getBounds(points.map(projectCoordinates)), options);
 }
 
-/** MapLibre does not zoom out further than the zoom at which the world fills the map's height. */
+/** MapLibre stops zooming out at 0, or earlier if the world no longer fills the map's height. */
 export function getMinMapZoom(size: Size): number {
-  return getZoom(size.height);
+  return Math.max(0, getZoom(size.height));
 }

@@ -37,7 +37,21 @@ export interface Label extends Point {
   rect: Rect;
 }
 
-const SIDES: LabelSide[] = ['right', 'bottom', 'left', 'top'];
+interface LabelPosition {
+  side: LabelSide;
+  /** Moves a label above or below its target to the right, in label widths. */
+  shift?: number;
+}
+
+/** In order of preference. */
+const POSITIONS: LabelPosition[] = [
+  { side: 'right' },
+  { side: 'bottom' },
+  { side: 'left' },
+  { side: 'top' },
+  { side: 'bottom', shift: 0.35 },
+  { side: 'bottom', shift: -0.35 },
+];
 const DIRECTIONS: Record<LabelSide, Point> = {
   right: { x: 1, y: 0 },
   bottom: { x: 0, y: 1 },
@@ -71,7 +85,8 @@ function truncateText(text: string): string {
   return `${prefix.trimEnd()}…`;
 }
 
-function getLabelRect(target: Rect, size: Size, side: LabelSide, frame: Rect): Rect {
+function getLabelRect(target: Rect, size: Size, position: LabelPosition, frame: Rect): Rect {
+  const { side, shift = 0 } = position;
   const { x, y } = getRectCenter(target);
   const offsetX = (target.right - target.left + size.width) / 2 + TARGET_GAP;
   const offsetY = (target.bottom - target.top + size.height) / 2 + TARGET_GAP;
@@ -79,7 +94,7 @@ function getLabelRect(target: Rect, size: Size, side: LabelSide, frame: Rect): R
   if (DIRECTIONS[side].x === 0 && containsRect(frame, target)) {
     // Near the frame's edge, a label above or below its target shifts inward.
     const inset = size.width / 2 + TARGET_GAP;
-    center.x = clamp(x, frame.left + inset, frame.right - inset);
+    center.x = clamp(x + shift * size.width, frame.left + inset, frame.right - inset);
   }
   return getCenteredRect(center, size);
 }
@@ -90,9 +105,9 @@ export function layOutLabel(request: LabelRequest, space: LabelSpace): Label | n
   const text = truncateText(request.text);
   const textWidth = Math.ceil(estimateTextWidth(text, fontSize));
   const size = { width: textWidth + 2 * TEXT_INSET, height: Math.floor(fontSize * 1.5) };
-  const candidates = SIDES.map(side => ({
-    side,
-    rect: getLabelRect(target, size, side, space.frame),
+  const candidates = POSITIONS.map(position => ({
+    side: position.side,
+    rect: getLabelRect(target, size, position, space.frame),
   }))
     .filter(({ rect }) => containsRect(space.frame, rect))
     .filter(({ rect }) => !space.obstacles.some(obstacle => intersectsRect(obstacle, rect)));

@@ -34,6 +34,8 @@ interface MapLabelOptions {
   viewport: Viewport;
   /** The part of the viewport that no other view covers. */
   frame: Rect;
+  /** The parts of `frame` that buttons cover. */
+  controls: readonly Rect[];
   markers: readonly LabelTarget[];
   /** The lines on screen, which labels avoid. */
   segments: readonly Segment[];
@@ -50,12 +52,13 @@ const AREA_PER_PLACE = 13_000;
 
 /** Labels the markers, then the places that fit between them. No label overlaps or repeats another. */
 export function layOutMapLabels(options: MapLabelOptions): MapLabel[] {
-  const { viewport, frame, markers, segments, places } = options;
+  const { viewport, frame, controls, markers, segments, places } = options;
   const labels: MapLabel[] = [];
   const names = new Set<string>();
-  const obstacles = markers.flatMap(({ coordinates, shapes }) =>
+  const markerShapes = markers.flatMap(({ coordinates, shapes }) =>
     shapes.map(shape => translateRect(shape, projectToScreen(viewport, coordinates))),
   );
+  const obstacles = [...controls, ...markerShapes];
   const space = { frame, obstacles, segments };
 
   function addMarkerLabel(marker: LabelTarget, text: string): void {

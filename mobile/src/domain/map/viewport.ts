@@ -5,6 +5,8 @@ import {
   containsPoint,
   expandRect,
   getFrame,
+  getPointDistance,
+  getRectCenter,
   getBoundingRect,
   getCenteredRect,
   type Point,
@@ -51,6 +53,15 @@ export function projectToScreen(viewport: Viewport, coordinates: Coordinates): P
 export function isNearViewport(viewport: Viewport, coordinates: Coordinates): boolean {
   const frame = expandRect(getFrame(viewport), NEARBY_MARGIN);
   return containsPoint(frame, projectToScreen(viewport, coordinates));
+}
+
+/** Whether `viewport` shows about the same area as `camera`. */
+export function showsCamera(viewport: Viewport, { center, zoom }: Camera): boolean {
+  const offset = getPointDistance(
+    projectToScreen(viewport, center),
+    getRectCenter(getFrame(viewport)),
+  );
+  return Math.abs(viewport.zoom - zoom) < 0.5 && offset < viewport.width / 3;
 }
 
 /** A copy of `line`, in world coordinates, for each copy of the world in which it is visible. */

@@ -13,7 +13,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Coordinates } from '../../domain/geo/coordinates';
 import { type MapMarker, type MapSource, type MapViewProps, MAX_MAP_ZOOM } from '../mapView';
 
-const ATTRIBUTION_MARGIN = 8;
+/** Leaves the corner free for a round button. */
+const ATTRIBUTION_MARGIN = { left: 72, bottom: 12 };
 
 function toLngLat({ lat, lon }: Coordinates): LngLat {
   return [lon, lat];
@@ -95,8 +96,8 @@ export function NativeMapView(props: MapViewProps): ReactElement {
       logo={false}
       attribution={typeof mapStyle === 'string'}
       attributionPosition={{
-        left: ATTRIBUTION_MARGIN,
-        bottom: attributionInset + ATTRIBUTION_MARGIN,
+        left: ATTRIBUTION_MARGIN.left,
+        bottom: attributionInset + ATTRIBUTION_MARGIN.bottom,
       }}
       onDidFinishLoadingStyle={() => setIsLoaded(true)}
       onDidFailLoadingMap={() => props.onLoadError?.()}
