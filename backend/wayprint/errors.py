@@ -2,9 +2,10 @@ from enum import StrEnum, auto
 from typing import Any
 
 from apiflask import APIFlask, HTTPError
-from flask import current_app, request
+from flask import Request, current_app, request
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from werkzeug.exceptions import RequestEntityTooLarge
 
 from wayprint.schemas import ResponseSchema
 
@@ -55,6 +56,14 @@ class ApiError(HTTPError):
         self.code = code
 
 
+class SizeCheckedRequest(Request):
+    def on_json_loading_failed(self, e: ValueError | None) -> Any:
+        # Werkzeug truncates a chunked body at the limit instead of refusing it.
+        if len(self.get_data()) == self.max_content_length:
+            raise RequestEntityTooLarge
+        return super().on_json_loading_failed(e)
+
+
 def describe_framework_error(error: HTTPError) -> str:
     if error.status_code == 400:
         return "Request body is malformed"
@@ -88,6 +97,7 @@ def handle_json_recursion(_error: RecursionError) -> ErrorResult:
 
 
 def init_error_handlers(app: APIFlask) -> None:
+    app.request_class = SizeCheckedRequest
     app.error_processor(format_error)
     app.register_error_handler(OperationalError, handle_database_outage)
     app.register_error_handler(PoolTimeoutError, handle_database_outage)

@@ -11,13 +11,17 @@ SIGNING_ALGORITHM = "HS256"
 SESSION_LIFETIME = timedelta(days=365)
 
 
+def load_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().secret_key.get_secret_value(), SIGNING_ALGORITHM)
+
+
 def issue_token(account: Account) -> str:
     session = AuthSession(account_id=account.id, expires_at=datetime.now(UTC) + SESSION_LIFETIME)
     db.session.add(session)
     db.session.commit()
     # No `iat` claim: PyJWT would reject the token on a server whose clock is slightly behind.
     claims = {"sub": str(account.id), "jti": str(session.id), "exp": session.expires_at}
-    return jwt.encode(claims, get_settings().secret_key.get_secret_value(), SIGNING_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(), SIGNING_ALGORITHM)
 
 
 def find_session(token: str) -> AuthSession | None:
@@ -25,7 +29,7 @@ def find_session(token: str) -> AuthSession | None:
     try:
         claims = jwt.decode(
             token,
-            get_settings().secret_key.get_secret_value(),
+            load_signing_key(),
             algorithms=[SIGNING_ALGORITHM],
             options={"require": ["exp", "jti", "sub"]},
         )

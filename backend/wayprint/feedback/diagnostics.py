@@ -1,4 +1,4 @@
-from werkzeug.datastructures import FileStorage
+from werkzeug.datastructures import FileStorage, MultiDict
 from werkzeug.exceptions import RequestEntityTooLarge
 
 from wayprint.errors import ApiError, ErrorCode
@@ -6,7 +6,7 @@ from wayprint.errors import ApiError, ErrorCode
 MAX_DIAGNOSTICS_BYTES = 256 * 1024
 
 
-def read_diagnostics(file: FileStorage) -> str:
+def read_text_file(file: FileStorage) -> str:
     not_text_error = ApiError(
         415, ErrorCode.UNSUPPORTED_MEDIA_TYPE, "diagnostics must be a UTF-8 text file"
     )
@@ -21,3 +21,11 @@ def read_diagnostics(file: FileStorage) -> str:
         return content.decode()
     except UnicodeDecodeError:
         raise not_text_error from None
+
+
+def read_diagnostics(files: MultiDict[str, FileStorage]) -> str | None:
+    if not files:
+        return None
+    if [name for name, _ in files.items(multi=True)] != ["diagnostics"]:
+        raise ApiError(422, ErrorCode.VALIDATION_FAILED, "Only one file, diagnostics, is accepted")
+    return read_text_file(files["diagnostics"])

@@ -37,7 +37,9 @@ def build_mail(feedback: FeedbackMessage) -> Message:
         body=f"Feedback from {author}:\n\n{feedback.text}",
     )
     if feedback.diagnostics:
-        message.attach("diagnostics.txt", "text/plain", feedback.diagnostics.encode())
+        message.attach(
+            "diagnostics.txt", "text/plain; charset=utf-8", feedback.diagnostics.encode()
+        )
     return message
 
 

@@ -38,7 +38,5 @@ def handle_oversize_body(_error: RequestEntityTooLarge) -> ErrorResult:
 @blueprint.doc(responses=[415, 429], security=OPTIONAL_TOKEN_SECURITY)
 def send_feedback(body: FeedbackRequest) -> FeedbackResponse:
     """Store a feedback message and mail it to the operator."""
-    file = request.files.get("diagnostics")
-    diagnostics = None if file is None else read_diagnostics(file)
-    store_feedback(body, diagnostics, find_current_account())
+    store_feedback(body, read_diagnostics(request.files), find_current_account())
     return FeedbackResponse(id=body.id)

@@ -39,6 +39,7 @@ def init_celery(app: Flask, settings: Settings) -> None:
         task_ignore_result=True,
         # A request must not wait for a broker outage; beat enqueues the task again later.
         task_publish_retry=False,
+        broker_transport_options={"max_retries": 0},
         task_time_limit=TASK_TIME_LIMIT_SECONDS,
     )
     celery.set_default()

@@ -1,8 +1,8 @@
 from uuid import UUID
 
 from flask import Flask, request
-from flask_socketio import ConnectionRefusedError as SocketRefusedError
 from flask_socketio import SocketIO, disconnect, join_room
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from sqlalchemy import update
 from sqlalchemy.dialects.postgresql import array
 
@@ -52,7 +52,7 @@ def disconnect_sockets(socket_ids: list[str]) -> None:
 
 def init_sockets(app: Flask, settings: Settings) -> None:
     # Without long polling, a client needs no sticky session to one worker.
-    socketio.init_app(
+    socketio.init_app(  # type: ignore[call-arg]  # The type stubs lack `transports`.
         app,
         async_mode="gevent",
         transports=["websocket"],

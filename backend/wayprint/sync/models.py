@@ -29,6 +29,7 @@ class StoredRecord(Base):
     sequence: Mapped[int] = mapped_column(BigInteger)
     updated_at: Mapped[datetime]
     device_id: Mapped[str] = mapped_column(ByteOrderedText)
+    # The trip whose deletion deletes this record. An award has none: another trip may earn it.
     trip_id: Mapped[str | None] = mapped_column(ByteOrderedText)
     # JSON rather than JSONB: a pull returns the stored text without converting it.
     data: Mapped[dict[str, Any] | None] = mapped_column(JSON(none_as_null=True))

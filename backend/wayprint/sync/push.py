@@ -15,7 +15,7 @@ UPSERT_RECORDS = text("""
     INSERT INTO sync_records AS stored
         (account_id, id, kind, sequence, updated_at, device_id, trip_id, data)
     SELECT :account_id, id, kind, :last_sequence + ordinality, least("updatedAt", :now),
-        :device_id, data ->> 'tripId', data
+        :device_id, CASE WHEN kind <> 'award' THEN data ->> 'tripId' END, data
     FROM ROWS FROM (
         json_to_recordset(:records) AS (id text, kind text, "updatedAt" timestamptz, data json)
     ) WITH ORDINALITY
@@ -26,6 +26,7 @@ UPSERT_RECORDS = text("""
         -- Deleting a trip is final, whatever the timestamps are.
         WHEN stored.kind = 'trip' AND stored.data IS NULL THEN false
         WHEN stored.kind = 'trip' AND excluded.data IS NULL THEN true
+        WHEN excluded.trip_id = ANY(:deleted_trip_ids) THEN false
         -- A repeated request with a future timestamp is clamped to a later time, but is no edit.
         WHEN excluded.updated_at = :now AND excluded.device_id = stored.device_id
             AND excluded.data::text IS NOT DISTINCT FROM stored.data::text THEN false
@@ -52,13 +53,18 @@ def add_to_record_count(account: Account, inserted_count: int) -> None:
 
 
 def upsert_records(
-    account: Account, device_id: str, records: list[SyncRecord], now: datetime
+    account: Account,
+    device_id: str,
+    records: list[SyncRecord],
+    deleted_trip_ids: list[str],
+    now: datetime,
 ) -> PushResult:
     """Store each record that beats its stored version. `account` must be locked."""
     if not records:
         return PushResult(range(0), set())
     parameters = {
         "account_id": account.id,
+        "deleted_trip_ids": deleted_trip_ids,
         "device_id": device_id,
         "last_sequence": account.last_sequence,
         "now": now,

@@ -9,7 +9,7 @@ from wayprint.live.sockets import emit_records_changed
 from wayprint.sync.pull import SerializedRecord, read_page, read_records
 from wayprint.sync.push import upsert_records
 from wayprint.sync.schemas import SyncRequest, SyncResponse
-from wayprint.sync.trip_deletion import cascade_trip_deletions
+from wayprint.sync.trip_deletion import delete_trip_children, find_deleted_trip_ids
 from wayprint.sync.validation import validate_records
 
 
@@ -41,8 +41,9 @@ def exchange_records(account_id: UUID, request: SyncRequest) -> bytes:
     initial_sequence = account.last_sequence
     cursor = parse_cursor(request.cursor, initial_sequence)
     now = get_server_time()
-    push = upsert_records(account, request.device_id, records, now)
-    cascade_trip_deletions(account, request.device_id, records, now)
+    deleted_trip_ids = find_deleted_trip_ids(account, records)
+    push = upsert_records(account, request.device_id, records, deleted_trip_ids, now)
+    delete_trip_children(account, request.device_id, deleted_trip_ids, now)
     account.last_sync_at = now
     winners = read_records(account_id, push.overridden_keys)
     page = read_page(account_id, cursor, push.sequences, winners)

@@ -11,12 +11,11 @@ SELECT_DELETED_TRIP_IDS = text("""
     WHERE account_id = :account_id AND id = ANY(:trip_ids) AND kind = 'trip' AND data IS NULL
 """)
 
-# Awards stay, because another trip may earn them; the phone recomputes them. The join is on
-# ctid, the row's physical address, so that outdated statistics cannot make it quadratic.
+# The join is on ctid, the row's address, so that outdated statistics cannot make it quadratic.
 DELETE_TRIP_CHILDREN = text("""
     WITH children AS (
         SELECT ctid, row_number() OVER () AS ordinality FROM sync_records
-        WHERE account_id = :account_id AND trip_id = ANY(:trip_ids) AND kind <> 'award'
+        WHERE account_id = :account_id AND trip_id = ANY(:trip_ids)
     ), tombstones AS (
         UPDATE sync_records
         SET data = NULL, trip_id = NULL, updated_at = :now, device_id = :device_id,
@@ -37,26 +36,29 @@ def collect_trip_ids(records: list[SyncRecord]) -> set[str]:
     return trip_ids
 
 
-def cascade_trip_deletions(
-    account: Account, device_id: str, records: list[SyncRecord], now: datetime
-) -> None:
-    """Delete the stops, photo links and book of each deleted trip that `records` refer to.
-
-    This covers both a pushed deletion and a later push by a phone that had not seen it.
-    """
+def find_deleted_trip_ids(account: Account, records: list[SyncRecord]) -> list[str]:
+    """Return the trips that `records` delete, and the deleted trips that they refer to."""
     trip_ids = list(collect_trip_ids(records))
     if not trip_ids:
-        return
-    deleted_trip_ids = db.session.scalars(
+        return []
+    stored_ids = db.session.scalars(
         SELECT_DELETED_TRIP_IDS, {"account_id": account.id, "trip_ids": trip_ids}
-    ).all()
-    if not deleted_trip_ids:
+    )
+    pushed_ids = [record.id for record in records if record.kind == "trip" and record.deleted]
+    return [*stored_ids, *pushed_ids]
+
+
+def delete_trip_children(
+    account: Account, device_id: str, trip_ids: list[str], now: datetime
+) -> None:
+    """Turn the stops, photo links and books of `trip_ids` into tombstones."""
+    if not trip_ids:
         return
     parameters = {
         "account_id": account.id,
         "device_id": device_id,
         "last_sequence": account.last_sequence,
         "now": now,
-        "trip_ids": deleted_trip_ids,
+        "trip_ids": trip_ids,
     }
     account.last_sequence += db.session.execute(DELETE_TRIP_CHILDREN, parameters).scalar_one()

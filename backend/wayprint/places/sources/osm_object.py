@@ -4,7 +4,8 @@ from pydantic import BaseModel, Field
 
 from wayprint.places.lookup import PlaceFields, parse_web_url
 
-NUMBER_FIRST_COUNTRY_CODES = {"au", "ca", "fr", "gb", "ie", "in", "nz", "sg", "us", "za"}
+POSTCODE_LAST_COUNTRY_CODES = {"au", "ca", "gb", "ie", "in", "nz", "sg", "us", "za"}
+NUMBER_FIRST_COUNTRY_CODES = {*POSTCODE_LAST_COUNTRY_CODES, "fr"}
 
 
 class OsmObject(BaseModel):
@@ -36,6 +37,7 @@ def format_address(address: Mapping[str, str]) -> str | None:
     town_parts = [address.get("postcode"), town]
     if address.get("country_code") in NUMBER_FIRST_COUNTRY_CODES:
         street_parts.reverse()
+    if address.get("country_code") in POSTCODE_LAST_COUNTRY_CODES:
         town_parts.reverse()
     lines = [street_parts, town_parts, [address.get("country")]]
     return ", ".join(" ".join(filter(None, parts)) for parts in lines if any(parts)) or None
