@@ -5,7 +5,7 @@ import { getCellId, listCellIds } from '../../src/domain/places/grid';
 import type { SourceTown } from './readTowns';
 
 const MUNICIPALITY_RADIUS_KM = 8;
-const MIN_POPULATION_RATIO = 3;
+const MIN_POPULATION_RATIO = 2;
 /** The share of a city's radius that is built up without a break. */
 const CORE_RADIUS_SHARE = 0.35;
 /** Travellers give a well-known city's name to more of its suburbs. */
@@ -32,11 +32,12 @@ function getReachKm(city: SourceTown, town: SourceTown): number {
   if (CITY_STATE_CODES.has(town.countryCode)) {
     return Infinity;
   }
-  if (isInMunicipality && (isMuchLarger || town.isSection || (city.isSeat && !town.isSeat))) {
+  if (isInMunicipality && !town.isSeat && (isMuchLarger || town.isSection || city.isSeat)) {
     return getMaxReachKm(city);
   }
   if (town.isSection) {
-    return city.radiusKm;
+    const isInOtherMunicipality = town.hasMunicipalityCode && city.hasMunicipalityCode;
+    return isInOtherMunicipality ? city.radiusKm * CORE_RADIUS_SHARE : city.radiusKm;
   }
   if (!isInDivision && !isInDivisionOf(city, town)) {
     return -1;

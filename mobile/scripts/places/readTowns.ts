@@ -11,7 +11,7 @@ const WELL_KNOWN_CITIES_PATH = path.join(__dirname, 'wellKnownCities.csv');
 /** GeoNames gives many villages a population of 0. */
 const MIN_POPULATION = 1000;
 const POPULATION_EXPONENT = 0.3;
-const SEAT_WEIGHT_FACTOR = 1.4;
+const SEAT_WEIGHT_FACTOR = 1.2;
 const MIN_RADIUS_KM = 3;
 const RADIUS_KM_PER_ROOT_POPULATION = 0.02;
 /** Elsewhere, the municipality is the third or fourth level of administrative division. */

@@ -6,6 +6,9 @@ import type { Geocoder } from './geocoder';
 import { isOnOpenSea, type LandMask } from './landMask';
 import { createTownIndex, type PackedTowns } from './townIndex';
 
+/** Countries with atolls that are too small for the land mask. */
+const ATOLL_COUNTRY_CODES = new Set(['CK', 'FM', 'KI', 'MH', 'MV', 'PF', 'SC', 'TV']);
+
 export function createGeocoder(packedTowns: PackedTowns, landMask: LandMask): Geocoder {
   const towns = createTownIndex(packedTowns);
   return {
@@ -16,9 +19,10 @@ export function createGeocoder(packedTowns: PackedTowns, landMask: LandMask): Ge
         const { city, isInCity, district } = match;
         return { countryCode, city: city.name, isInCity, district, timeZone: city.timeZone };
       }
+      // The country polygons divide whole seas between their coasts.
+      const isAtSea = !ATOLL_COUNTRY_CODES.has(countryCode ?? '') && isOnOpenSea(point, landMask);
       return {
-        // The country polygons divide whole seas between their coasts.
-        countryCode: isOnOpenSea(point, landMask) ? null : countryCode,
+        countryCode: isAtSea ? null : countryCode,
         city: null,
         isInCity: false,
         district: null,

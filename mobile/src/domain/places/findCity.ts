@@ -16,7 +16,7 @@ export interface CityMatch {
   district: string | null;
 }
 
-export function getTownCost({ town, distanceMeters }: NearbyTown): number {
+function getTownCost({ town, distanceMeters }: NearbyTown): number {
   return (distanceMeters + DISTANCE_BIAS_METERS) / town.weight;
 }
 
@@ -34,9 +34,22 @@ export function findCity(
     ? (INNER_SEARCH_RADIUS_METERS + DISTANCE_BIAS_METERS) / getTownCost(innerMatch)
     : 0;
   const outerTowns = towns.findNear(point, MAX_TOWN_DISTANCE_METERS, minWeight).filter(isInCountry);
-  const match = minBy(innerMatch ? [innerMatch, ...outerTowns] : outerTowns, getTownCost);
+  let match = minBy(innerMatch ? [innerMatch, ...outerTowns] : outerTowns, getTownCost);
   if (!match) {
     return null;
+  }
+
+  const isPointInCity = ({ town, distanceMeters }: NearbyTown): boolean => {
+    const city = towns.getCity(town);
+    return (
+      distanceMeters <= MAX_DISTRICT_DISTANCE_METERS ||
+      getDistanceMeters(point, city) <= city.radiusKm * 1000
+    );
+  };
+  // An outlying district does not extend its city's name into the extent of another city.
+  if (match.town.cityAddress && !isPointInCity(match)) {
+    const allTowns = towns.findNear(point, MAX_TOWN_DISTANCE_METERS).filter(isInCountry);
+    match = minBy(allTowns.filter(isPointInCity), getTownCost) ?? match;
   }
 
   const city = towns.getCity(match.town);
@@ -46,9 +59,7 @@ export function findCity(
   )?.town;
   return {
     city,
-    isInCity:
-      match.distanceMeters <= MAX_DISTRICT_DISTANCE_METERS ||
-      getDistanceMeters(point, city) <= city.radiusKm * 1000,
+    isInCity: isPointInCity(match),
     district: district && district.name !== city.name ? district.name : null,
   };
 }

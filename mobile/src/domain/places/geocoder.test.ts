@@ -51,6 +51,7 @@ describe('city', () => {
     ['Paris', 48.858, 2.294],
     ['Tokyo', 35.659, 139.745],
     ['Kyoto', 35.017, 135.671],
+    ['Lisbon', 38.692, -9.216],
     ['Hong Kong', 22.295, 114.172],
   ])('is %s in one of its districts', async (city, lat, lon) => {
     expect(await geocode(lat, lon)).toMatchObject({ city, isInCity: true });

@@ -17,7 +17,7 @@ const MOVE_OVERLAP_DAYS = 7;
 const OCCASION_SPACING_DAYS = 7;
 const RECURRENCE_WINDOW_DAYS = 300;
 const MAX_REQUIRED_OCCASION_COUNT = 12;
-const MIN_RETURN_RATE = 0.6;
+const MIN_RETURN_RATE = { fewPhotosPerDay: 0.6, manyPhotosPerDay: 0.85 };
 const MAX_EVERYDAY_PHOTOS_PER_DAY = 4;
 
 export interface Home extends Coordinates {
@@ -77,17 +77,21 @@ function listOccasionDays(sightings: Sighting[]): number[] {
   return days;
 }
 
+function hasFewPhotosPerDay(sightings: Sighting[]): boolean {
+  const days = Object.values(groupBy(sightings, ({ day }) => day));
+  return medianBy(days, countPhotos) <= MAX_EVERYDAY_PHOTOS_PER_DAY;
+}
+
 /**
  * In a library without home photos, the best area is only a destination. A home recurs, and
  * needs half the occasions when the traveller returned to it, and half again for few photos a day.
  */
 function isRecurringHome(visits: Sighting[][]): boolean {
   const sightings = visits.flat();
-  const photosPerDay = medianBy(Object.values(groupBy(sightings, ({ day }) => day)), countPhotos);
   const requiredCount =
     MAX_REQUIRED_OCCASION_COUNT /
     (visits.length > 1 ? 2 : 1) /
-    (photosPerDay <= MAX_EVERYDAY_PHOTOS_PER_DAY ? 2 : 1);
+    (hasFewPhotosPerDay(sightings) ? 2 : 1);
   return getMinSpan(listOccasionDays(sightings), requiredCount) <= RECURRENCE_WINDOW_DAYS;
 }
 
@@ -103,7 +107,10 @@ function isBaseOfJourneys(visits: Sighting[][], absences: Sighting[][]): boolean
       journey =>
         countPhotoDays(journey) > 1 && journey[0].day >= startDay && journey[0].day <= endDay,
     );
-  return visits.length >= journeys.length * MIN_RETURN_RATE;
+  const minReturnRate = hasFewPhotosPerDay(visits.flat())
+    ? MIN_RETURN_RATE.fewPhotosPerDay
+    : MIN_RETURN_RATE.manyPhotosPerDay;
+  return visits.length >= journeys.length * minReturnRate;
 }
 
 function createHome(sightings: Sighting[]): Home {
