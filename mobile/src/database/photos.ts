@@ -1,7 +1,7 @@
 import type { PhotoLink } from '../domain/trips/photoLinks';
 import type { Photo } from '../domain/trips/tripSummary';
 import { splitIntoBatches } from './batches';
-import { saveRecords } from './records';
+import { saveScannedRecords } from './records';
 import type { Database, LocalAssetRow } from './schema';
 
 function getPhotos(
@@ -36,7 +36,7 @@ export async function saveLocalAssets(database: Database, rows: LocalAssetRow[])
 
 /** Saves links that were just made from this phone's own assets. */
 export async function savePhotoLinks(database: Database, links: PhotoLink[]): Promise<void> {
-  await saveRecords(database, 'tripPhoto', links);
+  await saveScannedRecords(database, 'tripPhoto', links);
   await saveLocalAssets(
     database,
     links.map(({ id, assetId, uri }) => ({ photoId: id, assetId, uri, isMissing: false })),
