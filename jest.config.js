@@ -25,6 +25,7 @@ const ESM_PACKAGES = [
   'png-js',
   'brotli',
   'dfa',
+  'get-port',
   'unicode-[^/]*',
 ];
 
