@@ -1,0 +1,132 @@
+import Slider from '@react-native-community/slider';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '../../components/AppText';
+import { Icon, type IconGlyph } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Touchable } from '../../components/Touchable';
+import { formatNumber } from '../../domain/format';
+import { useRootNavigation } from '../../navigation/routes';
+import { MIN_TOUCH_TARGET, useTheme } from '../../theme';
+import { CARD_MARGIN } from './useBlogLayout';
+
+const MAX_ONE_LINE_PHOTO_COUNT = 999;
+
+interface StepButtonProps {
+  icon: IconGlyph;
+  label: string;
+  isDisabled: boolean;
+  onPress: () => void;
+}
+
+function StepButton({ icon, label, isDisabled, onPress }: StepButtonProps): ReactElement {
+  return (
+    <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} style={styles.step}>
+      <View style={isDisabled && styles.disabled}>
+        <Icon glyph={icon} color="onPhoto" />
+      </View>
+    </Touchable>
+  );
+}
+
+interface BlogHeaderProps {
+  index: number;
+  photoCount: number;
+  /** Undefined until the photo is loaded. */
+  dayNumber: number | undefined;
+  menu: ReactNode;
+  onIndexChange: (index: number) => void;
+  onScrubbingChange: (isScrubbing: boolean) => void;
+}
+
+export function BlogHeader(props: BlogHeaderProps): ReactElement {
+  const { index, photoCount, dayNumber, menu, onIndexChange, onScrubbingChange } = props;
+  const { colors } = useTheme();
+  const navigation = useRootNavigation();
+  const insets = useSafeAreaInsets();
+  const position = `${formatNumber(index + 1)} of ${formatNumber(photoCount)}`;
+  const separator = photoCount > MAX_ONE_LINE_PHOTO_COUNT ? '\n' : ' · ';
+  return (
+    <View style={[styles.header, { top: insets.top }]}>
+      {photoCount > 1 && (
+        // With a `step`, the slider would allocate an entry per photo on every render.
+        <Slider
+          aria-label="Position in the trip"
+          aria-valuemin={1}
+          aria-valuemax={photoCount}
+          aria-valuenow={index + 1}
+          aria-valuetext={position}
+          minimumValue={1}
+          maximumValue={photoCount}
+          value={index + 1}
+          tapToSeek
+          thumbSize={12}
+          thumbTintColor={colors.onPhoto}
+          minimumTrackTintColor={colors.onPhoto}
+          maximumTrackTintColor={colors.textMuted}
+          onSlidingStart={() => onScrubbingChange(true)}
+          onValueChange={value => onIndexChange(Math.round(value) - 1)}
+          onSlidingComplete={() => onScrubbingChange(false)}
+          style={styles.scrubber}
+        />
+      )}
+      <View style={styles.row}>
+        <IconButton icon={X} label="Close" onPress={() => navigation.goBack()} />
+        <View style={styles.stepper}>
+          <StepButton
+            icon={ChevronLeft}
+            label="Previous photo"
+            isDisabled={index === 0}
+            onPress={() => onIndexChange(index - 1)}
+          />
+          <AppText
+            aria-live="polite"
+            variant="mono"
+            color="onPhoto"
+            align="center"
+            maxFontSizeMultiplier={1.3}
+            style={styles.counter}>
+            {dayNumber !== undefined && `day ${dayNumber}${separator}`}
+            {position}
+          </AppText>
+          <StepButton
+            icon={ChevronRight}
+            label="Next photo"
+            isDisabled={index === photoCount - 1}
+            onPress={() => onIndexChange(index + 1)}
+          />
+        </View>
+        <View style={styles.menu}>{menu}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    position: 'absolute',
+    left: CARD_MARGIN,
+    right: CARD_MARGIN,
+    minHeight: 2 * MIN_TOUCH_TARGET,
+    justifyContent: 'flex-end',
+    marginTop: -10,
+  },
+  scrubber: { height: MIN_TOUCH_TARGET },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  // A fixed width keeps the buttons under the finger while the counter grows.
+  stepper: { width: 232, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
+  step: {
+    width: MIN_TOUCH_TARGET,
+    height: MIN_TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  disabled: { opacity: 0.3 },
+  counter: { flex: 1, marginHorizontal: -8, pointerEvents: 'none' },
+  menu: { width: MIN_TOUCH_TARGET },
+});

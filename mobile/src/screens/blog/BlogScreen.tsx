@@ -1,0 +1,71 @@
+import { useIsFocused } from '@react-navigation/native';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import type { ReactElement } from 'react';
+import { StatusBar, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryFallback } from '../../components/QueryFallback';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { TripLoader } from '../../components/TripLoader';
+import type { TripDetail } from '../../domain/trips/tripSummary';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import type { StackScreenProps } from '../../navigation/routes';
+import { useGetBlogStartIndexQuery } from '../../store/blogApi';
+import { createThemedStyles, ThemeProvider } from '../../theme';
+import { BlogViewer } from './BlogViewer';
+
+type ScreenProps = StackScreenProps<'Blog'>;
+
+function TripBlog({ trip, stops, route, navigation }: TripDetail & ScreenProps): ReactElement {
+  const styles = useStyles();
+  const { size, onLayout } = useLayoutSize();
+  const startIndexQuery = useGetBlogStartIndexQuery(route.params);
+  const startIndex = startIndexQuery.currentData;
+  const header = <ScreenHeader title="Blog" variant="modal" />;
+
+  if (trip.photoCount === 0) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon={ImageOff}
+          title="No photos to show"
+          message="This trip’s photos are hidden, or are no longer in your library.">
+          <Button
+            label="Edit trip"
+            onPress={() => navigation.navigate('EditTrip', { tripId: trip.id })}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  if (startIndex === undefined) {
+    return (
+      <Screen header={header}>
+        <QueryFallback query={startIndexQuery} skeletonHeights={[340, 128]} />
+      </Screen>
+    );
+  }
+  return (
+    <View testID="blog" onLayout={onLayout} style={styles.screen}>
+      {size && <BlogViewer trip={trip} stops={stops} startIndex={startIndex} size={size} />}
+    </View>
+  );
+}
+
+export function BlogScreen(props: ScreenProps): ReactElement {
+  const isFocused = useIsFocused();
+  return (
+    <ThemeProvider scheme="dark">
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <TripLoader tripId={props.route.params.tripId} title="Blog">
+        {detail => <TripBlog {...detail} {...props} />}
+      </TripLoader>
+    </ThemeProvider>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.scrim },
+}));

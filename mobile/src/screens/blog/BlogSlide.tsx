@@ -1,0 +1,62 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { BlogPhoto } from '../../domain/blog/blogPage';
+import { BlogVideo } from './BlogVideo';
+import { BlurredBackdrop } from './BlurredBackdrop';
+import { UnavailablePhoto } from './UnavailablePhoto';
+import type { BlogLayout } from './useBlogLayout';
+import { useBlogPhoto } from './useBlogPhoto';
+import type { MediaProps } from './useMediaState';
+import { ZoomablePhoto } from './ZoomablePhoto';
+
+interface BlogSlideProps extends MediaProps {
+  tripId: string;
+  index: number;
+  layout: BlogLayout;
+  isCurrent: boolean;
+}
+
+function SlideContent(props: BlogSlideProps & { photo: BlogPhoto }): ReactElement {
+  const { photo, layout, isCurrent, media, onMediaAction } = props;
+  const { uri } = photo;
+  if (uri === null || media.failedUris.includes(uri)) {
+    return <UnavailablePhoto photo={photo} />;
+  }
+  const reportFailure = (): void => onMediaAction({ type: 'fail', uri });
+  return photo.isVideo ? (
+    <BlogVideo
+      uri={uri}
+      label={`Video of ${photo.stop.name}`}
+      isCurrent={isCurrent}
+      isPaused={media.pausedUri === uri}
+      isMuted={media.isMuted}
+      onError={reportFailure}
+    />
+  ) : (
+    <ZoomablePhoto
+      uri={uri}
+      label={`Photo of ${photo.stop.name}`}
+      pixelSize={photo}
+      frame={layout.photoFrame}
+      isZoomed={media.zoomedUri === uri}
+      onZoomChange={isZoomed => onMediaAction({ type: 'zoom', uri: isZoomed ? uri : null })}
+      onError={reportFailure}
+    />
+  );
+}
+
+export const BlogSlide = memo(function BlogSlide(props: BlogSlideProps): ReactElement | null {
+  const { photo } = useBlogPhoto(props.tripId, props.index);
+  if (!photo) {
+    return null;
+  }
+  return (
+    <>
+      {photo.uri !== null && <BlurredBackdrop uri={photo.uri} size={props.layout.screen} />}
+      <View style={props.layout.photoFrame}>
+        <SlideContent photo={photo} {...props} />
+      </View>
+    </>
+  );
+});

@@ -1,0 +1,4 @@
+// PLACEHOLDER: the owner replaces this file.
+export function PinCardScreen(): null {
+  return null;
+}
