@@ -1,5 +1,6 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
 
+import { createBorderIndex, type PackedBorders } from './borderIndex';
 import { findCity } from './findCity';
 import { findCountryCode } from './findCountryCode';
 import type { Geocoder } from './geocoder';
@@ -9,18 +10,26 @@ import { createTownIndex, type PackedTowns } from './townIndex';
 /** Countries with atolls that are too small for the land mask. */
 const ATOLL_COUNTRY_CODES = new Set(['CK', 'FM', 'KI', 'MH', 'MV', 'PF', 'SC', 'TV']);
 
-export function createGeocoder(packedTowns: PackedTowns, landMask: LandMask): Geocoder {
-  const towns = createTownIndex(packedTowns);
+export interface PackedGeography {
+  towns: PackedTowns;
+  borders: PackedBorders;
+  landMask: LandMask;
+}
+
+export function createGeocoder(geography: PackedGeography): Geocoder {
+  const towns = createTownIndex(geography.towns);
+  const borders = createBorderIndex(geography.borders);
   return {
     geocode(point) {
-      const countryCode = findCountryCode(point, towns);
+      const countryCode = findCountryCode(point, borders, towns);
       const match = countryCode && findCity(point, countryCode, towns);
       if (match) {
         const { city, isInCity, district } = match;
         return { countryCode, city: city.name, isInCity, district, timeZone: city.timeZone };
       }
       // The country polygons divide whole seas between their coasts.
-      const isAtSea = !ATOLL_COUNTRY_CODES.has(countryCode ?? '') && isOnOpenSea(point, landMask);
+      const isAtSea =
+        !ATOLL_COUNTRY_CODES.has(countryCode ?? '') && isOnOpenSea(point, geography.landMask);
       return {
         countryCode: isAtSea ? null : countryCode,
         city: null,

@@ -1,4 +1,5 @@
 import type { Coordinates } from '../geo/coordinates';
+import { createGeocoder } from './createGeocoder';
 
 export interface Place {
   /** ISO 3166-1 alpha-2, at territory level. Null on the open sea. */
@@ -19,11 +20,7 @@ let geocoder: Geocoder | undefined;
 
 /** Loads the towns and the country polygons on first use, which keeps them out of app start. */
 export async function loadGeocoder(): Promise<Geocoder> {
-  const [{ createGeocoder }, towns, landMask] = await Promise.all([
-    import('./createGeocoder'),
-    import('../../generated/towns.json'),
-    import('../../generated/landMask.json'),
-  ]);
-  geocoder ??= createGeocoder(towns.default, landMask.default);
+  const { default: geography } = await import('../../generated/geography.json');
+  geocoder ??= createGeocoder(geography);
   return geocoder;
 }

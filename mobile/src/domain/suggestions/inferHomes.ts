@@ -13,6 +13,8 @@ import {
 
 /** A move must explain 8 weeks with photos, and a stay that ends back at home twice that. */
 const MOVE_PENALTY_WEEKS = 7.6;
+/** A week with this many photos looks like a holiday, and is weaker evidence of a home. */
+const BUSY_WEEK = { minPhotoCount: 30, weight: 0.6 };
 const MOVE_OVERLAP_DAYS = 7;
 const OCCASION_SPACING_DAYS = 7;
 const RECURRENCE_WINDOW_DAYS = 300;
@@ -48,7 +50,9 @@ function findLastResidence(weeks: Sighting[][], getAreaId: AreaLookup): Residenc
   let best: ScoredResidence = { score: 0 };
   weeks.forEach((week, weekIndex) => {
     const { residence: previous, score: previousScore } = best;
-    for (const areaId of new Set(week.map(getAreaId))) {
+    for (const areaSightings of Object.values(groupBy(week, getAreaId))) {
+      const areaId = getAreaId(areaSightings[0]);
+      const weight = countPhotos(areaSightings) > BUSY_WEEK.minPhotoCount ? BUSY_WEEK.weight : 1;
       const stay = bestByAreaId.get(areaId) ?? {
         residence: { areaId, firstWeekIndex: 0 },
         score: 0,
@@ -58,7 +62,7 @@ function findLastResidence(weeks: Sighting[][], getAreaId: AreaLookup): Residenc
         score: previousScore - MOVE_PENALTY_WEEKS,
       };
       const { residence, score } = move.score > stay.score ? move : stay;
-      const extended = { residence, score: score + 1 };
+      const extended = { residence, score: score + weight };
       bestByAreaId.set(areaId, extended);
       best = extended.score > best.score ? extended : best;
     }
