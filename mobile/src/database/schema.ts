@@ -78,6 +78,27 @@ export interface TripJobRow {
   type: 'refresh' | 'resolvePhotos';
 }
 
+/** An asset in a trip's dates that no link named by id, so its file was opened for its location. */
+export interface InspectedAssetRow {
+  tripId: string;
+  assetId: string;
+  takenAt: Timestamp;
+  /** Null, like `lon`, for an asset without a valid location. */
+  lat: number | null;
+  lon: number | null;
+  /** The traveller has answered the offer to add it. */
+  isDismissed: boolean;
+}
+
+/** A stop on the route, with what the trip's own totals and visits need from its photos. */
+export interface StopTotalsRow extends StopTotals {
+  tripId: string;
+  stopId: string;
+  coverCandidateCount: Generated<number>;
+  /** The stop's `Visit[]`. Only SQL reads it. */
+  visitsJson: Generated<string>;
+}
+
 export interface Schema {
   // Synced records
   trips: RecordRow<'trip'>;
@@ -93,11 +114,12 @@ export interface Schema {
   archivedRecords: ArchivedRecordRow;
   deviceState: DeviceStateRow;
   localAssets: LocalAssetRow;
+  inspectedAssets: InspectedAssetRow;
   tripJobs: TripJobRow;
 
   // Derived by refreshTrip
   tripTotals: TripTotals & { tripId: string };
-  stopTotals: StopTotals & { tripId: string; stopId: string };
+  stopTotals: StopTotalsRow;
   visits: VisitRow;
 
   // Views

@@ -65,6 +65,11 @@ const LOCAL_TABLES = [
     photoId text primary key references tripPhotos (id) on delete cascade,
     assetId text not null, uri text, isMissing integer not null
   ) without rowid`,
+  `create table inspectedAssets (
+    tripId text not null references trips (id) on delete cascade, assetId text not null,
+    takenAt integer not null, lat real, lon real, isDismissed integer not null,
+    primary key (tripId, assetId)
+  ) without rowid`,
 ];
 
 const DERIVED_TABLES = [
@@ -75,7 +80,8 @@ const DERIVED_TABLES = [
   )`,
   `create table stopTotals (
     stopId text primary key, tripId text not null references trips (id) on delete cascade,
-    number integer not null, photoCount integer not null, previewPhotos text not null
+    number integer not null, photoCount integer not null, previewPhotos text not null,
+    coverCandidateCount integer not null default 0, visitsJson text not null default '[]'
   )`,
   'create index stopTotalsByTrip on stopTotals (tripId, number)',
   `create table visits (
