@@ -12,7 +12,7 @@ interface FlagProps {
   size: number;
 }
 
-async function loadFlags(): Promise<Record<string, string | undefined>> {
+export async function loadFlags(): Promise<Record<string, string | undefined>> {
   return (await import('../generated/flags.json')).default;
 }
 
