@@ -12,14 +12,12 @@ import { writeDataModule } from './places/writeDataModule';
 const towns = readTowns();
 const countries = listCountries(towns);
 const landmarks = readLandmarks(countries);
-const geography = {
-  towns: packTowns(towns, assignDistricts(towns)),
-  borders: packBorders(),
-  landMask: createLandMask([...towns, ...landmarks]),
-};
-const cities = listWellKnownCities(towns, createGeocoder(geography));
+const packedTowns = packTowns(towns, assignDistricts(towns));
+const territories = { borders: packBorders(), landMask: createLandMask([...towns, ...landmarks]) };
+const cities = listWellKnownCities(towns, createGeocoder(packedTowns, territories));
 
-writeDataModule('geography', geography, { module: 'createGeocoder', type: 'PackedGeography' });
+writeDataModule('towns', packedTowns, { module: 'townIndex', type: 'PackedTowns' });
+writeDataModule('territories', territories, { module: 'createGeocoder', type: 'Territories' });
 writeDataModule('countries', countries, { module: 'countries', type: 'Country[]' });
 writeDataModule('landmarks', landmarks, { module: 'landmarkIndex', type: 'Landmark[]' });
 writeDataModule('wellKnownCities', cities, { module: 'wellKnownCities', type: 'WellKnownCity[]' });

@@ -45,5 +45,7 @@ export function packTowns(towns: Town[], citiesByDistrict: ReadonlyMap<Town, Tow
     .map(Number)
     .sort((a, b) => a - b);
   const cells = cellIds.map(cellId => stringifyAsAscii(townsByCellId[cellId].map(packTown)));
-  return { zones, cellIds, cells };
+  const cellOffsets = [0];
+  cells.forEach((cell, index) => cellOffsets.push(cellOffsets[index] + cell.length));
+  return { zones, cellIds, cellOffsets, text: cells.join('') };
 }

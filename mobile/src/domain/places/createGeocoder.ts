@@ -10,15 +10,14 @@ import { createTownIndex, type PackedTowns } from './townIndex';
 /** Countries with atolls that are too small for the land mask. */
 const ATOLL_COUNTRY_CODES = new Set(['CK', 'FM', 'KI', 'MH', 'MV', 'PF', 'SC', 'TV']);
 
-export interface PackedGeography {
-  towns: PackedTowns;
+export interface Territories {
   borders: PackedBorders;
   landMask: LandMask;
 }
 
-export function createGeocoder(geography: PackedGeography): Geocoder {
-  const towns = createTownIndex(geography.towns);
-  const borders = createBorderIndex(geography.borders);
+export function createGeocoder(packedTowns: PackedTowns, territories: Territories): Geocoder {
+  const towns = createTownIndex(packedTowns);
+  const borders = createBorderIndex(territories.borders);
   return {
     geocode(point) {
       const countryCode = findCountryCode(point, borders, towns);
@@ -29,7 +28,7 @@ export function createGeocoder(geography: PackedGeography): Geocoder {
       }
       // The country polygons divide whole seas between their coasts.
       const isAtSea =
-        !ATOLL_COUNTRY_CODES.has(countryCode ?? '') && isOnOpenSea(point, geography.landMask);
+        !ATOLL_COUNTRY_CODES.has(countryCode ?? '') && isOnOpenSea(point, territories.landMask);
       return {
         countryCode: isAtSea ? null : countryCode,
         city: null,

@@ -20,7 +20,10 @@ let geocoder: Geocoder | undefined;
 
 /** Loads the towns and the country polygons on first use, which keeps them out of app start. */
 export async function loadGeocoder(): Promise<Geocoder> {
-  const { default: geography } = await import('../../generated/geography.json');
-  geocoder ??= createGeocoder(geography);
+  const [towns, territories] = await Promise.all([
+    import('../../generated/towns.json'),
+    import('../../generated/territories.json'),
+  ]);
+  geocoder ??= createGeocoder(towns.default, territories.default);
   return geocoder;
 }

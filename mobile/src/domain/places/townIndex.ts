@@ -30,13 +30,15 @@ export type PackedTown = [
 
 export interface PackedTowns {
   zones: Pick<Town, 'countryCode' | 'timeZone'>[];
-  /** Ascending. Hermes loads two arrays far faster than one object with as many keys. */
+  /** Ascending. */
   cellIds: number[];
+  /** Where each of `cellIds` begins in `text`, followed by the length of `text`. */
+  cellOffsets: number[];
   /**
-   * For each of `cellIds`, its `PackedTown[]` in descending weight. It is JSON text, so that a
-   * trip parses only the cells that it visits.
+   * The JSON of each cell's `PackedTown[]`, in descending weight. Hermes loads one string far
+   * faster than many values, and a trip parses only the cells that it visits.
    */
-  cells: string[];
+  text: string;
 }
 
 export interface NearbyTown {
@@ -50,7 +52,7 @@ export interface TownIndex {
   getCity(town: Town): Town;
 }
 
-export function createTownIndex({ zones, cellIds, cells }: PackedTowns): TownIndex {
+export function createTownIndex({ zones, cellIds, cellOffsets, text }: PackedTowns): TownIndex {
   const townsByCellId = new Map<number, Town[]>();
 
   function unpackTown([
@@ -70,7 +72,8 @@ export function createTownIndex({ zones, cellIds, cells }: PackedTowns): TownInd
     let towns = townsByCellId.get(cellId);
     if (!towns) {
       const index = sortedIndexOf(cellIds, cellId);
-      towns = index < 0 ? [] : (JSON.parse(cells[index]) as PackedTown[]).map(unpackTown);
+      const json = index < 0 ? '[]' : text.slice(cellOffsets[index], cellOffsets[index + 1]);
+      towns = (JSON.parse(json) as PackedTown[]).map(unpackTown);
       townsByCellId.set(cellId, towns);
     }
     return towns;

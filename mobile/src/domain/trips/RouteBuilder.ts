@@ -6,7 +6,7 @@ import { describeStop } from './describeStop';
 import { countOutliersAt, MAX_OUTLIER_RUN_LENGTH } from './outliers';
 import { isTagged, toPhotoDraft } from './photoDraft';
 import type { PhotoDraft, RouteDraft, StopDraft } from './routeDraft';
-import { findTransitClusters } from './transit';
+import { findOverflownStops, hasAirbornePhotos } from './transit';
 import { countUntaggedInDates, createDateFilter } from './tripDates';
 
 /** Builds a route from batches of assets, clustering each photo and naming each stop once. */
@@ -44,10 +44,10 @@ export class RouteBuilder {
 
   /** The stops that are complete so far. */
   getRoute(): RouteDraft {
-    const transitStops = findTransitClusters(this.allStops);
+    const overflownStops = new Set(findOverflownStops(this.allStops));
     return {
       stops: this.stopsInDates.map(stop =>
-        transitStops.has(stop) ? this.createStop(stop, { inTransit: true }) : stop,
+        overflownStops.has(stop) ? this.createStop(stop, { inTransit: true }) : stop,
       ),
       skippedCount: countUntaggedInDates(this.untaggedTimes, this.dates, this.allStops),
     };
@@ -95,7 +95,9 @@ export class RouteBuilder {
     if (!this.openCluster) {
       return;
     }
-    const stop = this.createStop(this.openCluster, { inTransit: false });
+    const stop = this.createStop(this.openCluster, {
+      inTransit: hasAirbornePhotos(this.openCluster),
+    });
     this.allStops.push(stop);
     if (this.isOpenClusterInDates) {
       this.stopsInDates.push(stop);

@@ -22,7 +22,7 @@ function hasMotionData({ altitudeMeters, speedMetersPerSecond = -1 }: AssetLocat
   return altitudeMeters !== undefined && speedMetersPerSecond >= 0;
 }
 
-function hasAirbornePhotos({ photos }: Cluster): boolean {
+export function hasAirbornePhotos({ photos }: Cluster): boolean {
   return (
     photos.some(({ asset }) => isAirborne(asset.location)) &&
     photos.every(({ asset }) => isAirborne(asset.location) || !hasMotionData(asset.location))
@@ -51,8 +51,4 @@ export function findOverflownStops<T extends Omit<Cluster, 'photos'>>(stops: rea
     }
   }
   return runs.flat();
-}
-
-export function findTransitClusters(clusters: readonly Cluster[]): Set<Cluster> {
-  return new Set([...clusters.filter(hasAirbornePhotos), ...findOverflownStops(clusters)]);
 }

@@ -28,6 +28,14 @@ function isInRange(
   return wallClockTime >= wallClockRange.startTime && wallClockTime <= wallClockRange.endTime;
 }
 
+/** True for all but the first and last day or so, which spares most items a time zone lookup. */
+function isInRangeEverywhere(wallClockRange: TimeRange, timestamp: Timestamp): boolean {
+  return (
+    isInRange(wallClockRange, timestamp, MIN_UTC_OFFSET_MINUTES) &&
+    isInRange(wallClockRange, timestamp, MAX_UTC_OFFSET_MINUTES)
+  );
+}
+
 /** Every instant that lies within `dates` in some time zone. */
 export function getScanRange(dates: DateRange): TimeRange {
   const { startTime, endTime } = toWallClockRange(dates);
@@ -46,10 +54,7 @@ export function createDateFilter(
   let lastLookup: { point: TimedPoint; timeZone: string } | undefined;
 
   return photo => {
-    const isInRangeEverywhere =
-      isInRange(range, photo.takenAt, MIN_UTC_OFFSET_MINUTES) &&
-      isInRange(range, photo.takenAt, MAX_UTC_OFFSET_MINUTES);
-    if (isInRangeEverywhere) {
+    if (isInRangeEverywhere(range, photo.takenAt)) {
       return true;
     }
     if (!lastLookup || getDistanceMeters(lastLookup.point, photo) > MAX_STOP_RADIUS_METERS) {
@@ -81,7 +86,9 @@ export function countUntaggedInDates(
   stops: readonly TimedStop[],
 ): number {
   const range = toWallClockRange(dates);
-  return captureTimes.filter(time =>
-    isInRange(range, time, getNearestUtcOffsetMinutes(stops, time)),
+  return captureTimes.filter(
+    time =>
+      isInRangeEverywhere(range, time) ||
+      isInRange(range, time, getNearestUtcOffsetMinutes(stops, time)),
   ).length;
 }
