@@ -30,6 +30,7 @@ import { FindTripsScreen } from '../screens/trips/find/FindTripsScreen';
 import { NewTripScreen } from '../screens/trips/new/NewTripScreen';
 import { RouteReplayScreen } from '../screens/trips/replay/RouteReplayScreen';
 import { ShowOnTvScreen } from '../screens/tv/ShowOnTvScreen';
+import { PinLockScreen } from '../screens/world/PinLockScreen';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -65,6 +66,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Blog" component={BlogScreen} options={FULL_SCREEN_OPTIONS} />
       <Stack.Screen name="PlaceCard" component={PlaceCardScreen} />
       <Stack.Screen name="PinCard" component={PinCardScreen} />
+      <Stack.Screen name="PinLock" component={PinLockScreen} />
       <Stack.Screen name="ShareTrip" component={ShareTripScreen} />
       <Stack.Screen name="BookEditor" component={BookEditorScreen} />
       <Stack.Screen name="Postcard" component={PostcardScreen} />

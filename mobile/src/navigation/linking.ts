@@ -20,6 +20,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       Blog: 'trips/:tripId/blog',
       PlaceCard: 'places/:stopId',
       PinCard: 'pins/:pinId',
+      PinLock: 'pro/pins',
       ShareTrip: 'trips/:tripId/share',
       BookEditor: 'trips/:tripId/book',
       Postcard: 'trips/:tripId/postcard',

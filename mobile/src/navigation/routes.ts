@@ -34,6 +34,7 @@ export type RootStackParamList = {
   Blog: { tripId: string; stopId?: string; photoId?: string };
   PlaceCard: { stopId: string };
   PinCard: { pinId: string };
+  PinLock: undefined;
   /** Starts with only `photoId` selected, or else with photos from across the trip. */
   ShareTrip: { tripId: string; photoId?: string };
 
