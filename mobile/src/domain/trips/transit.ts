@@ -52,3 +52,7 @@ export function findOverflownStops<T extends Omit<Cluster, 'photos'>>(stops: rea
   }
   return runs.flat();
 }
+
+export function findTransitClusters(clusters: readonly Cluster[]): Set<Cluster> {
+  return new Set([...clusters.filter(hasAirbornePhotos), ...findOverflownStops(clusters)]);
+}
