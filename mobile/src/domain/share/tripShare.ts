@@ -18,18 +18,11 @@ export interface TripShare extends TripDetail {
   distanceUnit: DistanceUnit;
 }
 
-/** One line per caption, and one for each place that has none. */
-function listPlaces(photos: PrintPhoto[]): string[] {
-  return uniq(photos.map(photo => photo.stopName)).flatMap(stopName => {
-    const stopPhotos = photos.filter(photo => photo.stopName === stopName);
-    const captions = uniq(compact(stopPhotos.map(photo => photo.caption)));
-    return captions.length > 0 ? captions.map(caption => `${stopName}: ${caption}`) : stopName;
-  });
-}
-
 function describeDay(date: CalendarDate, photos: PrintPhoto[], startDate: CalendarDate): string {
   const heading = `Day ${getDayNumber(startDate, date)} · ${formatDate(date, 'EEE d MMM')}`;
-  return [heading, ...listPlaces(photos)].join('\n');
+  const route = uniq(photos.map(photo => photo.stopName)).join(' → ');
+  const captions = uniq(compact(photos.map(photo => photo.caption)));
+  return [heading, route, ...captions.map(caption => `“${caption}”`)].join('\n');
 }
 
 /** Always ends with `storeUrl`. */

@@ -101,9 +101,10 @@ export function PhotoDetails(props: PhotoDetailsProps): ReactElement {
 const useStyles = createThemedStyles(colors => ({
   card: {
     paddingTop: CARD_PADDING,
-    paddingLeft: spacing.lg,
-    paddingRight: CARD_PADDING,
+    paddingHorizontal: CARD_PADDING,
+    borderWidth: 1,
     borderRadius: radii.card + spacing.xs,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },

@@ -1,6 +1,12 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, {
+  interpolate,
+  useAnimatedRef,
+  useAnimatedStyle,
+  useScrollOffset,
+} from 'react-native-reanimated';
 
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
@@ -8,11 +14,12 @@ import { Screen, useBottomClearance } from '../../components/Screen';
 import { Title } from '../../components/Title';
 import type { Size } from '../../domain/map/plane';
 import { useRootNavigation } from '../../navigation/routes';
-import { createThemedStyles, radii, shadows, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 
 const HERO_MARGIN = spacing.md;
 const HERO_ASPECT_RATIO = 1.36;
-const TOOLBAR_INSET = 10;
+const TOOLBAR_HEIGHT = 72;
+const FADE_DISTANCE = 24;
 
 interface PlaceCardLayoutProps {
   overline: string;
@@ -23,6 +30,7 @@ interface PlaceCardLayoutProps {
   children: ReactNode;
 }
 
+/** The buttons float over the hero, and get a title bar once it has scrolled away. */
 export function PlaceCardLayout(props: PlaceCardLayoutProps): ReactElement {
   const { overline, title, action, renderHero, children } = props;
   const styles = useStyles();
@@ -30,18 +38,33 @@ export function PlaceCardLayout(props: PlaceCardLayoutProps): ReactElement {
   const paddingBottom = useBottomClearance();
   const width = useWindowDimensions().width - 2 * HERO_MARGIN;
   const heroSize = { width, height: Math.round(width / HERO_ASPECT_RATIO) };
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollOffset = useScrollOffset(scrollRef);
+  const fadeEndOffset = heroSize.height - TOOLBAR_HEIGHT;
+  const titleBarStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(
+      scrollOffset.get(),
+      [fadeEndOffset - FADE_DISTANCE, fadeEndOffset],
+      [0, 1],
+      'clamp',
+    ),
+  }));
   return (
     <Screen isScrollable={false}>
       <View style={styles.toolbar}>
-        <IconButton
-          icon={ArrowLeft}
-          label="Back"
-          onPress={() => navigation.goBack()}
-          style={styles.backButton}
-        />
+        <Animated.View
+          aria-hidden
+          style={[StyleSheet.absoluteFill, styles.titleBar, titleBarStyle]}>
+          <AppText variant="heading" numberOfLines={1}>
+            {title}
+          </AppText>
+        </Animated.View>
+        <IconButton icon={ArrowLeft} label="Back" onPress={() => navigation.goBack()} />
         {action}
       </View>
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+      <Animated.ScrollView
+        ref={scrollRef}
+        contentContainerStyle={[styles.content, { paddingBottom }]}>
         <View style={[styles.hero, heroSize]}>{renderHero(heroSize)}</View>
         <View style={styles.heading}>
           <AppText variant="mono" color="accentText">
@@ -50,7 +73,7 @@ export function PlaceCardLayout(props: PlaceCardLayoutProps): ReactElement {
           <Title variant="largeTitle">{title}</Title>
         </View>
         {children}
-      </ScrollView>
+      </Animated.ScrollView>
     </Screen>
   );
 }
@@ -58,16 +81,22 @@ export function PlaceCardLayout(props: PlaceCardLayoutProps): ReactElement {
 const useStyles = createThemedStyles(colors => ({
   toolbar: {
     position: 'absolute',
-    top: spacing.sm + TOOLBAR_INSET,
-    left: HERO_MARGIN + TOOLBAR_INSET,
-    right: HERO_MARGIN + TOOLBAR_INSET,
     zIndex: 1,
+    width: '100%',
+    height: TOOLBAR_HEIGHT,
     flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'space-between',
+    paddingHorizontal: HERO_MARGIN + 10,
     pointerEvents: 'box-none',
   },
-  backButton: { borderWidth: 1, borderColor: colors.border, boxShadow: shadows.floating },
-  content: { gap: 14, paddingTop: spacing.sm, paddingHorizontal: spacing.gutter },
+  titleBar: {
+    justifyContent: 'center',
+    paddingHorizontal: 78,
+    backgroundColor: colors.background,
+    pointerEvents: 'none',
+  },
+  content: { gap: 14, paddingTop: spacing.xs, paddingHorizontal: spacing.gutter },
   hero: {
     alignSelf: 'center',
     overflow: 'hidden',
@@ -76,7 +105,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   heading: {
     gap: spacing.xs,
-    marginBottom: -spacing.xs,
     paddingTop: 6,
     paddingHorizontal: spacing.xs,
   },

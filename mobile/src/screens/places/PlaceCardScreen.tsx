@@ -33,7 +33,7 @@ export function PlaceCardScreen({ route }: StackScreenProps<'PlaceCard'>): React
         hasPhotos ? (
           <PlacePhotos place={place} width={size.width} />
         ) : (
-          <PlaceMap point={stop} size={size} />
+          <PlaceMap lat={stop.lat} lon={stop.lon} size={size} />
         )
       }>
       {stop.placeId !== null && <PlaceDetails key={stop.placeId} placeId={stop.placeId} />}

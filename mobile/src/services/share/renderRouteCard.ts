@@ -1,6 +1,9 @@
 import { sumBy } from 'es-toolkit';
 
+import type { Label } from '../../domain/map/labelLayout';
+import { labelStops } from '../../domain/map/labelStops';
 import { loadBaseMap } from '../../domain/map/loadBaseMap';
+import { getRectCenter } from '../../domain/map/plane';
 import { layOutSketch } from '../../domain/map/sketchLayout';
 import { buildRouteShapes } from '../../domain/print/routeShapes';
 import { buildRectanglePath } from '../../domain/print/shapes';
@@ -32,6 +35,7 @@ const TITLE_STYLE = {
 };
 const SIGNATURE_STYLE = { fontFamily: fonts.bold, fontSize: 15, maxWidth };
 const DETAIL_STYLE = { fontFamily: fonts.mono, fontSize: 11, maxWidth };
+const LABEL_STYLE = { fontFamily: fonts.semiBold, align: 'center', maxWidth } as const;
 
 interface Panel {
   color: string;
@@ -56,14 +60,20 @@ async function drawPanel(context: DrawingContext, panel: Panel, top: number): Pr
   }
 }
 
+async function drawLabel(context: DrawingContext, { text, fontSize, rect }: Label): Promise<void> {
+  // The layout only estimates the width of a label, so its block gets room on both sides.
+  const position = { x: getRectCenter(rect).x - maxWidth / 2, y: rect.top };
+  await drawText(context, text, position, { ...LABEL_STYLE, fontSize, color: colors.textPrimary });
+}
+
 async function drawMap(context: DrawingContext, share: TripShare, height: number): Promise<void> {
-  const options = {
-    points: share.stops,
+  const sketch = layOutSketch(await loadBaseMap(), {
+    points: labelStops(share.stops),
     countryCodes: share.trip.countryCodes,
     width: WIDTH,
     height,
-  };
-  const sketch = layOutSketch(await loadBaseMap(), options);
+    showLabels: true,
+  });
   context.canvas.clear(context.skia.Color(colors.water));
   drawShapes(context, [
     { path: sketch.landPath, color: colors.land },
@@ -71,6 +81,9 @@ async function drawMap(context: DrawingContext, share: TripShare, height: number
     { path: sketch.borderPath + sketch.gridPath, color: colors.coastline, strokeWidth: 0.5 },
     ...buildRouteShapes(sketch, colors.accent, colors.surface),
   ]);
+  for (const label of sketch.labels) {
+    await drawLabel(context, label);
+  }
 }
 
 /** The last image of a share. It repeats `storeUrl`, because some receivers drop the text. */
