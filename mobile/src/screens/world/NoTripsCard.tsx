@@ -1,0 +1,34 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Title } from '../../components/Title';
+import { useRootNavigation } from '../../navigation/routes';
+import { spacing } from '../../theme';
+import { FloatingCard } from './FloatingCard';
+
+export function NoTripsCard(): ReactElement {
+  const navigation = useRootNavigation();
+  return (
+    <FloatingCard style={styles.card}>
+      <Title>Your world awaits</Title>
+      <AppText color="textSecondary">
+        Each trip puts its photos on this map and turns its countries green.
+      </AppText>
+      <Button
+        label="New trip"
+        icon={Plus}
+        size="compact"
+        onPress={() => navigation.navigate('NewTrip')}
+        style={styles.button}
+      />
+    </FloatingCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, marginBottom: spacing.sm, padding: spacing.lg },
+  button: { marginTop: spacing.sm },
+});

@@ -1,0 +1,70 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { useBackButton } from '../../hooks/useBackButton';
+import { spacing } from '../../theme';
+import { FloatingCard } from './FloatingCard';
+import { MapOverlay } from './MapOverlay';
+import { PIN_SIZE, PinMarker } from './PinMarker';
+
+interface PinPositionOverlayProps {
+  onZoom: (levelCount: number) => void;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** Holds a pin over the center of the map while the user moves the map under it. */
+export function PinPositionOverlay({
+  onZoom,
+  onConfirm,
+  onCancel,
+}: PinPositionOverlayProps): ReactElement {
+  useBackButton({ isEnabled: true, onPress: onCancel });
+  return (
+    <>
+      <View aria-hidden style={styles.pin}>
+        <PinMarker />
+      </View>
+      <MapOverlay
+        header={
+          <FloatingCard role="status" style={styles.hint}>
+            <AppText variant="bodyStrong" align="center">
+              Move the map under the pin
+            </AppText>
+            <AppText variant="footnote" color="textMuted" align="center">
+              Or press and hold any spot.
+            </AppText>
+          </FloatingCard>
+        }
+        leadingButton={<IconButton icon={Minus} label="Zoom out" onPress={() => onZoom(-1)} />}
+        trailingButton={<IconButton icon={Plus} label="Zoom in" onPress={() => onZoom(1)} />}
+        footer={
+          <FloatingCard style={styles.actions}>
+            <Button label="Cancel" variant="secondary" onPress={onCancel} style={styles.action} />
+            <Button label="Pin here" onPress={onConfirm} style={styles.action} />
+          </FloatingCard>
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pin: {
+    position: 'absolute',
+    left: '50%',
+    bottom: '50%',
+    marginLeft: -PIN_SIZE / 2,
+    transformOrigin: 'bottom',
+    transform: [{ scale: 1.3 }],
+    pointerEvents: 'none',
+  },
+  hint: { gap: 2, padding: spacing.md },
+  actions: { flexDirection: 'row', gap: 10, marginBottom: spacing.sm, padding: 14 },
+  action: { flex: 1 },
+});
