@@ -1,16 +1,67 @@
+import { groupBy } from 'es-toolkit';
+
 import type { Stop } from '../domain/records';
-import type { RouteStop, StopTotals } from '../domain/trips/tripSummary';
-import { splitIntoBatches } from './batches';
+import type { TimeRange } from '../domain/time';
+import type { RouteStop, StopWithPhotos } from '../domain/trips/tripSummary';
+import { ALL_TIME, getPhotosInDates } from './photos';
 import type { Database } from './schema';
 
 /** Every stop of the trip in time order, also those that are hidden or outside its dates. */
-export function getStops(database: Database, tripId: string): Promise<Stop[]> {
+export function getStops(
+  database: Database,
+  tripId: string,
+  arrivalRange: TimeRange = ALL_TIME,
+): Promise<Stop[]> {
   return database
     .selectFrom('stops')
     .selectAll()
     .where('tripId', '=', tripId)
+    .where('arrivedAt', '>=', arrivalRange.startTime)
+    .where('arrivedAt', '<=', arrivalRange.endTime)
     .orderBy('arrivedAt')
     .execute();
+}
+
+export function findStop(database: Database, stopId: string): Promise<Stop | undefined> {
+  return database.selectFrom('stops').selectAll().where('id', '=', stopId).executeTakeFirst();
+}
+
+/** Widens `range` to the whole of each stop that it touches, up to the next stop's arrival. */
+export async function widenToStops(
+  database: Database,
+  tripId: string,
+  range: TimeRange,
+): Promise<TimeRange> {
+  const arrivals = database.selectFrom('stops').select('arrivedAt').where('tripId', '=', tripId);
+  const earlierStops = await arrivals
+    .where('arrivedAt', '<=', range.startTime)
+    .orderBy('arrivedAt', 'desc')
+    .limit(2)
+    .execute();
+  const nextStop = await arrivals
+    .where('arrivedAt', '>', range.endTime)
+    .where('arrivedAt', '>', arrivals.orderBy('arrivedAt').limit(1))
+    .orderBy('arrivedAt')
+    .limit(1)
+    .executeTakeFirst();
+  return {
+    // The first stop also holds the photos that were taken before it began.
+    startTime: earlierStops.length < 2 ? ALL_TIME.startTime : earlierStops[0].arrivedAt,
+    endTime: nextStop ? nextStop.arrivedAt - 1 : ALL_TIME.endTime,
+  };
+}
+
+/** The stops that `range` touches, each with all its photos in the trip's dates. */
+export async function getStopsWithPhotos(
+  database: Database,
+  tripId: string,
+  range: TimeRange,
+): Promise<StopWithPhotos[]> {
+  const stopsRange = await widenToStops(database, tripId, range);
+  const photos = await getPhotosInDates(database, tripId, stopsRange);
+  const photosByStopId = groupBy(photos, photo => photo.stopId);
+  const stops = await getStops(database, tripId, stopsRange);
+  return stops.map(stop => ({ ...stop, photos: photosByStopId[stop.id] ?? [] }));
 }
 
 export function getRouteStops(database: Database, tripId: string): Promise<RouteStop[]> {
@@ -22,18 +73,4 @@ export function getRouteStops(database: Database, tripId: string): Promise<Route
     .where('stopTotals.tripId', '=', tripId)
     .orderBy('number')
     .execute();
-}
-
-export async function replaceStopTotals(
-  database: Database,
-  tripId: string,
-  totals: (StopTotals & { stopId: string })[],
-): Promise<void> {
-  await database.deleteFrom('stopTotals').where('tripId', '=', tripId).execute();
-  for (const batch of splitIntoBatches(totals)) {
-    await database
-      .insertInto('stopTotals')
-      .values(batch.map(row => ({ ...row, tripId })))
-      .execute();
-  }
 }

@@ -1,4 +1,4 @@
-import { maxBy, pick, uniq } from 'es-toolkit';
+import { pick, sumBy, uniq } from 'es-toolkit';
 
 import type { Coordinates } from '../geo/coordinates';
 import { getDistanceMeters, getPathLengthMeters } from '../geo/distance';
@@ -42,15 +42,15 @@ export interface TripTotals {
 }
 
 export type RouteStop = Stop & StopTotals;
+export type RoutePoint = Pick<
+  RouteStop,
+  'lat' | 'lon' | 'countryCode' | 'inTransit' | 'photoCount'
+>;
 export type TripSummary = Trip & TripTotals;
 
 export interface TripDetail {
   trip: TripSummary;
   stops: RouteStop[];
-}
-
-function getPresentPhotos(stop: StopWithPhotos): Photo[] {
-  return stop.photos.filter(photo => !photo.isMissing);
 }
 
 function toPhotoPreview(photo: Photo): PhotoPreview {
@@ -61,13 +61,24 @@ export function getVisitedCountryCodes(stops: Pick<Stop, 'countryCode' | 'inTran
   return uniq(stops.flatMap(stop => (stop.countryCode && !stop.inTransit ? stop.countryCode : [])));
 }
 
-/** The stop where the traveller took the most photos is taken as the highlight of the trip. */
-function chooseCoverPhoto(stops: StopWithPhotos[]): Photo | undefined {
-  const candidatesByStop = stops
-    .filter(stop => !stop.inTransit)
-    .map(stop => getPresentPhotos(stop).filter(photo => photo.uri !== null && !photo.isVideo));
-  const candidates = maxBy(candidatesByStop, photos => photos.length) ?? [];
-  return candidates.find(photo => photo.width > photo.height) ?? candidates.at(0);
+/** A stop whose photos are all hidden leaves the route. One whose photos are missing stays. */
+export function selectStopsOnRoute(stops: StopWithPhotos[]): StopWithPhotos[] {
+  return stops
+    .map(stop => ({ ...stop, photos: stop.photos.filter(photo => !photo.hidden) }))
+    .filter(stop => stop.photos.length > 0);
+}
+
+export function isCoverCandidate(photo: Photo): boolean {
+  return photo.uri !== null && !photo.isVideo;
+}
+
+/** Prefers a landscape photo that this phone can show. */
+export function chooseCoverPhoto(photos: Photo[]): Photo | undefined {
+  const visiblePhotos = photos.filter(photo => !photo.hidden && !photo.isMissing);
+  const candidates = visiblePhotos.filter(isCoverCandidate);
+  return (
+    candidates.find(photo => photo.width > photo.height) ?? candidates.at(0) ?? visiblePhotos.at(0)
+  );
 }
 
 function thinRoute(points: Coordinates[], minSpacingMeters: number): Coordinates[] {
@@ -82,7 +93,7 @@ function thinRoute(points: Coordinates[], minSpacingMeters: number): Coordinates
 }
 
 export function getStopTotals(stop: StopWithPhotos, index: number): StopTotals {
-  const photos = getPresentPhotos(stop);
+  const photos = stop.photos.filter(photo => !photo.isMissing);
   return {
     number: index + 1,
     photoCount: photos.length,
@@ -90,14 +101,10 @@ export function getStopTotals(stop: StopWithPhotos, index: number): StopTotals {
   };
 }
 
-/** `stops` are those on the route, each without its hidden photos. */
-export function getTripTotals(trip: Trip, stops: StopWithPhotos[]): TripTotals {
-  const photos = stops.flatMap(getPresentPhotos);
-  const coverPhoto =
-    photos.find(photo => photo.id === trip.coverPhotoId) ?? chooseCoverPhoto(stops) ?? photos.at(0);
+export function getTripTotals(stops: RoutePoint[], coverPhoto: Photo | undefined): TripTotals {
   const distanceMeters = getPathLengthMeters(stops);
   return {
-    photoCount: photos.length,
+    photoCount: sumBy(stops, stop => stop.photoCount),
     stopCount: stops.length,
     distanceMeters,
     countryCodes: getVisitedCountryCodes(stops),

@@ -1,38 +1,86 @@
-import { groupBy } from 'es-toolkit';
-
 import { replaceVisits } from '../../database/awards';
-import { getPhotosInDates } from '../../database/photos';
+import { findVisiblePhoto } from '../../database/photoRanges';
+import { ALL_TIME, findCaptureRange, getPhotosInDates } from '../../database/photos';
 import type { Database } from '../../database/schema';
-import { getStops, replaceStopTotals } from '../../database/stops';
+import { getStopsWithPhotos, widenToStops } from '../../database/stops';
+import {
+  findHighlightStop,
+  getFirstStopVisits,
+  getRoutePoints,
+  replaceStopTotals,
+} from '../../database/stopTotals';
 import { findTrip, replaceTripTotals } from '../../database/trips';
 import { findVisits } from '../../domain/awards/findVisits';
 import { loadLandmarks } from '../../domain/places/landmarks';
-import { getStopTotals, getTripTotals, type StopWithPhotos } from '../../domain/trips/tripSummary';
+import type { Trip } from '../../domain/records';
+import type { TimeRange } from '../../domain/time';
+import {
+  chooseCoverPhoto,
+  getStopTotals,
+  getTripTotals,
+  isCoverCandidate,
+  type Photo,
+  selectStopsOnRoute,
+} from '../../domain/trips/tripSummary';
 import { refreshAwards } from '../awards/refreshAwards';
 
-/** A stop whose photos are all hidden leaves the route. One whose photos are missing stays. */
-async function getStopsOnRoute(database: Database, tripId: string): Promise<StopWithPhotos[]> {
-  const photos = (await getPhotosInDates(database, tripId)).filter(photo => !photo.hidden);
-  const photosByStopId = groupBy(photos, photo => photo.stopId);
-  return (await getStops(database, tripId))
-    .filter(stop => stop.id in photosByStopId)
-    .map(stop => ({ ...stop, photos: photosByStopId[stop.id] }));
+async function refreshStops(database: Database, tripId: string, range: TimeRange): Promise<void> {
+  const landmarks = await loadLandmarks();
+  const stops = selectStopsOnRoute(await getStopsWithPhotos(database, tripId, range));
+  const rows = stops.map((stop, index) => ({
+    tripId,
+    stopId: stop.id,
+    ...getStopTotals(stop, index),
+    coverCandidateCount: stop.inTransit ? 0 : stop.photos.filter(isCoverCandidate).length,
+    visitsJson: JSON.stringify(findVisits([stop], landmarks)),
+  }));
+  await replaceStopTotals(database, tripId, await widenToStops(database, tripId, range), rows);
 }
 
-/** Derives the trip's totals and visits from its records, so that no screen reads every photo. */
-export async function refreshTrip(database: Database, tripId: string): Promise<void> {
+async function findAutomaticCover(database: Database, tripId: string): Promise<Photo | undefined> {
+  const stop = await findHighlightStop(database, tripId);
+  if (!stop) {
+    return undefined;
+  }
+  const arrival = { startTime: stop.arrivedAt, endTime: stop.arrivedAt };
+  const range = await widenToStops(database, tripId, arrival);
+  return chooseCoverPhoto(await getPhotosInDates(database, tripId, range));
+}
+
+async function findCover(database: Database, trip: Trip): Promise<Photo | undefined> {
+  const chosenPhoto =
+    trip.coverPhotoId === null ? undefined : await findVisiblePhoto(database, trip.coverPhotoId);
+  return chosenPhoto ?? findAutomaticCover(database, trip.id);
+}
+
+/**
+ * Derives the trip's totals and visits from its records, so that no screen reads every photo. Only
+ * the photos of the stops that `changedRange` touches are read. Null means that no stop changed.
+ */
+export async function refreshTrip(
+  database: Database,
+  tripId: string,
+  changedRange: TimeRange | null = ALL_TIME,
+): Promise<void> {
   const trip = await findTrip(database, tripId);
   if (!trip) {
     return;
   }
-  const stops = await getStopsOnRoute(database, tripId);
-  const stopTotals = stops.map((stop, index) => ({
-    stopId: stop.id,
-    ...getStopTotals(stop, index),
-  }));
-  await replaceTripTotals(database, tripId, getTripTotals(trip, stops));
-  await replaceStopTotals(database, tripId, stopTotals);
-  await replaceVisits(database, tripId, findVisits(stops, await loadLandmarks()));
+  if (changedRange) {
+    await refreshStops(database, tripId, changedRange);
+    await replaceVisits(database, tripId, await getFirstStopVisits(database, tripId));
+  }
+  const route = await getRoutePoints(database, tripId);
+  await replaceTripTotals(database, tripId, getTripTotals(route, await findCover(database, trip)));
+}
+
+export async function refreshTripAndAwards(
+  transaction: Database,
+  tripId: string,
+  changedRange: TimeRange | null,
+): Promise<void> {
+  await refreshTrip(transaction, tripId, changedRange);
+  await refreshAwards(transaction);
 }
 
 /** Runs `applyChange` and updates everything derived from the trip, in one transaction. */
@@ -43,8 +91,19 @@ export function changeTrip<Result>(
 ): Promise<Result> {
   return database.transaction().execute(async transaction => {
     const result = await applyChange(transaction);
-    await refreshTrip(transaction, tripId);
-    await refreshAwards(transaction);
+    await refreshTripAndAwards(transaction, tripId, ALL_TIME);
     return result;
+  });
+}
+
+/** A faster `changeTrip` for a change that affects no stops but those of `photoIds`. */
+export function changePhotos(
+  database: Database,
+  { tripId, photoIds }: { tripId: string; photoIds: string[] },
+  applyChange: (transaction: Database) => Promise<void>,
+): Promise<void> {
+  return database.transaction().execute(async transaction => {
+    await applyChange(transaction);
+    await refreshTripAndAwards(transaction, tripId, await findCaptureRange(transaction, photoIds));
   });
 }

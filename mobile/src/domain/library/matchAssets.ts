@@ -1,0 +1,155 @@
+import { groupBy, range } from 'es-toolkit';
+
+import type { AssetReference } from '../assets';
+import type { Coordinates } from '../geo/coordinates';
+import type { TripPhoto } from '../records';
+import type { Timestamp } from '../time';
+import { createPhotoId, getPhotoFingerprint } from '../trips/recordIds';
+
+/** Some libraries, and some ways of copying a photo, keep whole seconds only. */
+export const CAPTURE_TIME_TOLERANCE_MS = 999;
+/** A scan moves a link's time on by 1 ms for each stop that shares its timestamp. */
+const MAX_LINK_SHIFT_MS = 10;
+
+export interface StoredLink extends Pick<TripPhoto, 'id' | 'assetId' | 'takenAt' | 'lat' | 'lon'> {
+  /** Null if the link has never resolved on this phone. */
+  localAssetId: string | null;
+  uri: string | null;
+  isMissing: boolean;
+}
+
+export interface LocatedAsset extends AssetReference {
+  location: Coordinates;
+}
+
+export interface Match {
+  link: StoredLink;
+  asset: AssetReference;
+}
+
+export interface IdMatches {
+  matches: Match[];
+  unmatchedLinks: StoredLink[];
+  unmatchedAssets: AssetReference[];
+}
+
+export interface FingerprintMatches<Asset> {
+  matches: Match[];
+  /** Links of a burst whose assets are in the library but cannot be told apart. */
+  ambiguousLinks: StoredLink[];
+  /** The assets that no link can stand for, in their original order. */
+  newAssets: Asset[];
+}
+
+/** An id alone is not enough: Android's are small integers that collide between phones. */
+export function matchById(links: StoredLink[], assets: AssetReference[]): IdMatches {
+  const unmatchedAssetsById = new Map(assets.map(asset => [asset.id, asset]));
+  const matches: Match[] = [];
+  const unmatchedLinks: StoredLink[] = [];
+
+  function findAsset(assetId: string | null, takenAt: Timestamp): AssetReference | undefined {
+    const asset = assetId === null ? undefined : unmatchedAssetsById.get(assetId);
+    return asset && Math.abs(asset.takenAt - takenAt) <= CAPTURE_TIME_TOLERANCE_MS
+      ? asset
+      : undefined;
+  }
+
+  for (const link of links) {
+    const asset =
+      findAsset(link.assetId, link.takenAt) ?? findAsset(link.localAssetId, link.takenAt);
+    if (asset) {
+      unmatchedAssetsById.delete(asset.id);
+      matches.push({ link, asset });
+    } else {
+      unmatchedLinks.push(link);
+    }
+  }
+  return { matches, unmatchedLinks, unmatchedAssets: [...unmatchedAssetsById.values()] };
+}
+
+function hasSameMillisecond(link: StoredLink, asset: AssetReference): boolean {
+  return Math.abs(link.takenAt - asset.takenAt) <= MAX_LINK_SHIFT_MS;
+}
+
+function lacksMilliseconds(link: StoredLink, asset: AssetReference): boolean {
+  return link.takenAt % 1000 <= MAX_LINK_SHIFT_MS || asset.takenAt % 1000 === 0;
+}
+
+/** The pairs in which the link fits no other asset, and the asset no other link. */
+function findUniqueMatches(
+  links: StoredLink[],
+  assets: AssetReference[],
+  isCandidate: (link: StoredLink, asset: AssetReference) => boolean,
+): Match[] {
+  return links.flatMap(link => {
+    const candidates = assets.filter(asset => isCandidate(link, asset));
+    const isUnique =
+      candidates.length === 1 &&
+      links.every(otherLink => otherLink === link || !isCandidate(otherLink, candidates[0]));
+    return isUnique ? { link, asset: candidates[0] } : [];
+  });
+}
+
+/** `links` and `assets` share one fingerprint, so only their milliseconds can differ. */
+function matchBurst<Asset extends LocatedAsset>(
+  links: StoredLink[],
+  assets: Asset[],
+): FingerprintMatches<Asset> {
+  const matches: Match[] = [];
+  let unmatchedLinks = links;
+  let unmatchedAssets = assets;
+  for (const isCandidate of [hasSameMillisecond, lacksMilliseconds]) {
+    matches.push(...findUniqueMatches(unmatchedLinks, unmatchedAssets, isCandidate));
+    unmatchedLinks = links.filter(link => matches.every(match => match.link !== link));
+    unmatchedAssets = assets.filter(asset => matches.every(match => match.asset !== asset));
+  }
+  const ambiguousLinks = unmatchedLinks.filter(link =>
+    unmatchedAssets.some(
+      asset => hasSameMillisecond(link, asset) || lacksMilliseconds(link, asset),
+    ),
+  );
+  // Any of the remaining assets could be an ambiguous link's, so adding one could duplicate it.
+  return { matches, ambiguousLinks, newAssets: ambiguousLinks.length > 0 ? [] : unmatchedAssets };
+}
+
+/** Matches by capture time and coordinates what `matchById` left over. */
+export function matchByFingerprint<Asset extends LocatedAsset>(
+  tripId: string,
+  links: StoredLink[],
+  assets: Asset[],
+): FingerprintMatches<Asset> {
+  const assetsByFingerprint = groupBy(assets, asset =>
+    getPhotoFingerprint(asset.takenAt, asset.location),
+  );
+  const assetsBySecond = groupBy(assets, getCaptureSecond);
+  const linksBySecond = groupBy(links, getCaptureSecond);
+
+  // The link of a GPS outlier holds corrected coordinates. Only its id reflects the asset's own.
+  function getLinkFingerprint(link: StoredLink): string {
+    const storedFingerprint = getPhotoFingerprint(link.takenAt, link);
+    const second = getCaptureSecond(link);
+    const duplicateIndexes = range(linksBySecond[second].length);
+    const originalFingerprint = (assetsBySecond[second] ?? [])
+      .map(asset => getPhotoFingerprint(asset.takenAt, asset.location))
+      .filter(fingerprint => fingerprint !== storedFingerprint)
+      .find(fingerprint =>
+        duplicateIndexes.some(index => createPhotoId(tripId, fingerprint, index) === link.id),
+      );
+    return originalFingerprint ?? storedFingerprint;
+  }
+
+  const linksByFingerprint = groupBy(links, getLinkFingerprint);
+  const bursts = Object.entries(assetsByFingerprint).map(([fingerprint, burstAssets]) =>
+    matchBurst(linksByFingerprint[fingerprint] ?? [], burstAssets),
+  );
+  const newAssets = new Set(bursts.flatMap(burst => burst.newAssets));
+  return {
+    matches: bursts.flatMap(burst => burst.matches),
+    ambiguousLinks: bursts.flatMap(burst => burst.ambiguousLinks),
+    newAssets: assets.filter(asset => newAssets.has(asset)),
+  };
+}
+
+export function getCaptureSecond({ takenAt }: { takenAt: Timestamp }): number {
+  return Math.floor(takenAt / 1000);
+}

@@ -1,0 +1,133 @@
+import { splitIntoBatches } from '../../database/batches';
+import { type AssetSelection, dismissAssets } from '../../database/inspectedAssets';
+import { getStoredLinks, savePhotoLinks } from '../../database/photos';
+import { saveScannedRecords, updateRecords } from '../../database/records';
+import type { Database } from '../../database/schema';
+import { getStops } from '../../database/stops';
+import type { AssetReference } from '../../domain/assets';
+import { planRescan } from '../../domain/edit/planRescan';
+import { matchByFingerprint, matchById } from '../../domain/library/matchAssets';
+import { loadPlaceData } from '../../domain/places/placeData';
+import type { CountProgress } from '../../domain/sync/syncState';
+import type { DateRange } from '../../domain/time';
+import { isTagged } from '../../domain/trips/photoDraft';
+import { createPhotoLinker } from '../../domain/trips/photoLinks';
+import type { TaggedAsset } from '../../domain/trips/routeDraft';
+import { getScanRange } from '../../domain/trips/tripDates';
+import { tripDatesSchema } from '../../domain/trips/tripForm';
+import type { LibraryContext } from '../library/locateAssets';
+import { readSelectedAssets } from '../library/readSelectedAssets';
+import { canListPhotos } from '../library/resolveTripPhotos';
+import { parseInput } from '../parseInput';
+import { createCheckpoint, type TaskOptions } from '../scheduling';
+import { changeTrip } from '../trips/refreshTrip';
+import { requireTrip } from './requireRecords';
+
+export interface DatesChange {
+  tripId: string;
+  dates: DateRange;
+}
+
+export interface RescanResult {
+  addedCount: number;
+}
+
+interface LibraryScan {
+  listing: AssetReference[];
+  /** The assets with a location that no link named by id when the scan began. */
+  assets: TaggedAsset[];
+}
+
+async function scanUnlinkedAssets(
+  { database, device: { photoLibrary } }: LibraryContext,
+  { tripId, dates }: DatesChange,
+  options: TaskOptions<CountProgress>,
+  isSelected: (asset: AssetReference) => boolean = () => true,
+): Promise<LibraryScan> {
+  const permission = await photoLibrary.getPermission();
+  if (!canListPhotos(permission) || !permission.canReadLocation) {
+    return { listing: [], assets: [] };
+  }
+  const listing = await photoLibrary.listAssets(getScanRange(dates));
+  const { unmatchedAssets } = matchById(await getStoredLinks(database, tripId), listing);
+  const selection = unmatchedAssets.filter(isSelected);
+  const assets = await readSelectedAssets(photoLibrary, { listing, selection }, options);
+  return { listing, assets: assets.filter(isTagged) };
+}
+
+async function saveNewAssets(
+  transaction: Database,
+  tripId: string,
+  scan: LibraryScan,
+  signal?: AbortSignal,
+): Promise<RescanResult> {
+  if (scan.assets.length === 0) {
+    return { addedCount: 0 };
+  }
+  // The links are matched again, because a pull can add some while the library is read.
+  const links = await getStoredLinks(transaction, tripId);
+  const { unmatchedLinks, unmatchedAssets } = matchById(links, scan.listing);
+  const unmatchedIds = new Set(unmatchedAssets.map(asset => asset.id));
+  const candidates = scan.assets.filter(asset => unmatchedIds.has(asset.id));
+  const { newAssets } = matchByFingerprint(tripId, unmatchedLinks, candidates);
+
+  const trip = await requireTrip(transaction, tripId);
+  const route = { trip, stops: await getStops(transaction, tripId), links };
+  const { newPhotos, newStops } = planRescan(route, newAssets, await loadPlaceData());
+  const linkPhoto = createPhotoLinker(tripId, new Set(links.map(link => link.id)));
+  const checkpoint = createCheckpoint(signal);
+  await saveScannedRecords(transaction, 'stop', newStops);
+  for (const photos of splitIntoBatches(newPhotos)) {
+    await savePhotoLinks(transaction, photos.map(linkPhoto));
+    await checkpoint();
+  }
+  return { addedCount: newPhotos.length };
+}
+
+/** Unchanged dates are not written, so that a rescan cannot override a title typed elsewhere. */
+async function saveDates(transaction: Database, { tripId, dates }: DatesChange): Promise<void> {
+  const { startDate, endDate } = await requireTrip(transaction, tripId);
+  if (startDate !== dates.startDate || endDate !== dates.endDate) {
+    await updateRecords(transaction, 'trip', [tripId], dates);
+  }
+}
+
+/**
+ * Sets the trip's dates and adds every photo in them that it lacks, dismissed ones too. Without
+ * photo access only the dates change. A failure or an aborted `signal` leaves nothing saved.
+ */
+export async function rescanTrip(
+  context: LibraryContext,
+  { tripId, dates }: DatesChange,
+  options: TaskOptions<CountProgress> = {},
+): Promise<RescanResult> {
+  const change = { tripId, dates: parseInput(tripDatesSchema, dates) };
+  const scan = await scanUnlinkedAssets(context, change, options);
+  return changeTrip(context.database, tripId, async transaction => {
+    await createCheckpoint(options.signal)();
+    await saveDates(transaction, change);
+    return saveNewAssets(transaction, tripId, scan, options.signal);
+  });
+}
+
+/** Undoes a change of dates. The links that it added stay, and the dates filter them out. */
+export function restoreTripDates(database: Database, change: DatesChange): Promise<void> {
+  return changeTrip(database, change.tripId, transaction => saveDates(transaction, change));
+}
+
+/** Adds the photos that `checkTripLibrary` offered. Any that cannot be added is not offered again. */
+export async function addNewPhotos(
+  context: LibraryContext,
+  { tripId, assetIds }: AssetSelection,
+  options: TaskOptions<CountProgress> = {},
+): Promise<RescanResult> {
+  const dates = await requireTrip(context.database, tripId);
+  const offeredIds = new Set(assetIds);
+  const scan = await scanUnlinkedAssets(context, { tripId, dates }, options, asset =>
+    offeredIds.has(asset.id),
+  );
+  return changeTrip(context.database, tripId, async transaction => {
+    await dismissAssets(transaction, { tripId, assetIds: scan.assets.map(asset => asset.id) });
+    return saveNewAssets(transaction, tripId, scan, options.signal);
+  });
+}

@@ -1,0 +1,49 @@
+import { sumBy } from 'es-toolkit';
+
+import type { AssetReference, LibraryAsset } from '../../domain/assets';
+import type { CountProgress } from '../../domain/sync/syncState';
+import { createCheckpoint, type TaskOptions } from '../scheduling';
+import { type AssetSource, splitIntoWindows } from './scanLibrary';
+
+/** The runs of `listing` that consist of selected assets only. */
+function findSelectedRuns(listing: AssetReference[], selectedIds: Set<string>): AssetReference[][] {
+  const runs: AssetReference[][] = [];
+  let isRunOpen = false;
+  for (const reference of listing) {
+    const isSelected = selectedIds.has(reference.id);
+    if (isSelected && isRunOpen) {
+      runs[runs.length - 1].push(reference);
+    } else if (isSelected) {
+      runs.push([reference]);
+    }
+    isRunOpen = isSelected;
+  }
+  return runs;
+}
+
+/**
+ * Reads `selection`, a subset of `listing`, oldest first. The library reads by time range and
+ * Android opens every file in it, so the ranges leave out the rest of `listing`.
+ */
+export async function readSelectedAssets(
+  photoLibrary: AssetSource,
+  { listing, selection }: { listing: AssetReference[]; selection: AssetReference[] },
+  { signal, onProgress }: TaskOptions<CountProgress> = {},
+): Promise<LibraryAsset[]> {
+  const selectedIds = new Set(selection.map(reference => reference.id));
+  const scanWindows = findSelectedRuns(listing, selectedIds).flatMap(splitIntoWindows);
+  const totalCount = sumBy(scanWindows, scanWindow => scanWindow.assetCount);
+  const checkpoint = createCheckpoint(signal);
+  // Two runs can share a timestamp, and then each reads the other's assets too.
+  const assetsById = new Map<string, LibraryAsset>();
+  let completedCount = 0;
+  for (const { range, assetCount } of scanWindows) {
+    for (const asset of await photoLibrary.readAssets(range)) {
+      assetsById.set(asset.id, asset);
+    }
+    completedCount += assetCount;
+    onProgress?.({ completedCount, totalCount });
+    await checkpoint();
+  }
+  return [...assetsById.values()].filter(asset => selectedIds.has(asset.id));
+}
