@@ -1,3 +1,4 @@
+import type { PhotoStyle } from '../domain/records';
 import { darkColors, lightColors } from './colors';
 
 /** Paper is white in dark mode too. */
@@ -11,6 +12,33 @@ export const printColors = {
   /** Neutral, so that it tints neither a sepia nor a black-and-white photo. */
   scrim: '#000000',
 } as const;
+
+export interface MapPalette {
+  water: string;
+  land: string;
+  visitedLand: string;
+  coastline: string;
+  accent: string;
+}
+
+/** A photo style's color matrix would give water and land the same shade. */
+export const mapPalettes: Record<PhotoStyle, MapPalette> = {
+  normal: lightColors,
+  bw: {
+    water: '#d4d4d4',
+    land: '#e6e6e6',
+    visitedLand: '#f6f6f6',
+    coastline: '#b0b0b0',
+    accent: '#222222',
+  },
+  sepia: {
+    water: '#e2d3b3',
+    land: '#efe4cb',
+    visitedLand: '#faf2df',
+    coastline: '#c2ad86',
+    accent: '#6b4a26',
+  },
+};
 
 export const travelCardColors = {
   background: darkColors.water,

@@ -1,19 +1,20 @@
 import { uniq } from 'es-toolkit';
 
-import { lightColors } from '../../theme/colors';
 import { fonts } from '../../theme/fonts';
-import { printColors } from '../../theme/printColors';
+import { mapPalettes, printColors } from '../../theme/printColors';
 import type { BaseMapData } from '../map/baseMapFormat';
 import type { Label } from '../map/labelLayout';
-import { getRectSize } from '../map/plane';
 import { layOutSketch, type SketchPoint, type SketchRoute } from '../map/sketchLayout';
 import { projectToScreen } from '../map/viewport';
 import type { Frame, PageElement, Shape, TextElement } from '../print/printPage';
 import { buildRouteShapes } from '../print/routeShapes';
 import { buildCirclePath, buildRectanglePath } from '../print/shapes';
-import type { Stop } from '../records';
+import type { PhotoStyle, Stop } from '../records';
 import type { TripDetail } from '../trips/tripSummary';
 
+/** The sketch sizes its symbols for a screen. Print is sharper, so smaller ones fit more labels. */
+const UNIT_LENGTH = 0.7;
+const ROUTE_WIDTH = 2.4 / UNIT_LENGTH;
 const ALIGNMENTS = { start: 'left', middle: 'center', end: 'right' } as const;
 
 /** Stops take the name of their city, unless that would give all of them the same one. */
@@ -29,48 +30,63 @@ function createLabel({ text, fontSize, textAnchor, rect }: Label, mapFrame: Fram
   return {
     kind: 'text',
     text,
-    frame: { x: mapFrame.x + rect.left, y: mapFrame.y + rect.top, ...getRectSize(rect) },
+    frame: {
+      x: mapFrame.x + rect.left * UNIT_LENGTH,
+      y: mapFrame.y + rect.top * UNIT_LENGTH,
+      width: (rect.right - rect.left) * UNIT_LENGTH,
+      height: (rect.bottom - rect.top) * UNIT_LENGTH,
+    },
     fontFamily: fonts.semiBold,
-    // The sketch sizes labels for a screen, and print is sharper.
-    fontSize: fontSize * 0.9,
+    fontSize: fontSize * UNIT_LENGTH,
     align: ALIGNMENTS[textAnchor],
     color: printColors.text,
     haloColor: printColors.paper,
   };
 }
 
-function buildHighlightShapes({ viewport, dotRadius }: SketchRoute, stop: Stop): Shape[] {
+function buildHighlightShapes(
+  { viewport, dotRadius }: SketchRoute,
+  stop: Stop,
+  color: string,
+): Shape[] {
   const center = projectToScreen(viewport, stop);
   return [
-    { path: buildCirclePath(center, dotRadius * 3.6), color: printColors.accent, opacity: 0.25 },
+    { path: buildCirclePath(center, dotRadius * 3.6), color, opacity: 0.25 },
     { path: buildCirclePath(center, dotRadius * 1.6), color: printColors.paper },
-    { path: buildCirclePath(center, dotRadius * 1.2), color: printColors.accent },
+    { path: buildCirclePath(center, dotRadius * 1.2), color },
   ];
+}
+
+interface MapOptions {
+  frame: Frame;
+  style: PhotoStyle;
+  highlightedStopId: string | undefined;
 }
 
 export function layOutMap(
   { trip, stops }: TripDetail,
   baseMap: BaseMapData,
-  frame: Frame,
-  highlightedStopId?: string,
+  { frame, style, highlightedStopId }: MapOptions,
 ): PageElement[] {
+  const palette = mapPalettes[style];
+  const size = { width: frame.width / UNIT_LENGTH, height: frame.height / UNIT_LENGTH };
   const sketch = layOutSketch(baseMap, {
-    ...frame,
+    ...size,
     points: labelStops(stops),
     countryCodes: trip.countryCodes,
     showLabels: true,
   });
   const highlightedStop = stops.find(stop => stop.id === highlightedStopId);
   const shapes = [
-    { path: buildRectanglePath({ ...frame, x: 0, y: 0 }), color: lightColors.water },
-    { path: sketch.landPath, color: lightColors.land },
-    { path: sketch.visitedLandPath, color: lightColors.visitedLand },
-    { path: sketch.borderPath + sketch.gridPath, color: lightColors.coastline, strokeWidth: 0.5 },
-    ...buildRouteShapes(sketch, printColors.accent, printColors.paper),
-    ...(highlightedStop ? buildHighlightShapes(sketch, highlightedStop) : []),
+    { path: buildRectanglePath({ ...size, x: 0, y: 0 }), color: palette.water },
+    { path: sketch.landPath, color: palette.land },
+    { path: sketch.visitedLandPath, color: palette.visitedLand },
+    { path: sketch.borderPath + sketch.gridPath, color: palette.coastline, strokeWidth: 0.7 },
+    ...buildRouteShapes({ ...sketch, routeWidth: ROUTE_WIDTH }, palette.accent, printColors.paper),
+    ...(highlightedStop ? buildHighlightShapes(sketch, highlightedStop, palette.accent) : []),
   ];
   return [
-    { kind: 'drawing', frame, shapes },
+    { kind: 'drawing', frame, shapes, unitLength: UNIT_LENGTH },
     ...sketch.labels.map(label => createLabel(label, frame)),
   ];
 }

@@ -50,10 +50,11 @@ function layOutPictures(
   maxCropShare: number,
   { source, baseMap }: BookLayoutOptions,
 ): PageElement[] {
-  if (page.layout === 'map') {
-    return layOutMap(source, baseMap, area, findMapPhoto(page, source)?.stopId);
-  }
   const { photos, style } = page;
+  if (page.layout === 'map') {
+    const highlightedStopId = findMapPhoto(page, source)?.stopId;
+    return layOutMap(source, baseMap, { frame: area, style, highlightedStopId });
+  }
   const frames = layOutPhotoGrid(photos.map(getAspectRatio), area, maxCropShare);
   return photos.map((photo, index) => ({ kind: 'photo', frame: frames[index], photo, style }));
 }

@@ -6,7 +6,7 @@ const MILLIMETERS_PER_INCH = 25.4;
 const PIXELS_PER_INCH = 300;
 
 export const PIXELS_PER_POINT = PIXELS_PER_INCH / POINTS_PER_INCH;
-export const MAX_IMAGE_SIDE_PIXELS = 2480;
+const MAX_IMAGE_SIDE_PIXELS = 2480;
 
 export function convertMillimeters(millimeters: number): number {
   return (millimeters * POINTS_PER_INCH) / MILLIMETERS_PER_INCH;

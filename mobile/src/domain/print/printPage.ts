@@ -46,6 +46,8 @@ export interface DrawingElement {
   kind: 'drawing';
   frame: Frame;
   shapes: Shape[];
+  /** Points per unit of the shapes. Defaults to 1. */
+  unitLength?: number;
 }
 
 export interface GradientElement {

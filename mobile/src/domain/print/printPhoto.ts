@@ -3,7 +3,7 @@ import { type CalendarDate, toLocalDate } from '../time';
 import { formatGroupHeading, getDayNumber } from '../trips/groupStopsByDay';
 import type { Photo, TripDetail } from '../trips/tripSummary';
 
-export const MIN_SHARP_SIDE_PIXELS = 1000;
+const MIN_SHARP_SIDE_PIXELS = 1000;
 
 type PhotoField =
   'id' | 'uri' | 'width' | 'height' | 'caption' | 'takenAt' | 'utcOffsetMinutes' | 'stopId';

@@ -8,15 +8,15 @@ export function buildRouteShapes(route: SketchRoute, color: string, outlineColor
   const buildDotsPath = (radius: number): string =>
     route.dots.map(dot => buildCirclePath(dot, radius)).join('');
   return [
-    { path: route.solidRoutePath, color: outlineColor, strokeWidth: routeWidth * 1.7 },
-    { path: route.solidRoutePath, color, strokeWidth: routeWidth * 0.85 },
+    { path: route.solidRoutePath, color: outlineColor, strokeWidth: routeWidth * 1.9 },
+    { path: route.solidRoutePath, color, strokeWidth: routeWidth },
     {
       path: route.dashedRoutePath,
       color,
-      strokeWidth: routeWidth * 0.7,
+      strokeWidth: routeWidth * 0.85,
       dash: [routeWidth * 1.2, routeWidth * 2],
     },
-    { path: buildDotsPath(dotRadius * 1.15), color: outlineColor },
-    { path: buildDotsPath(dotRadius * 0.8), color },
+    { path: buildDotsPath(dotRadius * 1.35), color: outlineColor },
+    { path: buildDotsPath(dotRadius), color },
   ];
 }

@@ -1,12 +1,13 @@
 import type { FontFamily } from '../../theme/fonts';
 import type { Point, Size } from '../map/plane';
-import type { TextAppearance, TextElement } from './printPage';
+import type { Frame, TextAppearance, TextElement } from './printPage';
 import { measureTextWidth, splitGraphemes } from './textMetrics';
 
 const DEFAULT_LEADING = 1.22;
 const SHRINK_FACTOR = 0.95;
 /** Text loses its line breaks rather than become smaller than this. */
 const MIN_LEGIBLE_FONT_SIZE = 8;
+const ALIGNMENT_SHARES = { left: 0, center: 0.5, right: 1 };
 const ENDS_IN_LETTER_OR_DIGIT = /[a-z0-9\u00c0-\u024f]$/i;
 
 /** `fontSize` is the largest that the text may have. */
@@ -76,6 +77,15 @@ export function positionText(block: TextBlock, position: Point): TextElement[] {
     };
   });
   return elements.filter(element => element.text !== '');
+}
+
+/** Where a renderer draws a line that it measured at `size`. */
+export function alignInFrame({ frame, align = 'left' }: TextElement, size: Size): Frame {
+  return {
+    ...size,
+    x: frame.x + (frame.width - size.width) * ALIGNMENT_SHARES[align],
+    y: frame.y + (frame.height - size.height) / 2,
+  };
 }
 
 /** One line at its full font size, which ends in an ellipsis when it is wider than `width`. */

@@ -5,7 +5,9 @@ import { fonts } from '../../theme/fonts';
 import { travelCardColors as colors } from '../../theme/printColors';
 import { formatDateRange, formatNumber, pluralize } from '../format';
 import type { BaseMapData } from '../map/baseMapFormat';
-import { layOutSketch } from '../map/sketchLayout';
+import { expandRect } from '../map/plane';
+import { layOutSketchLand } from '../map/sketchLand';
+import { layOutSketchRoute } from '../map/sketchLayout';
 import { countDays } from '../time';
 import type { TripDetail } from '../trips/tripSummary';
 import { getInsetFrame } from './paper';
@@ -24,7 +26,8 @@ const { width: WIDTH } = TRAVEL_CARD_SIZE;
 const TEXT_WIDTH = WIDTH - 2 * TRAVEL_CARD_MARGIN;
 const PHOTO_FRAME: Frame = { x: 0, y: 0, width: WIDTH, height: 290 };
 const MAP_FRAME: Frame = { x: 0, y: PHOTO_FRAME.height, width: WIDTH, height: 240 };
-const MAP_FADE_HEIGHT = 34;
+const MAP_FADE_HEIGHT = 26;
+const ROUTE_INSET = 18;
 const DATES_TOP = 254;
 const TOTALS_TOP = 538;
 
@@ -78,17 +81,22 @@ function layOutHeader(source: PrintSource): PageElement[] {
   ];
 }
 
+/** The land extends past the route's frame, so that its faded edges stay clear of the route. */
 function layOutMap({ trip, stops }: TripDetail, baseMap: BaseMapData): PageElement[] {
-  const { countryCodes } = trip;
-  const sketch = layOutSketch(baseMap, { ...MAP_FRAME, points: stops, countryCodes });
-  const shapes = [
-    { path: sketch.landPath, color: darkColors.land, opacity: 0.4 },
-    { path: sketch.visitedLandPath, color: darkColors.visitedLand },
-    { path: sketch.borderPath + sketch.gridPath, color: colors.background, strokeWidth: 0.4 },
-    ...buildRouteShapes(sketch, colors.accent, colors.background),
+  const routeFrame = { ...getInsetFrame(MAP_FRAME, ROUTE_INSET), y: MAP_FRAME.y + ROUTE_INSET };
+  const route = layOutSketchRoute({ ...routeFrame, points: stops });
+  const bounds = expandRect(route.viewport.bounds, ROUTE_INSET / route.viewport.worldSize);
+  const landViewport = { ...route.viewport, bounds, width: WIDTH, height: MAP_FRAME.height };
+  const land = layOutSketchLand(baseMap, landViewport, trip.countryCodes);
+  const landShapes = [
+    { path: land.landPath, color: darkColors.land, opacity: 0.4 },
+    { path: land.visitedLandPath, color: darkColors.visitedLand },
+    { path: land.borderPath + land.gridPath, color: colors.background, strokeWidth: 0.4 },
   ];
+  const routeShapes = buildRouteShapes(route, colors.accent, colors.background);
   return [
-    { kind: 'drawing', frame: MAP_FRAME, shapes },
+    { kind: 'drawing', frame: MAP_FRAME, shapes: landShapes },
+    { kind: 'drawing', frame: routeFrame, shapes: routeShapes },
     createFade(MAP_FRAME.y, MAP_FADE_HEIGHT, [1, 0.4, 0]),
     createFade(MAP_FRAME.y + MAP_FRAME.height - MAP_FADE_HEIGHT, MAP_FADE_HEIGHT, [0, 0.4, 1]),
   ];

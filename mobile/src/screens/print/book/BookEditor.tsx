@@ -1,11 +1,9 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { PAGE_LIMIT_MESSAGE } from '../../../domain/book/bookPages';
 import type { BookLayoutOptions } from '../../../domain/book/pageLayout';
@@ -13,6 +11,7 @@ import { formatCount } from '../../../domain/format';
 import type { BookPage } from '../../../domain/records';
 import { spacing } from '../../../theme';
 import { EditorLayout } from '../EditorLayout';
+import { ExportButton } from '../ExportButton';
 import { ExportDialog } from './ExportDialog';
 import { PageControls } from './PageControls';
 import { PageStrip } from './PageStrip';
@@ -34,9 +33,7 @@ export function BookEditor({ options, savedPages }: BookEditorProps): ReactEleme
     <ScreenHeader
       title={BOOK_TITLE}
       subtitle={`A5 · ${formatCount(editor.visiblePages.length, 'page')}`}
-      action={
-        <Button label="Export" icon={Share} size="compact" onPress={() => setIsExporting(true)} />
-      }
+      action={<ExportButton onPress={() => setIsExporting(true)} />}
     />
   );
   return (

@@ -8,10 +8,10 @@ import type { PrintPage } from '../../../domain/print/printPage';
 import { shadows } from '../../../theme';
 import { PagePreview } from '../preview/PagePreview';
 
-/** The cover, the route, and a page with several photos or else the last page. */
+/** The cover, the route, and the last page that has several photos, if any has. */
 function layOutSamplePages(options: BookLayoutOptions): PrintPage[] {
   const pages = getVisiblePages(createAutomaticBook(options.source).pages, options.source);
-  const photoPage = pages.find(page => page.photos.length > 1) ?? pages[pages.length - 1];
+  const photoPage = pages.filter(page => page.photos.length > 1).at(-1) ?? pages[pages.length - 1];
   return [pages[0], pages[1], photoPage].map(page =>
     layOutBookPage(page, page.recordIndex, options),
   );

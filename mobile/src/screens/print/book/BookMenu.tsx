@@ -23,7 +23,7 @@ export function BookMenu({ editor }: { editor: BookEditorState }): ReactElement 
   const styleAction: MenuAction = {
     icon: Paintbrush,
     label: 'Use this style everywhere',
-    description: 'Every photo gets the style of this page',
+    description: 'Every page gets the style of this one',
     onPress: applyStyleToBook,
   };
   const resetAction: MenuAction = {

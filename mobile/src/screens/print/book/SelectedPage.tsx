@@ -20,6 +20,7 @@ import { PhotoHint } from '../PhotoHint';
 import { PhotoPicker } from '../PhotoPicker';
 import { EditablePage } from '../preview/EditablePage';
 import { PreviewArea } from '../preview/PreviewArea';
+import { BookMenu } from './BookMenu';
 import { ReorderModal } from './ReorderModal';
 import type { BookEditorState } from './useBookEditor';
 

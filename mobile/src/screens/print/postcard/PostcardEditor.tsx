@@ -1,10 +1,8 @@
-import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { createPostcard, type Postcard } from '../../../domain/postcard/postcard';
 import type { PrintPhoto, PrintSource } from '../../../domain/print/printPhoto';
@@ -12,8 +10,10 @@ import { useExportPostcardTask, useSharePdfMutation } from '../../../store/print
 import { getErrorMessage } from '../../../store/serviceError';
 import { spacing } from '../../../theme';
 import { EditorLayout } from '../EditorLayout';
+import { ExportButton } from '../ExportButton';
 import { PhotoPicker } from '../PhotoPicker';
 import { DiscardGuard } from './DiscardGuard';
+import { PhotoStrip } from './PhotoStrip';
 import { PostcardControls } from './PostcardControls';
 import { PostcardPreview } from './PostcardPreview';
 
@@ -50,13 +50,7 @@ export function PostcardEditor({ source, initialPhoto }: PostcardEditorProps): R
   }
 
   const exportButton = (
-    <Button
-      label="Export"
-      icon={Share}
-      size="compact"
-      isLoading={state.status === 'running'}
-      onPress={exportAndShare}
-    />
+    <ExportButton isLoading={state.status === 'running'} onPress={exportAndShare} />
   );
   return (
     <EditorLayout
@@ -68,6 +62,13 @@ export function PostcardEditor({ source, initialPhoto }: PostcardEditorProps): R
         </View>
       )}
       <PostcardPreview postcard={postcard} onPhotoPress={() => setIsPickingPhoto(true)} />
+      {postcard.side === 'front' && (
+        <PhotoStrip
+          photos={source.photos}
+          selectedPhotoId={postcard.photo.id}
+          onSelect={photo => editPostcard({ photo })}
+        />
+      )}
       {isPickingPhoto && (
         <PhotoPicker
           source={source}

@@ -10,10 +10,13 @@ import type {
   PageElement,
   TextElement,
 } from '../../../domain/print/printPage';
+import { alignInFrame } from '../../../domain/print/textBlock';
 import { StyledPhoto } from './StyledPhoto';
 
 /** Phones clip glyphs to a line box that is tighter than this. */
 const LINE_BOX_HEIGHT_EM = 1.6;
+/** Android rounds a font size up to a whole pixel, which must not truncate a full line. */
+const LINE_BOX_WIDTH_RATIO = 1.3;
 
 interface ElementProps<Element> {
   element: Element;
@@ -33,27 +36,23 @@ export function getFrameStyle({ x, y, width, height }: Frame, scale: number): Fr
   };
 }
 
-/** Scaled by a transform, because Android rounds a font size up to a whole pixel. */
 function TextPreview({ element, scale }: ElementProps<TextElement>): ReactElement {
   const { frame, fontFamily, fontSize, color, tracking = 0, haloColor, fullStopColor } = element;
-  const lineHeight = fontSize * LINE_BOX_HEIGHT_EM;
+  const width = frame.width * LINE_BOX_WIDTH_RATIO;
+  const height = fontSize * LINE_BOX_HEIGHT_EM;
   const style: TextStyle = {
-    position: 'absolute',
-    left: frame.x * scale,
-    top: (frame.y + (frame.height - lineHeight) / 2) * scale,
-    width: frame.width,
-    transform: [{ scale }],
-    transformOrigin: 'left top',
+    ...getFrameStyle(alignInFrame(element, { width, height }), scale),
+    maxWidth: width * scale,
     fontFamily,
-    fontSize,
-    lineHeight,
+    fontSize: fontSize * scale,
+    lineHeight: height * scale,
+    letterSpacing: tracking * fontSize * scale,
     color,
-    letterSpacing: tracking * fontSize,
     textAlign: element.align ?? 'left',
-    ...(haloColor && { textShadowColor: haloColor, textShadowRadius: 2 }),
+    ...(haloColor && { textShadowColor: haloColor, textShadowRadius: 2 * scale }),
   };
   return (
-    <Text allowFontScaling={false} numberOfLines={1} adjustsFontSizeToFit style={style}>
+    <Text allowFontScaling={false} numberOfLines={1} style={style}>
       {element.text}
       {fullStopColor !== undefined && <Text style={{ color: fullStopColor }}>.</Text>}
     </Text>
@@ -61,9 +60,10 @@ function TextPreview({ element, scale }: ElementProps<TextElement>): ReactElemen
 }
 
 function DrawingPreview({ element, scale }: ElementProps<DrawingElement>): ReactElement {
-  const { frame, shapes } = element;
+  const { frame, shapes, unitLength = 1 } = element;
+  const viewBox = `0 0 ${frame.width / unitLength} ${frame.height / unitLength}`;
   return (
-    <Svg viewBox={`0 0 ${frame.width} ${frame.height}`} style={getFrameStyle(frame, scale)}>
+    <Svg viewBox={viewBox} style={getFrameStyle(frame, scale)}>
       {shapes.map(({ path, color, strokeWidth, dash, opacity }, index) => (
         <Path
           key={index}

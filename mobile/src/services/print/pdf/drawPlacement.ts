@@ -39,8 +39,9 @@ function drawShape(pdf: PDFKit.PDFDocument, shape: Shape): void {
   pdf.restore();
 }
 
-function drawShapes(pdf: PDFKit.PDFDocument, { frame, shapes }: DrawingElement): void {
-  pdf.translate(frame.x, frame.y).rect(0, 0, frame.width, frame.height).clip();
+function drawShapes(pdf: PDFKit.PDFDocument, element: DrawingElement): void {
+  const { frame, shapes, unitLength = 1 } = element;
+  pdf.translate(frame.x, frame.y).rect(0, 0, frame.width, frame.height).clip().scale(unitLength);
   shapes.filter(shape => shape.path !== '').forEach(shape => drawShape(pdf, shape));
 }
 

@@ -1,25 +1,23 @@
 import { PIXELS_PER_POINT } from '../../../domain/print/paper';
 import type { TextElement } from '../../../domain/print/printPage';
+import { alignInFrame } from '../../../domain/print/textBlock';
 import { hasAllGlyphs } from '../../../domain/print/textMetrics';
 import type { Graphics } from '../../../platform/graphics';
 import { measureText, renderText } from '../../images/text';
 
-const ALIGNMENT_SHARES = { left: 0, center: 0.5, right: 1 };
 const HALO_WIDTH_EM = 0.22;
 /** Wider than any line, so that Skia does not wrap it. */
 const UNBOUNDED_WIDTH_PIXELS = 100_000;
-
-function getLineLeft({ frame, align = 'left' }: TextElement, lineWidth: number): number {
-  return frame.x + (frame.width - lineWidth) * ALIGNMENT_SHARES[align];
-}
 
 function drawVectorText(pdf: PDFKit.PDFDocument, element: TextElement): void {
   const { text, frame, fontSize, tracking = 0, haloColor, fullStopColor } = element;
   const characterSpacing = tracking * fontSize;
   const options = { lineBreak: false, baseline: 'middle', characterSpacing } as const;
   pdf.font(element.fontFamily).fontSize(fontSize);
-  const x = getLineLeft(element, pdf.widthOfString(fullStopColor ? `${text}.` : text, options));
-  const y = frame.y + frame.height / 2;
+  const width = pdf.widthOfString(fullStopColor ? `${text}.` : text, options);
+  // The layout ignores kerning, which can widen a line.
+  pdf.fontSize(fontSize * Math.min(1, frame.width / width));
+  const { x, y } = alignInFrame(element, { width: Math.min(width, frame.width), height: 0 });
 
   if (haloColor) {
     pdf.save();
@@ -51,8 +49,8 @@ async function drawRasterText(
   // The layout only estimates the width of a system font, so a wider line shrinks to its frame.
   const scale = Math.min(1 / PIXELS_PER_POINT, frame.width / image.width);
   const size = { width: image.width * scale, height: image.height * scale };
-  const x = getLineLeft(element, size.width);
-  pdf.image(image.bytes, x, frame.y + (frame.height - size.height) / 2, size);
+  const { x, y } = alignInFrame(element, size);
+  pdf.image(image.bytes, x, y, size);
   if (fullStopColor) {
     const fullStopFrame = { ...frame, x: x + size.width };
     drawVectorText(pdf, { ...element, text: '', align: 'left', frame: fullStopFrame });
