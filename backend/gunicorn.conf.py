@@ -30,8 +30,9 @@ def on_starting(server: Any) -> None:
     resource.setrlimit(resource.RLIMIT_NOFILE, (max(soft_limit, required_limit), hard_limit))
 
 
-def post_worker_init(_worker: Any) -> None:
+def post_worker_init(worker: Any) -> None:
     # Without this, a query blocks every greenlet of the worker.
     from psycogreen.gevent import patch_psycopg
 
     patch_psycopg()
+    worker.log.info("Worker is ready with pid: %d", worker.pid)

@@ -39,7 +39,7 @@ def init_database(app: Flask, settings: Settings) -> None:
         "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS},
     }
     db.init_app(app)
-    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
 
 
 def release_connection() -> None:

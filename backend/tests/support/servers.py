@@ -56,7 +56,7 @@ class GunicornServer:
 
     def get_worker_pids(self):
         log = self.log_path.read_text()
-        started_pids = re.findall(r"Booting worker with pid: (\d+)", log)
+        started_pids = re.findall(r"Worker is ready with pid: (\d+)", log)
         return [int(pid) for pid in started_pids if f"(pid:{pid}) was sent SIGKILL" not in log]
 
 
@@ -64,7 +64,8 @@ class GunicornServer:
 def run_gunicorn(directory, worker_count=1, **variables):
     port = find_free_port()
     server = GunicornServer(f"http://127.0.0.1:{port}", directory / "gunicorn.log")
-    arguments = [sys.executable, "-m", "gunicorn", "--workers", str(worker_count)]
+    # Without a timeout, gunicorn does not replace a worker that a test has suspended.
+    arguments = [sys.executable, "-m", "gunicorn", f"--workers={worker_count}", "--timeout=0"]
     environment = os.environ | {"PORT": str(port), "SECRET_KEY": SECRET_KEY} | variables
     with run_process(arguments, server.log_path, cwd=BACKEND_DIRECTORY, env=environment):
         wait_until(lambda: len(server.get_worker_pids()) == worker_count)
