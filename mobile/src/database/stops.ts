@@ -1,5 +1,6 @@
 import { groupBy } from 'es-toolkit';
 
+import type { EditableStop } from '../domain/edit/editableStop';
 import type { Stop } from '../domain/records';
 import type { TimeRange } from '../domain/time';
 import type { RouteStop, StopWithPhotos } from '../domain/trips/tripSummary';
@@ -72,5 +73,23 @@ export function getRouteStops(database: Database, tripId: string): Promise<Route
     .select(['number', 'photoCount', 'previewPhotos'])
     .where('stopTotals.tripId', '=', tripId)
     .orderBy('number')
+    .execute();
+}
+
+/** The stops on the route and the hidden ones, in time order. */
+export function getEditableStops(database: Database, tripId: string): Promise<EditableStop[]> {
+  const stopsWithHiddenPhotos = database
+    .selectFrom('photosInDates')
+    .select('stopId')
+    .where('tripId', '=', tripId)
+    .where('hidden', '=', true);
+  return database
+    .selectFrom('stops')
+    .leftJoin('stopTotals', 'stopTotals.stopId', 'stops.id')
+    .select(['id', 'name', 'number', 'arrivedAt', 'utcOffsetMinutes'])
+    .select(['city', 'isInCity', 'inTransit'])
+    .where('stops.tripId', '=', tripId)
+    .where(builder => builder('number', 'is not', null).or('id', 'in', stopsWithHiddenPhotos))
+    .orderBy('arrivedAt')
     .execute();
 }

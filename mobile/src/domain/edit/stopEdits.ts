@@ -57,18 +57,6 @@ function getStopPosition(photos: Coordinates[]): Coordinates {
   return isNearPhoto ? centroid : { lat, lon };
 }
 
-/** A photo finds its stop by time alone, so both parts need a capture time of their own. */
-export function canSplitAt(photos: TimedPoint[], splitTime: Timestamp): boolean {
-  return (
-    photos.some(photo => photo.takenAt < splitTime) &&
-    photos.some(photo => photo.takenAt === splitTime)
-  );
-}
-
-export function canSplit(photos: TimedPoint[]): boolean {
-  return photos.some(photo => photo.takenAt > photos[0].takenAt);
-}
-
 /** The second stop begins at `splitTime`. The first keeps the id and a custom name. */
 export function createSplitStops(
   { photos, ...stop }: StopWithPhotos,

@@ -2,6 +2,11 @@ import { formatDate } from '../format';
 import type { Stop } from '../records';
 import { type CalendarDate, countDays, toLocalDate } from '../time';
 
+export type DatedStop = Pick<
+  Stop,
+  'arrivedAt' | 'utcOffsetMinutes' | 'city' | 'isInCity' | 'inTransit'
+>;
+
 export interface StopGroup<GroupedStop> {
   date: CalendarDate;
   dayNumber: number;
@@ -16,7 +21,7 @@ export function getDayNumber(startDate: CalendarDate, date: CalendarDate): numbe
 }
 
 /** Groups consecutive stops that share their local day and their city. */
-export function groupStopsByDay<GroupedStop extends Stop>(
+export function groupStopsByDay<GroupedStop extends DatedStop>(
   stops: GroupedStop[],
   startDate: CalendarDate,
 ): StopGroup<GroupedStop>[] {
@@ -46,7 +51,7 @@ export interface StopListItem<ListedStop> {
   heading: string | null;
 }
 
-export function getStopListItems<ListedStop extends Stop>(
+export function getStopListItems<ListedStop extends DatedStop>(
   stops: ListedStop[],
   startDate: CalendarDate,
 ): StopListItem<ListedStop>[] {

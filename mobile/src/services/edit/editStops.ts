@@ -4,7 +4,6 @@ import { deleteRecords, saveRecords } from '../../database/records';
 import type { Database } from '../../database/schema';
 import { getStopsWithPhotos } from '../../database/stops';
 import {
-  canSplitAt,
   createMergedStop,
   createSplitStops,
   redescribeStop,
@@ -103,7 +102,7 @@ export async function splitStop(database: Database, split: StopSplit): Promise<S
   return database.transaction().execute(async transaction => {
     const stop = await requireStopWithPhotos(transaction, split.stopId);
     const photo = stop.photos.find(({ id }) => id === split.photoId);
-    if (!photo || photo.takenAt <= stop.arrivedAt || !canSplitAt(stop.photos, photo.takenAt)) {
+    if (!photo || photo.takenAt <= Math.max(stop.arrivedAt, stop.photos[0].takenAt)) {
       throw new UserError('cannot_split', 'Choose a photo taken after the first one of this stop.');
     }
     return replaceStops(transaction, [stop], createSplitStops(stop, photo.takenAt, placeData));

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import type { CountProgress } from '../../../domain/sync/syncState';
+import { LabelledProgress } from '../../profile/LabelledProgress';
+
+/** `progress` is null until the first photos are read. */
+export function ScanProgress({ progress }: { progress: CountProgress | null }): ReactElement {
+  if (!progress) {
+    return <LabelledProgress label="Looking for photos" completedCount={0} />;
+  }
+  return progress.completedCount < progress.totalCount ? (
+    <LabelledProgress label="Reading photos" {...progress} />
+  ) : (
+    <LabelledProgress label="Updating your route" completedCount={0} />
+  );
+}
