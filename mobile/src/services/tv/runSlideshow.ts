@@ -1,0 +1,53 @@
+import { getVisiblePhotos } from '../../database/photos';
+import type { Database } from '../../database/schema';
+import type { DistanceUnit, Settings } from '../../domain/settings';
+import { planShow, type ShowPlan } from '../../domain/tv/planShow';
+import type { ServiceContext } from '../context';
+import { UserError } from '../errors';
+import type { TaskOptions } from '../scheduling';
+import { getTripDetail } from '../trips/getTripDetail';
+import { throwNoPhotosError } from './prepareSlides';
+import { type EndReason, serveShow, type SlideshowProgress } from './serveShow';
+import { runWithShowServer } from './showServer';
+
+export interface SlideshowRequest {
+  tripId: string;
+  /** Is read throughout the show, so that a change reaches the viewers. */
+  getSettings: () => Settings;
+}
+
+function loadPlan(database: Database, tripId: string, unit: DistanceUnit): Promise<ShowPlan> {
+  // One transaction keeps a sync from moving a photo to a stop that was not read.
+  return database.transaction().execute(async transaction => {
+    const detail = await getTripDetail(transaction, tripId);
+    const photos = await getVisiblePhotos(transaction, tripId);
+    if (photos.length === 0) {
+      throw new UserError('no_photos', 'Every photo of this trip is hidden or was deleted.');
+    }
+    if (photos.every(photo => photo.uri === null)) {
+      throwNoPhotosError();
+    }
+    return planShow(detail, photos, unit);
+  });
+}
+
+/** Serves a trip on the Wi-Fi network. When it settles, the server and the files are gone. */
+export async function runSlideshow(
+  { database, device }: ServiceContext,
+  { tripId, getSettings }: SlideshowRequest,
+  options: TaskOptions<SlideshowProgress>,
+): Promise<EndReason> {
+  const plan = await loadPlan(database, tripId, getSettings().distanceUnit);
+  const { wifiAddress } = await device.network.getStatus();
+  if (wifiAddress === null) {
+    throw new UserError('no_wifi', 'Connect to the same network as the screen.');
+  }
+  const releaseWakeLock = device.wakeLock.acquire();
+  try {
+    return await runWithShowServer(device, wifiAddress, site =>
+      serveShow(device, { site, plan, getSettings }, options),
+    );
+  } finally {
+    releaseWakeLock();
+  }
+}

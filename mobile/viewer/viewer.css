@@ -1,0 +1,3 @@
+@import './page.css';
+@import './slide.css';
+@import './controls.css';
