@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 
 import { createProCode } from '../../dev/backend/proCodes';
+import { API_PATH } from '../../dev/preview/routes';
 import type { Credentials } from '../../mobile/src/domain/account/credentials';
 import type { Phone } from './phone';
 import { DATABASE_URL } from './servers';
@@ -74,4 +75,19 @@ export async function unlockPro(phone: Phone): Promise<Credentials> {
   await expect(phone.page.getByText('Pro is unlocked')).toBeVisible();
   await openTab(phone, 'Trips');
   return credentials;
+}
+
+/** Starts on the Account screen. */
+export async function confirmAccountAction(
+  { page }: Phone,
+  action: 'Sign out' | 'Delete account',
+): Promise<void> {
+  await page.getByRole('button', { name: action }).click();
+  await page.getByRole('dialog').getByRole('button', { name: action }).click();
+  await expect(page.getByRole('heading', { name: 'Your trips on every phone' })).toBeVisible();
+}
+
+/** Answers the app's requests to `path` with an error, until `page.unrouteAll`. */
+export async function refuseRequests({ page }: Phone, path: string, status: number): Promise<void> {
+  await page.route(`**${API_PATH}${path}`, route => route.fulfill({ status }));
 }

@@ -18,7 +18,7 @@ function getTripIds(records: StoredRecord[]): string[] {
   return uniq(compact(records.map(findTripId)));
 }
 
-async function getLocalVersions(
+export async function getLocalVersions(
   database: Database,
   kind: RecordKind,
   ids: string[],

@@ -2,8 +2,10 @@ import { pick } from 'es-toolkit';
 import { type InsertObject, sql } from 'kysely';
 
 import type { RecordKind, RecordsByKind } from '../domain/records';
+import type { Timestamp } from '../domain/time';
 import { splitIntoBatches } from './batches';
 import { getCorrectedTime, getDeviceState } from './deviceState';
+import { getLocalVersions } from './mergeRecords';
 import { DATA_FIELDS_BY_KIND, type RecordTable, TABLE_BY_KIND } from './recordTables';
 import type { Database, Schema } from './schema';
 
@@ -26,15 +28,14 @@ async function getOwnerId(
   return trip.ownerId;
 }
 
-/** Inserts or replaces `records`. Those that have a `tripId` must all have the same one. */
-export async function saveRecords<Kind extends RecordKind>(
+async function upsertRecords<Kind extends RecordKind>(
   database: Database,
   kind: Kind,
   records: RecordsByKind[Kind][],
+  minStamp: Timestamp,
 ): Promise<void> {
   const table: RecordTable = TABLE_BY_KIND[kind];
   const fields = DATA_FIELDS_BY_KIND[kind];
-  const now = await getCorrectedTime(database);
   for (const batch of splitIntoBatches(records)) {
     const ids = batch.map(record => record.id);
     const tombstones = await database
@@ -45,7 +46,7 @@ export async function saveRecords<Kind extends RecordKind>(
       .execute();
     const syncColumns = {
       ownerId: await getOwnerId(database, batch[0]),
-      updatedAt: Math.max(now, ...tombstones.map(tombstone => tombstone.updatedAt + 1)),
+      updatedAt: Math.max(minStamp, ...tombstones.map(tombstone => tombstone.updatedAt + 1)),
       isDirty: true,
     };
     const rows = batch.map(record => ({ ...pick(record, fields), ...syncColumns, id: record.id }));
@@ -61,6 +62,30 @@ export async function saveRecords<Kind extends RecordKind>(
       )
       .execute();
   }
+}
+
+/** Inserts or replaces `records`. Those that have a `tripId` must all have the same one. */
+export async function saveRecords<Kind extends RecordKind>(
+  database: Database,
+  kind: Kind,
+  records: RecordsByKind[Kind][],
+): Promise<void> {
+  await upsertRecords(database, kind, records, await getCorrectedTime(database));
+}
+
+/**
+ * Adds what a scan of the library produced, without overriding any edit: it skips an id that exists
+ * or was deleted, and uses the earliest stamp, because another phone can produce the same ids.
+ */
+export async function saveScannedRecords<Kind extends 'stop' | 'tripPhoto'>(
+  database: Database,
+  kind: Kind,
+  records: RecordsByKind[Kind][],
+): Promise<void> {
+  const ids = records.map(record => record.id);
+  const localVersions = await getLocalVersions(database, kind, ids);
+  const newRecords = records.filter(record => !localVersions.has(record.id));
+  await upsertRecords(database, kind, newRecords, 0);
 }
 
 export async function updateRecords<Kind extends RecordKind>(

@@ -5,6 +5,7 @@ import { Provider } from 'react-redux';
 import type { AppConfig } from '../config';
 import type { DeviceAdapters } from '../platform/adapters';
 import { createServiceContext } from '../services/context';
+import { removeShowLeftovers } from '../services/tv/showServer';
 import { startBackgroundWork } from './startBackgroundWork';
 import { type AppStore, createAppStore } from './store';
 import { watchDevice } from './watchDevice';
@@ -30,6 +31,7 @@ export function StoreProvider({
 
   useEffect(() => (store ? watchDevice(store, device) : undefined), [store, device]);
   useEffect(() => (store ? startBackgroundWork(store) : undefined), [store]);
+  useEffect(() => void removeShowLeftovers(device).catch(console.error), [device]);
 
   return store && <Provider store={store}>{children}</Provider>;
 }

@@ -1,10 +1,5 @@
-import {
-  addListener,
-  isAnyOf,
-  isFulfilled,
-  isRejected,
-  type UnknownAction,
-} from '@reduxjs/toolkit';
+import { addListener, isAnyOf, isFulfilled, type UnknownAction } from '@reduxjs/toolkit';
+import { isPlainObject } from 'es-toolkit';
 
 import type { Unsubscribe } from '../platform/subscription';
 import { sendQueuedFeedback } from '../services/feedback/sendQueuedFeedback';
@@ -31,8 +26,13 @@ const isSyncTrigger = isAnyOf(
   accountApi.endpoints.shareAccountData.matchRejected,
 );
 
-/** An endpoint settles after its edit, and a task invalidates tags after its own. */
-const isPossibleEdit = isAnyOf(isFulfilled, isRejected, invalidateTags);
+/** A mutation is fulfilled after its edit, and a task invalidates tags after its own. */
+function isPossibleEdit(action: UnknownAction): boolean {
+  if (isFulfilled(action)) {
+    return isPlainObject(action.meta.arg) && action.meta.arg.type === 'mutation';
+  }
+  return invalidateTags.match(action);
+}
 
 const isFeedbackTrigger = isAnyOf(
   requestSync,

@@ -86,16 +86,18 @@ const awardData = z.object({
 
 const liveFields = { id, updatedAt: instant, deleted: z.literal(false) };
 
+export const liveRecordSchema = z.discriminatedUnion('kind', [
+  z.object({ ...liveFields, kind: z.literal('trip'), data: tripData }),
+  z.object({ ...liveFields, kind: z.literal('stop'), data: stopData }),
+  z.object({ ...liveFields, kind: z.literal('tripPhoto'), data: tripPhotoData }),
+  z.object({ ...liveFields, kind: z.literal('pin'), data: pinData }),
+  z.object({ ...liveFields, kind: z.literal('book'), data: bookData }),
+  z.object({ ...liveFields, kind: z.literal('award'), id: z.string(), data: awardData }),
+]);
+
 /** A record in a backup has the form that it has in a sync request. */
 export const backupRecordSchema = z.discriminatedUnion('deleted', [
-  z.discriminatedUnion('kind', [
-    z.object({ ...liveFields, kind: z.literal('trip'), data: tripData }),
-    z.object({ ...liveFields, kind: z.literal('stop'), data: stopData }),
-    z.object({ ...liveFields, kind: z.literal('tripPhoto'), data: tripPhotoData }),
-    z.object({ ...liveFields, kind: z.literal('pin'), data: pinData }),
-    z.object({ ...liveFields, kind: z.literal('book'), data: bookData }),
-    z.object({ ...liveFields, kind: z.literal('award'), id: z.string(), data: awardData }),
-  ]),
+  liveRecordSchema,
   z.object({
     kind: z.literal('stop'),
     id,

@@ -40,7 +40,7 @@ const MODES = {
     value: 'signUp',
     label: 'Create account',
     title: 'Join Wayprint',
-    introduction: 'A username and a password are all it takes. No e-mail, no phone number.',
+    introduction: 'A username and a password are all it takes. No email, no phone number.',
     schema: signUpSchema,
     usernameHint: `${MIN_USERNAME_LENGTH} to ${MAX_USERNAME_LENGTH} characters, without spaces.`,
     passwordHint: `${MIN_PASSWORD_LENGTH} characters or more.`,
@@ -135,7 +135,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
         <Banner
           icon={KeyRound}
           title="Keep your password safe."
-          message="We have no e-mail address for you, so it can’t be reset."
+          message="We have no email address for you, so it can’t be reset."
         />
       )}
     </Screen>

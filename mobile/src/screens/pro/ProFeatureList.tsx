@@ -12,7 +12,7 @@ import { type Fact, FactList } from '../profile/FactList';
 const PRO_FEATURES: Fact[] = [
   { icon: BookOpen, title: 'Photo books', text: 'An A5 book with maps and captions, as a PDF.' },
   { icon: Mail, title: 'Postcards', text: 'Your own photo, ready to print on A4.' },
-  { icon: Contrast, title: 'Photo styles', text: 'Black and white or sepia, for both.' },
+  { icon: Contrast, title: 'Photo styles', text: 'Print in black and white or in sepia.' },
   { icon: IdCard, title: 'Travel cards', text: 'A whole trip summed up in one image.' },
   { icon: CloudSun, title: 'Weather', text: 'What each day was like, in your blog.' },
   { icon: MapPin, title: 'Your own pins', text: 'Mark any place on your world map.' },

@@ -1,26 +1,21 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
-import { useSnackbar } from '../../components/Snackbar';
 import { Touchable } from '../../components/Touchable';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { spacing } from '../../theme';
 import type { Credit } from './credits';
 
 export function CreditList({ credits }: { credits: Credit[] }): ReactElement {
-  const showSnackbar = useSnackbar();
-
-  function openWebsite(url: string): void {
-    Linking.openURL(url).catch(() => showSnackbar({ text: 'We couldn’t open your browser.' }));
-  }
-
+  const openLink = useOpenLink();
   return (
     <ListGroup>
       {credits.map(({ name, purpose, license, url }) => (
-        <Touchable key={name} role="link" onPress={() => openWebsite(url)} style={styles.row}>
+        <Touchable key={name} role="link" onPress={() => openLink(url)} style={styles.row}>
           <View style={styles.text}>
             <AppText variant="bodyStrong">{name}</AppText>
             <AppText variant="footnote" color="textMuted">

@@ -29,7 +29,7 @@ const PRIVACY_FACTS: Fact[] = [
   {
     icon: EyeOff,
     title: 'No ads, no analytics',
-    text: 'An account needs no e-mail address or phone number either.',
+    text: 'An account needs no email address or phone number either.',
   },
   {
     icon: RefreshCw,

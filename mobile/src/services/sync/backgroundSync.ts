@@ -1,4 +1,4 @@
-import { debounce } from 'es-toolkit';
+import { debounce, throttle } from 'es-toolkit';
 
 import { getDeviceState } from '../../database/deviceState';
 import type { Session } from '../../domain/account/session';
@@ -10,9 +10,11 @@ import type { ServiceContext } from '../context';
 import { createLiveConnection } from './liveConnection';
 import { createRetryingRunner } from './retryingRunner';
 import { countPendingRecords, syncRecords } from './syncRecords';
-import { refreshQueuedTrips } from './tripJobs';
+import { refreshQueuedTrips, resolveQueuedPhotos } from './tripJobs';
 
 const EDIT_DEBOUNCE_MS = 250;
+/** Each report makes the open screens reload. */
+const PHOTO_REPORT_INTERVAL_MS = 1000;
 
 export interface BackgroundSyncListeners {
   onStateChange: (changes: Partial<SyncState>) => void;
@@ -24,7 +26,7 @@ export interface BackgroundSyncListeners {
 export interface BackgroundSync {
   /** Syncs and renews the Pro cache. */
   syncNow: () => void;
-  /** Syncs shortly, if there is something to push. */
+  /** Shortly pushes what an edit left dirty, and resolves the photos that are waiting. */
   syncPendingChanges: () => void;
   stop: () => void;
 }
@@ -37,6 +39,8 @@ export function createBackgroundSync(
   const syncRunner = createRetryingRunner(runAndReportSync);
   const accountRunner = createRetryingRunner(renewProCache);
   const editRunner = createRetryingRunner(checkPendingChanges);
+  const reportPhotos = throttle(onRecordsChange, PHOTO_REPORT_INTERVAL_MS);
+  const photoRunner = createRetryingRunner(() => resolveQueuedPhotos(context, reportPhotos));
   const liveConnection = createLiveConnection(config.apiUrl, syncRunner.requestRun);
   const syncPendingChanges = debounce(editRunner.requestRun, EDIT_DEBOUNCE_MS);
   let isStopped = false;
@@ -84,6 +88,7 @@ export function createBackgroundSync(
       onSessionChange(await getSession(database));
       const pendingCount = await countPendingRecords(database);
       onStateChange({ isRunning: false, progress: null, pendingCount });
+      photoRunner.requestRun();
       await updateLiveConnection();
     }
   }
@@ -101,6 +106,7 @@ export function createBackgroundSync(
     if (pendingCount > 0 && (await canSync())) {
       syncRunner.requestRun();
     }
+    photoRunner.requestRun();
   }
 
   return {
@@ -112,7 +118,8 @@ export function createBackgroundSync(
     stop() {
       isStopped = true;
       syncPendingChanges.cancel();
-      [syncRunner, accountRunner, editRunner].forEach(runner => runner.stop());
+      reportPhotos.cancel();
+      [syncRunner, accountRunner, editRunner, photoRunner].forEach(runner => runner.stop());
       liveConnection.setSubscriber(null);
     },
   };

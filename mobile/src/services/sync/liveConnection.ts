@@ -30,6 +30,11 @@ export function createLiveConnection(apiUrl: string, onChange: () => void): Live
     return openLiveSocket(apiUrl, token)
       .on('connect', onChange)
       .on('disconnect', onChange)
+      .on('connect_error', error => {
+        if (error.message === 'unauthorized') {
+          onChange();
+        }
+      })
       .on('recordsChanged', event => {
         if (event.deviceId !== deviceId) {
           onChange();

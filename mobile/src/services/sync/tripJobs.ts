@@ -1,8 +1,12 @@
+import { differenceBy } from 'es-toolkit';
+
 import { clearAwardMarks } from '../../database/dirtyMarks';
 import type { Database } from '../../database/schema';
 import { getTripJobs, removeTripJob } from '../../database/tripJobs';
 import type { CountProgress } from '../../domain/sync/syncState';
 import { refreshAwards } from '../awards/refreshAwards';
+import type { ServiceContext } from '../context';
+import { canListPhotos, resolveTripPhotos } from '../library/resolveTripPhotos';
 import { createCheckpoint } from '../scheduling';
 import { refreshTrip } from '../trips/refreshTrip';
 
@@ -32,4 +36,39 @@ export async function refreshQueuedTrips(
     await checkpoint();
   }
   return jobs.length > 0;
+}
+
+/**
+ * Finds this phone's assets for merged photo links. A job waits for photo access and for its trip
+ * to arrive and be refreshed. One that fails stays queued and does not hold up the others.
+ */
+export async function resolveQueuedPhotos(
+  context: ServiceContext,
+  onChange?: () => void,
+): Promise<void> {
+  const { database, device } = context;
+  const jobs = differenceBy(
+    await getTripJobs(database, 'resolvePhotos'),
+    await getTripJobs(database, 'refresh'),
+    job => job.tripId,
+  ).filter(job => job.isTripVisible);
+  if (jobs.length === 0 || !canListPhotos(await device.photoLibrary.getPermission())) {
+    return;
+  }
+  const checkpoint = createCheckpoint();
+  const errors: unknown[] = [];
+  for (const job of jobs) {
+    try {
+      if (await resolveTripPhotos(context, job.tripId)) {
+        onChange?.();
+      }
+      await removeTripJob(database, job.id);
+    } catch (error) {
+      errors.push(error);
+    }
+    await checkpoint();
+  }
+  if (errors.length > 0) {
+    throw errors[0];
+  }
 }

@@ -1,0 +1,61 @@
+import {
+  confirmAccountAction,
+  createCredentials,
+  openProfileRow,
+  refuseRequests,
+  signUp,
+  submitCredentials,
+} from '../support/accounts';
+import { expect, test } from '../support/fixtures';
+import { createTrip, goBack, openApp, SAMPLE_TRIPS } from '../support/trips';
+
+test('signing in', async ({ page, phone, captureScreen }) => {
+  await openApp(phone);
+  await openProfileRow(phone, 'Account');
+  await captureScreen('account-guest');
+
+  await page.getByRole('button', { name: 'Sign in or create account' }).click();
+  await page.getByRole('radio', { name: 'Create account' }).click();
+  await captureScreen('sign-up');
+
+  await submitCredentials(phone, 'Sign in', createCredentials());
+  await expect(page.getByText('Wrong username or password.')).toBeVisible();
+  await captureScreen('sign-in-refused');
+});
+
+test('sync states', async ({ page, phone, captureScreen }) => {
+  await openApp(phone);
+  await signUp(phone);
+  await openProfileRow(phone, 'Account');
+  await captureScreen('account-synced');
+
+  await refuseRequests(phone, '/sync', 503);
+  await page.getByRole('button', { name: 'Sync now' }).click();
+  await captureScreen('account-failed');
+
+  await phone.setOffline(true);
+  await captureScreen('account-offline');
+
+  await refuseRequests(phone, '/sync', 401);
+  await phone.setOffline(false);
+  await captureScreen('account-expired');
+});
+
+test('a second account', async ({ page, phone, captureScreen }) => {
+  await openApp(phone);
+  await createTrip(phone, SAMPLE_TRIPS.italy);
+  await goBack(phone);
+  await signUp(phone);
+  await openProfileRow(phone, 'Account');
+  await confirmAccountAction(phone, 'Sign out');
+  await goBack(phone);
+  await signUp(phone);
+  await openProfileRow(phone, 'Account');
+
+  await page.getByRole('button', { name: /^Copy trips/ }).click();
+  await captureScreen('account-copy');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await captureScreen('account-delete');
+});

@@ -1,0 +1,25 @@
+import { openProfileRow } from '../support/accounts';
+import { expect, test } from '../support/fixtures';
+import { createTrip, goBack, openApp, SAMPLE_TRIPS } from '../support/trips';
+
+test('backup', async ({ page, phone, openSecondPhone, captureScreen }) => {
+  await openApp(phone);
+  await createTrip(phone, SAMPLE_TRIPS.italy);
+  await goBack(phone);
+  await openProfileRow(phone, 'Back up and restore');
+  await captureScreen('backup');
+
+  await page.getByRole('button', { name: 'Create backup' }).click();
+  const backup = Buffer.from((await phone.readShare()).files[0].bytes);
+  await phone.pickDocument(backup.subarray(0, 500), () =>
+    page.getByRole('button', { name: 'Choose a backup' }).click(),
+  );
+  await captureScreen('backup-damaged');
+
+  const newPhone = await openSecondPhone({ path: '/backup' });
+  await newPhone.pickDocument(backup, () =>
+    newPhone.page.getByRole('button', { name: 'Choose a backup' }).click(),
+  );
+  await expect(newPhone.page.getByText('Backup restored.')).toBeVisible();
+  await captureScreen('backup-restored', newPhone.page);
+});
