@@ -1,10 +1,9 @@
-import { uniq } from 'es-toolkit';
-
 import { fonts } from '../../theme/fonts';
 import { mapPalettes, printColors } from '../../theme/printColors';
 import type { BaseMapData } from '../map/baseMapFormat';
 import type { Label } from '../map/labelLayout';
-import { layOutSketch, type SketchPoint, type SketchRoute } from '../map/sketchLayout';
+import { labelStops } from '../map/labelStops';
+import { layOutSketch, type SketchRoute } from '../map/sketchLayout';
 import { projectToScreen } from '../map/viewport';
 import type { Frame, PageElement, Shape, TextElement } from '../print/printPage';
 import { buildRouteShapes } from '../print/routeShapes';
@@ -16,15 +15,6 @@ import type { TripDetail } from '../trips/tripSummary';
 const UNIT_LENGTH = 0.7;
 const ROUTE_WIDTH = 2.4 / UNIT_LENGTH;
 const ALIGNMENTS = { start: 'left', middle: 'center', end: 'right' } as const;
-
-/** Stops take the name of their city, unless that would give all of them the same one. */
-function labelStops(stops: Stop[]): SketchPoint[] {
-  const names = stops.map(stop => (stop.isInCity && stop.city ? stop.city : stop.name));
-  const isSingleCity = uniq(names).length === 1;
-  return stops.map(({ lat, lon, name, inTransit }, index) =>
-    inTransit ? { lat, lon } : { lat, lon, label: isSingleCity ? name : names[index] },
-  );
-}
 
 function createLabel({ text, fontSize, textAnchor, rect }: Label, mapFrame: Frame): TextElement {
   return {

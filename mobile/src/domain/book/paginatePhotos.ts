@@ -1,7 +1,7 @@
 import { chunk, groupBy } from 'es-toolkit';
 
 import { getAspectRatio, isPortrait, type PrintPhoto } from '../print/printPhoto';
-import { groupConsecutive, samplePhotos } from './selectPhotos';
+import { groupByDay, groupConsecutive, samplePhotos } from './selectPhotos';
 
 type Orientation = 'portrait' | 'landscape' | 'panorama';
 type PagePhotos = PrintPhoto[];
@@ -66,7 +66,7 @@ function paginateDay(photos: PrintPhoto[]): PagePhotos[] {
 
 /** Lowers a limit on the photos per day until the pages fit, so that every day stays in the book. */
 export function paginatePhotos(photos: PrintPhoto[], maxPageCount: number): PagePhotos[] {
-  const days = groupConsecutive(photos, (previous, next) => previous.date === next.date);
+  const days = groupByDay(photos);
   let dailyLimit = Math.max(1, ...days.map(day => day.length));
   while (dailyLimit > 0) {
     const pages = days.flatMap(day => paginateDay(samplePhotos(day, dailyLimit)));

@@ -20,12 +20,16 @@ export function groupConsecutive(
   return groups;
 }
 
+export function groupByDay(photos: PrintPhoto[]): PrintPhoto[][] {
+  return groupConsecutive(photos, (previous, next) => previous.date === next.date);
+}
+
 /** A caption shows that the traveller cares about a photo. */
-function hasCaption(photo: PrintPhoto): boolean {
+function hasCaption(photo: { caption: string }): boolean {
   return photo.caption !== '';
 }
 
-function getMiddlePhoto(photos: PrintPhoto[]): PrintPhoto {
+function getMiddlePhoto<Candidate>(photos: Candidate[]): Candidate {
   return photos[Math.floor(photos.length / 2)];
 }
 
@@ -44,7 +48,10 @@ export function thinBursts(photos: PrintPhoto[]): PrintPhoto[] {
 }
 
 /** At most `maxCount` photos, evenly spread and in order. */
-export function samplePhotos(photos: PrintPhoto[], maxCount: number): PrintPhoto[] {
+export function samplePhotos<Candidate extends { caption: string }>(
+  photos: Candidate[],
+  maxCount: number,
+): Candidate[] {
   const count = Math.min(maxCount, photos.length);
   const getBucketStart = (index: number): number => Math.floor((index * photos.length) / count);
   return range(count).map(index => {

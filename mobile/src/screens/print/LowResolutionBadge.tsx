@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { createThemedStyles, radii, shadows } from '../../theme';
 
-/** Sits in the top right corner of its parent. */
+/** Sits in the top left corner of its parent. */
 export function LowResolutionBadge({ size = 26 }: { size?: number }): ReactElement {
   const styles = useStyles();
   return (
@@ -23,7 +23,7 @@ const useStyles = createThemedStyles(colors => ({
   badge: {
     position: 'absolute',
     top: 0,
-    right: 0,
+    left: 0,
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',

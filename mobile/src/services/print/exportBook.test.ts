@@ -161,8 +161,10 @@ describe('exportBook with a photo that cannot be loaded', () => {
     expect(readPdfInfo(await exportPdf({ pages: [cover, unavailablePage] })).pageCount).toBe(1);
   });
 
-  it('puts another photo on the cover', async () => {
-    expect(listPdfImages(await exportPdf({ pages: [unavailablePage] }))).toHaveLength(1);
+  it('puts another photo of the book on the cover', async () => {
+    const pdf = await exportPdf({ pages: [unavailablePage, createTestPage('one', ['0'])] });
+
+    expect(listPdfImages(pdf).map(image => image.pageNumber)).toEqual([1, 2]);
   });
 
   it('rejects when no photo loads', async () => {

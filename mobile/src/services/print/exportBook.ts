@@ -57,8 +57,9 @@ async function addBookSheets(
   const baseMap = await loadBaseMap();
   const checkpoint = createCheckpoint(signal);
   const skippedPhotoNames: string[] = [];
-  let { source } = request;
-  let pages = getVisiblePages(request.pages, source);
+  let pages = getVisiblePages(request.pages, request.source);
+  // A cover that fails to load is replaced from the book, rather than from thousands of photos.
+  let source = { ...request.source, photos: pages.flatMap(page => page.photos) };
   let pageIndex = 0;
 
   while (pageIndex < pages.length) {
@@ -76,7 +77,7 @@ async function addBookSheets(
       pages = getVisiblePages(request.pages, source);
     }
   }
-  if (source.photos.length === 0) {
+  if (skippedPhotoNames.length > 0 && source.photos.length === 0) {
     throw new UserError(
       'photos_unavailable',
       'None of the photos could be loaded. If they are stored in the cloud, connect to the internet and try again.',
