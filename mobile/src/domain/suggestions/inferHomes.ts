@@ -2,25 +2,14 @@ import { groupBy, medianBy, partition } from 'es-toolkit';
 
 import type { Coordinates } from '../geo/coordinates';
 import type { AreaLookup } from './areas';
-import {
-  countPhotoDays,
-  countPhotos,
-  getMinSpan,
-  getWeek,
-  type Sighting,
-  splitIntoRuns,
-} from './sightings';
+import { isPlausibleHome } from './isPlausibleHome';
+import { countPhotoDays, countPhotos, getWeek, type Sighting, splitIntoRuns } from './sightings';
 
 /** A move must explain 8 weeks with photos, and a stay that ends back at home twice that. */
 const MOVE_PENALTY_WEEKS = 7.6;
 /** A week with this many photos looks like a holiday, and is weaker evidence of a home. */
-const BUSY_WEEK = { minPhotoCount: 30, weight: 0.6 };
+const BUSY_WEEK = { minPhotosPerDay: 8, weight: 0.5 };
 const MOVE_OVERLAP_DAYS = 7;
-const OCCASION_SPACING_DAYS = 7;
-const RECURRENCE_WINDOW_DAYS = 300;
-const MAX_REQUIRED_OCCASION_COUNT = 12;
-const MIN_RETURN_RATE = { fewPhotosPerDay: 0.6, manyPhotosPerDay: 0.85 };
-const MAX_EVERYDAY_PHOTOS_PER_DAY = 4;
 
 export interface Home extends Coordinates {
   firstDay: number;
@@ -52,7 +41,8 @@ function findLastResidence(weeks: Sighting[][], getAreaId: AreaLookup): Residenc
     const { residence: previous, score: previousScore } = best;
     for (const areaSightings of Object.values(groupBy(week, getAreaId))) {
       const areaId = getAreaId(areaSightings[0]);
-      const weight = countPhotos(areaSightings) > BUSY_WEEK.minPhotoCount ? BUSY_WEEK.weight : 1;
+      const photosPerDay = countPhotos(areaSightings) / countPhotoDays(areaSightings);
+      const weight = photosPerDay >= BUSY_WEEK.minPhotosPerDay ? BUSY_WEEK.weight : 1;
       const stay = bestByAreaId.get(areaId) ?? {
         residence: { areaId, firstWeekIndex: 0 },
         score: 0,
@@ -68,53 +58,6 @@ function findLastResidence(weeks: Sighting[][], getAreaId: AreaLookup): Residenc
     }
   });
   return best.residence;
-}
-
-/** The days with photos, thinned out to at least a week apart. */
-function listOccasionDays(sightings: Sighting[]): number[] {
-  const days = [sightings[0].day];
-  for (const { day } of sightings) {
-    if (day - days[days.length - 1] >= OCCASION_SPACING_DAYS) {
-      days.push(day);
-    }
-  }
-  return days;
-}
-
-function hasFewPhotosPerDay(sightings: Sighting[]): boolean {
-  const days = Object.values(groupBy(sightings, ({ day }) => day));
-  return medianBy(days, countPhotos) <= MAX_EVERYDAY_PHOTOS_PER_DAY;
-}
-
-/**
- * In a library without home photos, the best area is only a destination. A home recurs, and
- * needs half the occasions when the traveller returned to it, and half again for few photos a day.
- */
-function isRecurringHome(visits: Sighting[][]): boolean {
-  const sightings = visits.flat();
-  const requiredCount =
-    MAX_REQUIRED_OCCASION_COUNT /
-    (visits.length > 1 ? 2 : 1) /
-    (hasFewPhotosPerDay(sightings) ? 2 : 1);
-  return getMinSpan(listOccasionDays(sightings), requiredCount) <= RECURRENCE_WINDOW_DAYS;
-}
-
-/** Most journeys end at home, whereas few happen to end at a favorite destination. */
-function isBaseOfJourneys(visits: Sighting[][], absences: Sighting[][]): boolean {
-  const startDay = visits[0][0].day - RECURRENCE_WINDOW_DAYS;
-  const endDay = visits[visits.length - 1][0].day + RECURRENCE_WINDOW_DAYS;
-  const journeys = absences
-    .flatMap(absence =>
-      splitIntoRuns(absence, (previous, next) => next.day - previous.day > OCCASION_SPACING_DAYS),
-    )
-    .filter(
-      journey =>
-        countPhotoDays(journey) > 1 && journey[0].day >= startDay && journey[0].day <= endDay,
-    );
-  const minReturnRate = hasFewPhotosPerDay(visits.flat())
-    ? MIN_RETURN_RATE.fewPhotosPerDay
-    : MIN_RETURN_RATE.manyPhotosPerDay;
-  return visits.length >= journeys.length * minReturnRate;
 }
 
 function createHome(sightings: Sighting[]): Home {
@@ -146,7 +89,7 @@ export function inferHomes(sightings: readonly Sighting[], getAreaId: AreaLookup
       (previous, next) => isInArea(previous) !== isInArea(next),
     );
     const [visits, absences] = partition(runs, run => isInArea(run[0]));
-    if (isRecurringHome(visits) && isBaseOfJourneys(visits, absences)) {
+    if (isPlausibleHome(visits, absences)) {
       homes.unshift(createHome(visits.flat()));
     }
     endWeekIndex = firstWeekIndex;
