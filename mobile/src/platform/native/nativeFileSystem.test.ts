@@ -44,13 +44,20 @@ it('stores text as UTF-8', async () => {
   expect(readFileSync(path, 'utf8')).toBe('Łódź, 京都');
 });
 
+it('reads text through a file URL', async () => {
+  const fetchFile = jest.spyOn(globalThis, 'fetch').mockResolvedValueOnce(new Response('京都'));
+
+  expect(await nativeFileSystem.readText('/cache/backup.json')).toBe('京都');
+  expect(fetchFile).toHaveBeenCalledWith('file:///cache/backup.json');
+});
+
 it('replaces the destination of a move', async () => {
   await nativeFileSystem.writeText(path, 'old');
   await nativeFileSystem.writeText(`${path}.partial`, 'new');
 
   await nativeFileSystem.moveFile(`${path}.partial`, path);
 
-  expect(await nativeFileSystem.readText(path)).toBe('new');
+  expect(readFileSync(path, 'utf8')).toBe('new');
 });
 
 it('removes a file', async () => {

@@ -4,7 +4,6 @@ import {
   exists,
   mkdir,
   moveFile,
-  readFile,
   stat,
   unlink,
   writeFile,
@@ -12,6 +11,7 @@ import {
 import { fromByteArray } from 'react-native-quick-base64';
 
 import type { FileSystem } from '../fileSystem';
+import { toFileUrl } from './fileUrl';
 
 async function removePath(path: string): Promise<void> {
   if (await exists(path)) {
@@ -31,7 +31,8 @@ export const nativeFileSystem: FileSystem = {
   appendBytes: (path, bytes) => appendFile(path, fromByteArray(bytes), 'base64'),
   writeText: (path, text) => writeFile(path, encodeText(text), 'base64'),
   appendText: (path, text) => appendFile(path, encodeText(text), 'base64'),
-  readText: path => readFile(path, 'utf8'),
+  // React Native decodes the file in native code, which a 40 MB backup needs.
+  readText: async path => (await fetch(toFileUrl(path))).text(),
   getSizeBytes: async path => (await stat(path)).size,
   async moveFile(sourcePath, destinationPath) {
     // iOS refuses to move onto an existing file.
