@@ -12,9 +12,7 @@ import {
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
-export function isScanBlocked({ access, canReadLocation }: PhotoPermission): boolean {
-  return access === 'undetermined' || access === 'denied' || !canReadLocation;
-}
+export { isScanBlocked } from '../platform/photoLibrary';
 
 /** Explains a `permission` that blocks scanning, and offers the way to grant it. */
 export function PhotoAccessState({ permission }: { permission: PhotoPermission }): ReactElement {

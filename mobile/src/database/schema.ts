@@ -2,7 +2,8 @@ import type { Generated, Kysely } from 'kysely';
 
 import type { Account } from '../domain/account/session';
 import type { AwardKind, RecordKind, RecordsByKind } from '../domain/records';
-import type { Timestamp } from '../domain/time';
+import type { SuggestedTrip } from '../domain/suggestions/suggestedTrip';
+import type { DateRange, Timestamp } from '../domain/time';
 import type { Photo, StopTotals, TripTotals } from '../domain/trips/tripSummary';
 
 export interface SyncColumns {
@@ -99,6 +100,15 @@ export interface StopTotalsRow extends StopTotals {
   visitsJson: Generated<string>;
 }
 
+/** An asset that the search for trips has read. */
+export interface ScannedAssetRow {
+  id: string;
+  takenAt: Timestamp;
+  /** Null, like `lon`, for an asset without a valid location. */
+  lat: number | null;
+  lon: number | null;
+}
+
 export interface Schema {
   // Synced records
   trips: RecordRow<'trip'>;
@@ -115,6 +125,9 @@ export interface Schema {
   deviceState: DeviceStateRow;
   localAssets: LocalAssetRow;
   inspectedAssets: InspectedAssetRow;
+  scannedAssets: ScannedAssetRow;
+  suggestedTrips: SuggestedTrip;
+  dismissedDates: DateRange;
   tripJobs: TripJobRow;
 
   // Derived by refreshTrip

@@ -10,6 +10,10 @@ export interface PhotoPermission {
   canReadLocation: boolean;
 }
 
+export function isScanBlocked({ access, canReadLocation }: PhotoPermission): boolean {
+  return access === 'undetermined' || access === 'denied' || !canReadLocation;
+}
+
 export interface PhotoLibrary {
   getPermission(): Promise<PhotoPermission>;
   requestPermission(): Promise<PhotoPermission>;

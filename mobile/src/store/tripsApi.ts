@@ -7,6 +7,7 @@ import { createTrip, type NewTrip } from '../services/trips/createTrip';
 import { deleteTrip } from '../services/trips/deleteTrip';
 import { getTripDetail } from '../services/trips/getTripDetail';
 import { type ScanProgress, scanRoute } from '../services/trips/scanRoute';
+import { shareRoute } from '../services/trips/shareRoute';
 import { suggestTripDates } from '../services/trips/suggestTripDates';
 import { baseApi } from './baseApi';
 import { createTaskHook } from './createTaskHook';
@@ -17,6 +18,7 @@ export const {
   useGetTripPhotosQuery,
   useGetSuggestedDatesQuery,
   useDeleteTripMutation,
+  useShareRouteMutation,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
     getTrips: build.query<TripSummary[], void>({
@@ -33,6 +35,9 @@ export const {
     }),
     getSuggestedDates: build.query<DateRange, void>({
       query: () => context => suggestTripDates(context.device.photoLibrary),
+    }),
+    shareRoute: build.mutation<void, string>({
+      query: tripId => context => shareRoute(context, tripId),
     }),
     deleteTrip: build.mutation<void, string>({
       query: tripId => context => deleteTrip(context.database, tripId),

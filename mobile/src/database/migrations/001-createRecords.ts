@@ -70,6 +70,14 @@ const LOCAL_TABLES = [
     takenAt integer not null, lat real, lon real, isDismissed integer not null,
     primary key (tripId, assetId)
   ) without rowid`,
+  `create table scannedAssets (
+    id text not null, takenAt integer not null, lat real, lon real, primary key (takenAt, id)
+  ) without rowid`,
+  `create table suggestedTrips (
+    startDate text primary key, endDate text not null, title text not null,
+    photoCount integer not null, countryCodes text not null, coverUri text not null
+  )`,
+  'create table dismissedDates (startDate text primary key, endDate text not null)',
 ];
 
 const DERIVED_TABLES = [

@@ -6,12 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
-import { isScanBlocked, PhotoAccessState } from '../../components/PhotoAccessState';
+import { PhotoAccessState } from '../../components/PhotoAccessState';
 import { Screen } from '../../components/Screen';
 import { Title } from '../../components/Title';
 import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { useUpdateSettings } from '../../hooks/useSettings';
 import type { StackScreenProps } from '../../navigation/routes';
+import { isScanBlocked } from '../../platform/photoLibrary';
 import {
   useGetPhotoPermissionQuery,
   useRequestPhotoPermissionMutation,

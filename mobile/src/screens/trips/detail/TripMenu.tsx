@@ -1,4 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import Route from 'lucide-react-native/icons/route';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 
@@ -7,13 +8,22 @@ import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { useSnackbar } from '../../../components/Snackbar';
 import type { Trip } from '../../../domain/records';
 import { useRootNavigation } from '../../../navigation/routes';
-import { useDeleteTripMutation } from '../../../store/tripsApi';
+import { getErrorMessage } from '../../../store/serviceError';
+import { useDeleteTripMutation, useShareRouteMutation } from '../../../store/tripsApi';
 
 export function TripMenu({ trip }: { trip: Trip }): ReactElement {
   const navigation = useRootNavigation();
   const showSnackbar = useSnackbar();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const [deleteTrip, deletion] = useDeleteTripMutation();
+  const [shareRoute] = useShareRouteMutation();
+
+  async function exportRoute(): Promise<void> {
+    const { error } = await shareRoute(trip.id);
+    if (error) {
+      showSnackbar({ text: getErrorMessage(error) });
+    }
+  }
 
   async function confirmDelete(): Promise<void> {
     const { error } = await deleteTrip(trip.id);
@@ -32,6 +42,12 @@ export function TripMenu({ trip }: { trip: Trip }): ReactElement {
             icon: Pencil,
             label: 'Edit trip',
             onPress: () => navigation.navigate('EditTrip', { tripId: trip.id }),
+          },
+          {
+            icon: Route,
+            label: 'Export route',
+            description: 'A GPX file for other map apps',
+            onPress: exportRoute,
           },
           {
             icon: Trash,

@@ -1,14 +1,20 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { LimitedAccessBanner } from '../../../components/LimitedAccessBanner';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
 import { useBottomClearance } from '../../../components/Screen';
 import { formatDate } from '../../../domain/format';
 import type { TripSummary } from '../../../domain/trips/tripSummary';
+import { useRootNavigation } from '../../../navigation/routes';
 import { spacing } from '../../../theme';
+import { FirstSyncCard } from '../../account/FirstSyncCard';
+import { LatestSuggestionCard } from '../find/LatestSuggestionCard';
 import { TripCard } from './TripCard';
 
 function getYear(trip: TripSummary): string {
@@ -16,6 +22,7 @@ function getYear(trip: TripSummary): string {
 }
 
 export function TripList({ trips }: { trips: TripSummary[] }): ReactElement {
+  const navigation = useRootNavigation();
   const listRef = useRef<FlashListRef<TripSummary>>(null);
   const paddingBottom = useBottomClearance();
   useScrollToTop(listRef);
@@ -27,7 +34,25 @@ export function TripList({ trips }: { trips: TripSummary[] }): ReactElement {
       // A new trip at the top should come into view rather than keep the old first row in position.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}
-      ListHeaderComponent={LimitedAccessBanner}
+      ListHeaderComponent={
+        <View style={styles.notices}>
+          <LimitedAccessBanner />
+          <FirstSyncCard />
+          <LatestSuggestionCard />
+        </View>
+      }
+      ListFooterComponent={
+        <View style={styles.item}>
+          <ListGroup>
+            <ListRow
+              icon={Sparkles}
+              label="Find my trips"
+              description="Search all your photos for more"
+              onPress={() => navigation.navigate('FindTrips')}
+            />
+          </ListGroup>
+        </View>
+      }
       renderItem={({ item: trip, index }) => (
         <View style={styles.item}>
           {(index === 0 || getYear(trips[index - 1]) !== getYear(trip)) && (
@@ -43,6 +68,7 @@ export function TripList({ trips }: { trips: TripSummary[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  notices: { gap: spacing.sm, paddingVertical: 2 },
   item: { gap: spacing.sm, paddingVertical: 7 },
   year: { paddingHorizontal: spacing.xs },
 });

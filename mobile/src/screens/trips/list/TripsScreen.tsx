@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import Mountain from 'lucide-react-native/icons/mountain';
 import Plus from 'lucide-react-native/icons/plus';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 
 import { Button } from '../../../components/Button';
@@ -12,6 +13,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { formatCount } from '../../../domain/format';
 import type { TabScreenProps } from '../../../navigation/routes';
 import { useGetTripsQuery } from '../../../store/tripsApi';
+import { FirstSyncCard } from '../../account/FirstSyncCard';
 import { TripList } from './TripList';
 
 export function TripsScreen({ navigation }: TabScreenProps<'Trips'>): ReactElement {
@@ -34,8 +36,14 @@ export function TripsScreen({ navigation }: TabScreenProps<'Trips'>): ReactEleme
     return (
       <Screen header={<ScreenHeader variant="tab" title="Trips" />}>
         <LimitedAccessBanner />
+        <FirstSyncCard />
         <EmptyState icon={Mountain} title="No trips yet — create one from your photos.">
-          <Button label="New trip" icon={Plus} onPress={openNewTrip} />
+          <Button
+            label="Find my trips"
+            icon={Sparkles}
+            onPress={() => navigation.navigate('FindTrips')}
+          />
+          <Button label="New trip" icon={Plus} variant="secondary" onPress={openNewTrip} />
         </EmptyState>
       </Screen>
     );

@@ -1,0 +1,9 @@
+import type { DateRange } from '../time';
+
+/** A suggestion as it is stored and shown. */
+export interface SuggestedTrip extends DateRange {
+  title: string;
+  photoCount: number;
+  countryCodes: string[];
+  coverUri: string;
+}

@@ -1,0 +1,110 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import sortedIndexBy from 'es-toolkit/compat/sortedIndexBy';
+
+import { getLatestScannedTime } from '../../database/scannedAssets';
+import { replaceSuggestions } from '../../database/suggestedTrips';
+import type { AssetReference } from '../../domain/assets';
+import { loadPlaceData } from '../../domain/places/placeData';
+import type { TripSuggestion } from '../../domain/suggestions/describeTrips';
+import { type Sighting, toSightings } from '../../domain/suggestions/sightings';
+import type { SuggestedTrip } from '../../domain/suggestions/suggestedTrip';
+import { suggestTrips } from '../../domain/suggestions/suggestTrips';
+import { isScanBlocked } from '../../platform/photoLibrary';
+import type { ServiceContext } from '../context';
+import { UserError } from '../errors';
+import { splitIntoWindows } from '../library/scanLibrary';
+import { createCheckpoint, type TaskOptions } from '../scheduling';
+import { readLocations } from './readLocations';
+
+const PARTIAL_RESULT_INTERVAL_MS = 1000;
+const EARLIEST_DATE = '0001-01-01';
+
+export interface FindTripsProgress {
+  scannedCount: number;
+  totalCount: number;
+  /** Increases whenever the stored suggestions were updated. */
+  resultRevision: number;
+}
+
+function toSuggestedTrip(suggestion: TripSuggestion, references: AssetReference[]): SuggestedTrip {
+  const { title, startDate, endDate, photoCount, countryCodes, coverTakenAt } = suggestion;
+  const coverIndex = sortedIndexBy<{ takenAt: number }>(
+    references,
+    { takenAt: coverTakenAt },
+    'takenAt',
+  );
+  const coverUri = references[coverIndex].uri;
+  return { title, startDate, endDate, photoCount, countryCodes, coverUri };
+}
+
+/**
+ * Scans the whole library, newest first, and stores the trips in it as it finds them. What it has
+ * read is cached, so a later or a resumed scan opens only the remaining files.
+ */
+export async function findTrips(
+  context: ServiceContext,
+  { signal, onProgress }: TaskOptions<FindTripsProgress> = {},
+): Promise<void> {
+  const { photoLibrary } = context.device;
+  if (isScanBlocked(await photoLibrary.getPermission())) {
+    throw new UserError('photo_access_required', 'Wayprint needs your photos and their locations.');
+  }
+  const checkpoint = createCheckpoint(signal);
+  const references = await photoLibrary.listAssets({
+    startTime: 0,
+    endTime: Date.now() + millisecondsInDay,
+  });
+  const sightingsByWindow: Sighting[][] = [];
+  const progress = { scannedCount: 0, totalCount: references.length, resultRevision: 0 };
+
+  async function storeSuggestions({ isPartial }: { isPartial: boolean }): Promise<void> {
+    const suggestions = await suggestTrips(sightingsByWindow.flat(), await loadPlaceData(), {
+      isPartial,
+      checkpoint,
+    });
+    // A partial result leaves an earlier scan's older suggestions as they are.
+    const sinceDate = isPartial ? suggestions.at(0)?.startDate : EARLIEST_DATE;
+    if (sinceDate !== undefined) {
+      const trips = suggestions.map(suggestion => toSuggestedTrip(suggestion, references));
+      await replaceSuggestions(context.database, trips, sinceDate);
+      progress.resultRevision++;
+    }
+  }
+
+  let lastResultTime = Date.now();
+  for (const { assetCount } of splitIntoWindows(references).reverse()) {
+    const endIndex = references.length - progress.scannedCount;
+    const locations = await readLocations(
+      context,
+      references.slice(endIndex - assetCount, endIndex),
+    );
+    sightingsByWindow.unshift(toSightings(locations));
+    progress.scannedCount += assetCount;
+    if (Date.now() - lastResultTime >= PARTIAL_RESULT_INTERVAL_MS) {
+      await storeSuggestions({ isPartial: true });
+      lastResultTime = Date.now();
+    }
+    onProgress?.({ ...progress });
+    await checkpoint();
+  }
+  await storeSuggestions({ isPartial: false });
+}
+
+/** Scans again if the traveller has searched the library before and has taken photos since. */
+export async function findRecentTrips(
+  context: ServiceContext,
+  signal?: AbortSignal,
+): Promise<void> {
+  const { photoLibrary } = context.device;
+  const latestScannedTime = await getLatestScannedTime(context.database);
+  if (latestScannedTime === undefined || isScanBlocked(await photoLibrary.getPermission())) {
+    return;
+  }
+  const newAssets = await photoLibrary.listAssets({
+    startTime: latestScannedTime + 1,
+    endTime: Date.now(),
+  });
+  if (newAssets.length > 0) {
+    await findTrips(context, { signal });
+  }
+}

@@ -1,0 +1,48 @@
+import { differenceBy, intersectionBy } from 'es-toolkit';
+
+import { getScannedAssets, saveScannedAssets } from '../../database/scannedAssets';
+import type { ScannedAssetRow } from '../../database/schema';
+import type { AssetReference, LibraryAsset } from '../../domain/assets';
+import type { TimedPoint } from '../../domain/trips/outliers';
+import { isTagged } from '../../domain/trips/photoDraft';
+import type { ServiceContext } from '../context';
+import { readSelectedAssets } from '../library/readSelectedAssets';
+
+/** Android reuses ids after its media database is rebuilt, so the id alone is not enough. */
+function getCacheKey({ id, takenAt }: Pick<AssetReference, 'id' | 'takenAt'>): string {
+  return `${id}@${takenAt}`;
+}
+
+function toScannedAsset(asset: LibraryAsset): ScannedAssetRow {
+  const { lat, lon } = isTagged(asset) ? asset.location : { lat: null, lon: null };
+  return { id: asset.id, takenAt: asset.takenAt, lat, lon };
+}
+
+function hasLocation(row: ScannedAssetRow): row is ScannedAssetRow & TimedPoint {
+  return row.lat !== null;
+}
+
+/**
+ * The valid locations of `references`, which are consecutive and oldest first. Android opens a
+ * file to read its location, so each result is cached, the lack of a location too.
+ */
+export async function readLocations(
+  { database, device }: ServiceContext,
+  references: AssetReference[],
+): Promise<TimedPoint[]> {
+  const range = {
+    startTime: references[0].takenAt,
+    endTime: references[references.length - 1].takenAt,
+  };
+  const cachedRows = await getScannedAssets(database, range);
+  const newAssets = await readSelectedAssets(device.photoLibrary, {
+    listing: references,
+    selection: differenceBy(references, cachedRows, getCacheKey),
+  });
+  const newRows = newAssets.map(toScannedAsset);
+  await saveScannedAssets(database, newRows);
+  // The cache still holds the assets that were deleted since.
+  return intersectionBy([...cachedRows, ...newRows], references, getCacheKey)
+    .filter(hasLocation)
+    .sort((a, b) => a.takenAt - b.takenAt);
+}
