@@ -95,15 +95,11 @@ export const NATURAL_GLYPHS = {
     ],
   },
   cave: {
-    palette: 'night',
+    palette: 'forest',
     layers: [
-      ['accent', 'M6 48l6-18 10-11 12-4 12 7 7 11 5 15Z'],
-      ['dark', 'M18 48q0-23 14-23t14 23Z'],
-      [
-        'light',
-        'M24 28.5q8-7 16 0L38 35l-2.5-6-3 10-3-10-3 5Z',
-        'M22 48l2.5-8 2.5 8ZM37 48l2-6 2 6Z',
-      ],
+      ['accent', 'M4 48l7-19 11-11 12-4 12 7 8 11 6 16Z'],
+      ['dark', 'M17 48l2-13 4-7 2 4 2-8 3-1 2 9 2-9 4 2 1 5 2-2 4 8 2 12Z'],
+      ['light', drawRect(25, 42, 11, 1.4), drawRect(30, 45.5, 10, 1.4)],
     ],
   },
   glacier: {

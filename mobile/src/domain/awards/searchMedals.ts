@@ -3,7 +3,7 @@ import { deburr, once } from 'es-toolkit';
 import { AWARD_KINDS, type MedalSummary } from './medal';
 
 const NON_ASCII_CHARACTERS = /[^ -~]+/g;
-const PUNCTUATION = /['‘’ʼʻ.,]/g;
+const PUNCTUATION = /['‘’ʼʻ.,–-]/g;
 const WORD_SEPARATORS = /[\s–-]+/;
 
 function normalizeText(text: string): string {
@@ -23,7 +23,7 @@ export function createMedalSearch(
   );
   return query => {
     const texts = getTexts();
-    const words = normalizeText(query).split(WORD_SEPARATORS);
+    const words = query.split(WORD_SEPARATORS).map(normalizeText);
     const matches = medals.filter((_, index) => words.every(word => texts[index].includes(word)));
     return AWARD_KINDS.flatMap(kind => matches.filter(medal => medal.kind === kind));
   };

@@ -81,8 +81,6 @@ export const MedalGrid = memo(function MedalGrid(props: MedalGridProps): ReactEl
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      // Locked medals take no focus, so a hardware keyboard needs the list itself to take it.
-      tabIndex={0}
       contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}
     />
   );

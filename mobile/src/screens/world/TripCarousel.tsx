@@ -32,7 +32,7 @@ export function TripCarousel({ trips, onLocate }: TripCarouselProps): ReactEleme
   }
 
   return (
-    <View testID="trip-carousel" style={styles.carousel}>
+    <View style={styles.carousel}>
       <FlashList
         horizontal
         data={trips}

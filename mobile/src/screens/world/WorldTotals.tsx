@@ -16,7 +16,7 @@ export function WorldTotals({ overview }: { overview: WorldOverview }): ReactEle
   const { countryCodes, cityCount, dayCount } = overview;
   const countryCount = countryCodes.length;
   return (
-    <FloatingCard testID="world-totals">
+    <FloatingCard>
       <Totals
         totals={[
           { value: countryCount, label: pluralize(countryCount, 'country', 'countries') },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useSnackbar } from '../../components/Snackbar';
 import type { Coordinates } from '../../domain/geo/coordinates';
@@ -20,11 +20,21 @@ export function usePinCreation(): PinCreation {
   const navigation = useRootNavigation();
   const showSnackbar = useSnackbar();
   const isPro = useIsPro();
-  const [isPositioning, setIsPositioning] = useState(false);
+  const [isPinRequested, setIsPinRequested] = useState(false);
   const [draft, setDraft] = useState<PinDraft | null>(null);
 
-  function openLock(): void {
-    navigation.navigate('PinLock');
+  // The request waits while the lock is open. Returning from it without Pro drops the request.
+  useEffect(() => {
+    if (!isPro) {
+      return navigation.addListener('focus', () => setIsPinRequested(false));
+    }
+  }, [isPro, navigation]);
+
+  function startPositioning(): void {
+    setIsPinRequested(true);
+    if (!isPro) {
+      navigation.navigate('PinLock');
+    }
   }
 
   function createDraft({ lat, lon }: Coordinates): void {
@@ -32,16 +42,16 @@ export function usePinCreation(): PinCreation {
       setDraft({ lat, lon, name: '', note: '' });
     } else {
       // A long press can be an accident, so it does not leave the map.
-      const action = { label: 'Unlock', onPress: openLock };
+      const action = { label: 'Unlock', onPress: startPositioning };
       showSnackbar({ text: 'Your own pins are part of Pro', action });
     }
   }
 
   function endCreation(): void {
-    setIsPositioning(false);
+    setIsPinRequested(false);
     setDraft(null);
   }
 
-  const startPositioning = isPro ? (): void => setIsPositioning(true) : openLock;
+  const isPositioning = isPinRequested && isPro;
   return { isPositioning, draft, startPositioning, createDraft, endCreation };
 }

@@ -1,0 +1,58 @@
+import { COLOSSEUM } from '../../dev/testing/testAssets';
+import { openTab, unlockPro } from '../support/accounts';
+import { expect, test } from '../support/fixtures';
+import { createTrip, goBack, openApp, SAMPLE_TRIPS } from '../support/trips';
+import { getMarker, longPressMap, submitPin, waitForMap } from '../support/world';
+
+const LONG_TITLE =
+  'One unforgettable morning at the Colosseum with gladiators, lions and long lines';
+
+test('world', async ({ page, phone, captureScreen }) => {
+  await openApp(phone);
+  for (const trip of Object.values(SAMPLE_TRIPS)) {
+    await createTrip(phone, trip);
+    await goBack(phone);
+  }
+  await openTab(phone, 'World');
+  await waitForMap(page);
+  await captureScreen('world');
+  await phone.setOffline(true);
+  await page.getByRole('button', { name: 'Show Iceland ring road on the map' }).click();
+  await expect(getMarker(page, 'Goðafoss')).toBeVisible();
+  await captureScreen('world-trip-offline');
+});
+
+test('two trips at one place', async ({ page, phone, captureScreen }) => {
+  await openApp(phone, { library: [{ takenAt: '2026-05-10T10:00+02:00', ...COLOSSEUM }] });
+  for (const title of ['Rome', LONG_TITLE]) {
+    await createTrip(phone, { title, startDate: '2026-05-10', endDate: '2026-05-10' });
+    await goBack(phone);
+  }
+  await openTab(phone, 'World');
+  await waitForMap(page);
+  await captureScreen('world-long-title');
+  await getMarker(page, 'Colosseum').click();
+  await captureScreen('world-trip-choice');
+});
+
+test('pins', async ({ page, phone, captureScreen }) => {
+  await openApp(phone);
+  await openTab(phone, 'World');
+  await waitForMap(page);
+  await captureScreen('world-empty');
+  await longPressMap(page);
+  await page.getByRole('button', { name: 'Unlock' }).click();
+  await captureScreen('world-pin-lock');
+  await goBack(phone);
+  await unlockPro(phone);
+  await openTab(phone, 'World');
+  await page.getByRole('button', { name: 'Add a pin' }).click();
+  await expect(page.getByText('Pro is unlocked')).toBeHidden();
+  await captureScreen('world-pin-position');
+  await page.getByRole('button', { name: 'Pin here' }).click();
+  await submitPin(page, ' ');
+  await captureScreen('world-pin-invalid');
+  await submitPin(page, 'A night under the stars');
+  await expect(getMarker(page, /^Pin/)).toBeVisible();
+  await captureScreen('world-pin');
+});
