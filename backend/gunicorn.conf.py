@@ -1,3 +1,4 @@
+import gc
 import os
 import resource
 from typing import Any
@@ -35,4 +36,6 @@ def post_worker_init(worker: Any) -> None:
     from psycogreen.gevent import patch_psycopg
 
     patch_psycopg()
+    # A sync page allocates enough to trigger full collections, which need not scan the modules.
+    gc.freeze()
     worker.log.info("Worker is ready with pid: %d", worker.pid)

@@ -8,6 +8,7 @@ from wayprint.accounts.models import Account
 from wayprint.config import get_settings
 from wayprint.database import db
 from wayprint.errors import ApiError, ErrorCode
+from wayprint.schemas import format_instant
 from wayprint.sync.records import RecordKey, SyncRecord
 
 # One JSON parameter costs far less to send and parse than a VALUES list of 1,000 rows.
@@ -77,11 +78,12 @@ def upsert_records(
     if rows:
         account.last_sequence += len(records)
     written_keys = {(kind, record_id) for kind, record_id, _ in rows}
+    now_text = format_instant(now)
     return PushResult(
         sequences=range(first_sequence, account.last_sequence + 1),
         overridden_keys={
             (record.kind, record.id)
             for record in records
-            if (record.kind, record.id) not in written_keys or record.updated_at > now
+            if (record.kind, record.id) not in written_keys or record.updated_at > now_text
         },
     )

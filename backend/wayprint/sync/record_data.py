@@ -4,7 +4,7 @@ from pydantic import ConfigDict, Field, model_validator
 from typing_extensions import TypeAliasType
 
 from wayprint.schemas import (
-    Instant,
+    InstantText,
     IsoDate,
     Latitude,
     Longitude,
@@ -34,7 +34,7 @@ class TripData(RecordData):
     start_date: IsoDate
     end_date: IsoDate
     cover_photo_id: UuidText | None
-    created_at: Instant
+    created_at: InstantText
 
     @model_validator(mode="after")
     def validate_date_range(self) -> Self:
@@ -48,8 +48,8 @@ class TripData(RecordData):
 
 class StopData(RecordData):
     trip_id: UuidText
-    arrived_at: Instant
-    left_at: Instant
+    arrived_at: InstantText
+    left_at: InstantText
     lat: Latitude
     lon: Longitude
     place_id: Annotated[StorableText, Field(max_length=300)] | None
@@ -65,7 +65,7 @@ class StopData(RecordData):
 class TripPhotoData(RecordData):
     trip_id: UuidText
     asset_id: StorableText = Field(max_length=255)
-    taken_at: Instant
+    taken_at: InstantText
     lat: Latitude
     lon: Longitude
     width: PixelCount
@@ -97,5 +97,5 @@ class BookData(RecordData):
 class AwardData(RecordData):
     kind: AwardKind
     key: StorableText = Field(min_length=1, max_length=200)
-    earned_at: Instant | None
+    earned_at: InstantText | None
     trip_id: UuidText | None

@@ -4,7 +4,7 @@ from typing import Annotated, Literal, Self
 from pydantic import BeforeValidator, Discriminator, Field, Tag, model_validator
 from typing_extensions import TypeAliasType
 
-from wayprint.schemas import UUID_PATTERN, Instant, RequestSchema, StorableText, UuidText
+from wayprint.schemas import UUID_PATTERN, InstantText, RequestSchema, StorableText, UuidText
 from wayprint.sync.record_data import (
     AwardData,
     BookData,
@@ -26,7 +26,7 @@ RecordKey = tuple[str, str]
 
 class LiveRecord(RequestSchema):
     id: UuidText
-    updated_at: Instant
+    updated_at: InstantText
     deleted: Literal[False]
 
 
@@ -72,7 +72,7 @@ class Tombstone(RequestSchema):
 
     kind: RecordKind
     id: StorableText = Field(max_length=MAX_ID_LENGTH)
-    updated_at: Instant
+    updated_at: InstantText
     deleted: Literal[True]
     data: Annotated[None, BeforeValidator(lambda _: None)] = None
 

@@ -6,7 +6,7 @@ import orjson
 from wayprint.accounts.services import lock_account
 from wayprint.database import db
 from wayprint.live.sockets import emit_records_changed
-from wayprint.sync.pull import SerializedRecord, read_page, read_records
+from wayprint.sync.pull import EMPTY_PAGE, SerializedRecord, read_page, read_records
 from wayprint.sync.push import upsert_records
 from wayprint.sync.schemas import SyncRequest, SyncResponse
 from wayprint.sync.trip_deletion import delete_trip_children, find_deleted_trip_ids
@@ -46,7 +46,8 @@ def exchange_records(account_id: UUID, request: SyncRequest) -> bytes:
     delete_trip_children(account, request.device_id, deleted_trip_ids, now)
     account.last_sync_at = now
     winners = read_records(account_id, push.overridden_keys)
-    page = read_page(account_id, cursor, push.sequences, winners)
+    is_up_to_date = cursor + len(push.sequences) == account.last_sequence
+    page = EMPTY_PAGE if is_up_to_date else read_page(account_id, cursor, push.sequences, winners)
     db.session.commit()
 
     if account.last_sequence > initial_sequence:

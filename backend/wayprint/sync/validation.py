@@ -1,5 +1,4 @@
 from collections.abc import Sequence
-from datetime import datetime
 
 from pydantic import TypeAdapter, ValidationError
 
@@ -30,7 +29,7 @@ def build_rejection(raw_record: object, error: ValidationError) -> RejectedRecor
     )
 
 
-def get_precedence(record: SyncRecord) -> tuple[bool, datetime]:
+def get_precedence(record: SyncRecord) -> tuple[bool, str]:
     return record.kind == "trip" and record.deleted, record.updated_at
 
 
