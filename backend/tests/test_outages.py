@@ -1,24 +1,33 @@
 import pytest
+from sqlalchemy import select
 
-from tests.support.api import get_error, sign_up
-from tests.support.database import count_rows
+from tests.support.api import get_error
 from tests.support.records import build_pin
-from tests.support.servers import reserve_closed_port
+from tests.support.server_api import create_token, pull_ids, send_post, sync_records
+from tests.support.servers import reserve_closed_port, run_gunicorn
 from wayprint.app import create_app
 from wayprint.feedback.models import FeedbackMessage
 
 
-@pytest.fixture
+@pytest.fixture(scope="module")
 def closed_port():
     with reserve_closed_port() as port:
         yield port
 
 
-@pytest.fixture
-def user_without_redis(app, settings, closed_port):
-    settings.redis_url = f"redis://127.0.0.1:{closed_port}"
-    settings.mail_server, settings.mail_port = "127.0.0.1", closed_port
-    return sign_up(create_app(settings), "traveller")
+@pytest.fixture(scope="module")
+def server_without_redis(database_url, closed_port, tmp_path_factory):
+    """A separate process, because the rate limiter would remember the outage in later tests."""
+    variables = {
+        "DATABASE_URL": database_url,
+        "REDIS_URL": f"redis://127.0.0.1:{closed_port}",
+        "MAIL_SERVER": "127.0.0.1",
+        "MAIL_PORT": str(closed_port),
+        "MAIL_SENDER": "server@wayprint.test",
+        "FEEDBACK_RECIPIENT": "feedback@wayprint.test",
+    }
+    with run_gunicorn(tmp_path_factory.mktemp("outage"), **variables) as server:
+        yield server
 
 
 def test_health_returns_ok(client):
@@ -33,11 +42,16 @@ def test_health_returns_503_without_database(settings, closed_port):
     assert get_error(response) == (503, "database_unavailable")
 
 
-def test_push_succeeds_without_redis(user_without_redis):
-    assert user_without_redis.send_sync([build_pin()]).status_code == 200
+def test_push_succeeds_without_redis(server_without_redis):
+    token, pin = create_token(server_without_redis), build_pin()
+
+    sync_records(server_without_redis, token, [pin])
+
+    assert pull_ids(server_without_redis, token) == {pin["id"]}
 
 
-def test_feedback_is_stored_without_broker(user_without_redis, database):
-    response = user_without_redis.post("/feedback", json={"text": "Hello"})
+def test_feedback_is_stored_without_broker(server_without_redis, database):
+    response = send_post(server_without_redis, "/feedback", json={"text": "Hello"})
 
-    assert (response.status_code, count_rows(database, FeedbackMessage)) == (202, 1)
+    stored_text = database.scalar(select(FeedbackMessage.text).filter_by(id=response.json()["id"]))
+    assert stored_text == "Hello"
