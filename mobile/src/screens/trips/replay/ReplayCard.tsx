@@ -46,7 +46,7 @@ export function ReplayCard({ trip, stops, replay }: TripDetail & { replay: Repla
           placeholderIconSize={32}
           style={StyleSheet.absoluteFill}
         />
-        <Scrim height={120} />
+        <Scrim height="85%" />
         <AppText variant="mono" color="onPhoto">
           {`day ${getDayNumber(trip.startDate, date)} · ${formatDate(date, 'EEE d MMM')}`}
         </AppText>
