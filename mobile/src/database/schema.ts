@@ -77,6 +77,9 @@ export interface TripJobRow {
   id: Generated<number>;
   tripId: string;
   type: 'refresh' | 'resolvePhotos';
+  /** The capture times that a `refresh` must cover. Both are null when no stop is affected. */
+  startTime: Timestamp | null;
+  endTime: Timestamp | null;
 }
 
 /** An asset in a trip's dates that no link named by id, so its file was opened for its location. */

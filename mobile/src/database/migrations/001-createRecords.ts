@@ -59,7 +59,7 @@ const LOCAL_TABLES = [
   )`,
   `create table tripJobs (
     id integer primary key autoincrement, tripId text not null, type text not null,
-    unique (tripId, type)
+    startTime integer, endTime integer, unique (tripId, type)
   )`,
   `create table localAssets (
     photoId text primary key references tripPhotos (id) on delete cascade,
