@@ -4,6 +4,7 @@ import type { AssetReference } from '../assets';
 import type { Coordinates } from '../geo/coordinates';
 import type { TripPhoto } from '../records';
 import type { Timestamp } from '../time';
+import { MAX_OUTLIER_RUN_LENGTH } from '../trips/outliers';
 import { createPhotoId, getPhotoFingerprint } from '../trips/recordIds';
 
 /** Some libraries, and some ways of copying a photo, keep whole seconds only. */
@@ -39,6 +40,10 @@ export interface FingerprintMatches<Asset> {
   ambiguousLinks: StoredLink[];
   /** The assets that no link can stand for, in their original order. */
   newAssets: Asset[];
+}
+
+export function getCaptureSecond({ takenAt }: { takenAt: Timestamp }): number {
+  return Math.floor(takenAt / 1000);
 }
 
 /** An id alone is not enough: Android's are small integers that collide between phones. */
@@ -112,6 +117,30 @@ function matchBurst<Asset extends LocatedAsset>(
   return { matches, ambiguousLinks, newAssets: ambiguousLinks.length > 0 ? [] : unmatchedAssets };
 }
 
+/**
+ * The link of a GPS outlier holds corrected coordinates, and only its id reflects the asset's own.
+ * This maps each id that such a link could have to the fingerprint of its asset.
+ */
+function getOutlierFingerprints(
+  tripId: string,
+  links: StoredLink[],
+  assets: LocatedAsset[],
+): Map<string, string> {
+  const linksBySecond = groupBy(links, getCaptureSecond);
+  const fingerprintsByLinkId = new Map<string, string>();
+  for (const asset of assets) {
+    const { lat, lon } = asset.location;
+    const linksOfSecond = linksBySecond[getCaptureSecond(asset)] ?? [];
+    if (linksOfSecond.some(link => link.lat !== lat || link.lon !== lon)) {
+      const fingerprint = getPhotoFingerprint(asset.takenAt, asset.location);
+      for (const duplicateIndex of range(MAX_OUTLIER_RUN_LENGTH)) {
+        fingerprintsByLinkId.set(createPhotoId(tripId, fingerprint, duplicateIndex), fingerprint);
+      }
+    }
+  }
+  return fingerprintsByLinkId;
+}
+
 /** Matches by capture time and coordinates what `matchById` left over. */
 export function matchByFingerprint<Asset extends LocatedAsset>(
   tripId: string,
@@ -121,24 +150,11 @@ export function matchByFingerprint<Asset extends LocatedAsset>(
   const assetsByFingerprint = groupBy(assets, asset =>
     getPhotoFingerprint(asset.takenAt, asset.location),
   );
-  const assetsBySecond = groupBy(assets, getCaptureSecond);
-  const linksBySecond = groupBy(links, getCaptureSecond);
-
-  // The link of a GPS outlier holds corrected coordinates. Only its id reflects the asset's own.
-  function getLinkFingerprint(link: StoredLink): string {
-    const storedFingerprint = getPhotoFingerprint(link.takenAt, link);
-    const second = getCaptureSecond(link);
-    const duplicateIndexes = range(linksBySecond[second].length);
-    const originalFingerprint = (assetsBySecond[second] ?? [])
-      .map(asset => getPhotoFingerprint(asset.takenAt, asset.location))
-      .filter(fingerprint => fingerprint !== storedFingerprint)
-      .find(fingerprint =>
-        duplicateIndexes.some(index => createPhotoId(tripId, fingerprint, index) === link.id),
-      );
-    return originalFingerprint ?? storedFingerprint;
-  }
-
-  const linksByFingerprint = groupBy(links, getLinkFingerprint);
+  const outlierFingerprints = getOutlierFingerprints(tripId, links, assets);
+  const linksByFingerprint = groupBy(
+    links,
+    link => outlierFingerprints.get(link.id) ?? getPhotoFingerprint(link.takenAt, link),
+  );
   const bursts = Object.entries(assetsByFingerprint).map(([fingerprint, burstAssets]) =>
     matchBurst(linksByFingerprint[fingerprint] ?? [], burstAssets),
   );
@@ -148,8 +164,4 @@ export function matchByFingerprint<Asset extends LocatedAsset>(
     ambiguousLinks: bursts.flatMap(burst => burst.ambiguousLinks),
     newAssets: assets.filter(asset => newAssets.has(asset)),
   };
-}
-
-export function getCaptureSecond({ takenAt }: { takenAt: Timestamp }): number {
-  return Math.floor(takenAt / 1000);
 }

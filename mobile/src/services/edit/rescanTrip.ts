@@ -5,6 +5,7 @@ import { saveScannedRecords, updateRecords } from '../../database/records';
 import type { Database } from '../../database/schema';
 import { getStops } from '../../database/stops';
 import type { AssetReference } from '../../domain/assets';
+import { getChangedRange } from '../../domain/edit/getChangedRange';
 import { planRescan } from '../../domain/edit/planRescan';
 import { matchByFingerprint, matchById } from '../../domain/library/matchAssets';
 import { loadPlaceData } from '../../domain/places/placeData';
@@ -12,15 +13,16 @@ import type { CountProgress } from '../../domain/sync/syncState';
 import type { DateRange } from '../../domain/time';
 import { isTagged } from '../../domain/trips/photoDraft';
 import { createPhotoLinker } from '../../domain/trips/photoLinks';
-import type { TaggedAsset } from '../../domain/trips/routeDraft';
+import type { PhotoDraft, TaggedAsset } from '../../domain/trips/routeDraft';
 import { getScanRange } from '../../domain/trips/tripDates';
 import { tripDatesSchema } from '../../domain/trips/tripForm';
+import { CancelledError } from '../errors';
 import type { LibraryContext } from '../library/locateAssets';
 import { readSelectedAssets } from '../library/readSelectedAssets';
 import { canListPhotos } from '../library/resolveTripPhotos';
 import { parseInput } from '../parseInput';
 import { createCheckpoint, type TaskOptions } from '../scheduling';
-import { changeTrip } from '../trips/refreshTrip';
+import { refreshTripAndAwards } from '../trips/refreshTrip';
 import { requireTrip } from './requireRecords';
 
 export interface DatesChange {
@@ -38,6 +40,8 @@ interface LibraryScan {
   assets: TaggedAsset[];
 }
 
+const EMPTY_SCAN: LibraryScan = { listing: [], assets: [] };
+
 async function scanUnlinkedAssets(
   { database, device: { photoLibrary } }: LibraryContext,
   { tripId, dates }: DatesChange,
@@ -46,7 +50,7 @@ async function scanUnlinkedAssets(
 ): Promise<LibraryScan> {
   const permission = await photoLibrary.getPermission();
   if (!canListPhotos(permission) || !permission.canReadLocation) {
-    return { listing: [], assets: [] };
+    return EMPTY_SCAN;
   }
   const listing = await photoLibrary.listAssets(getScanRange(dates));
   const { unmatchedAssets } = matchById(await getStoredLinks(database, tripId), listing);
@@ -55,14 +59,15 @@ async function scanUnlinkedAssets(
   return { listing, assets: assets.filter(isTagged) };
 }
 
+/** Resolves with the photos that it added, in time order. */
 async function saveNewAssets(
   transaction: Database,
   tripId: string,
   scan: LibraryScan,
   signal?: AbortSignal,
-): Promise<RescanResult> {
+): Promise<PhotoDraft[]> {
   if (scan.assets.length === 0) {
-    return { addedCount: 0 };
+    return [];
   }
   // The links are matched again, because a pull can add some while the library is read.
   const links = await getStoredLinks(transaction, tripId);
@@ -81,15 +86,26 @@ async function saveNewAssets(
     await savePhotoLinks(transaction, photos.map(linkPhoto));
     await checkpoint();
   }
-  return { addedCount: newPhotos.length };
+  return newPhotos;
 }
 
-/** Unchanged dates are not written, so that a rescan cannot override a title typed elsewhere. */
-async function saveDates(transaction: Database, { tripId, dates }: DatesChange): Promise<void> {
-  const { startDate, endDate } = await requireTrip(transaction, tripId);
-  if (startDate !== dates.startDate || endDate !== dates.endDate) {
+async function saveRescan(
+  transaction: Database,
+  { tripId, dates }: DatesChange,
+  scan: LibraryScan,
+  signal?: AbortSignal,
+): Promise<RescanResult> {
+  const trip = await requireTrip(transaction, tripId);
+  // Unchanged dates are not written, so that a rescan cannot override a title typed elsewhere.
+  if (trip.startDate !== dates.startDate || trip.endDate !== dates.endDate) {
     await updateRecords(transaction, 'trip', [tripId], dates);
   }
+  const newPhotos = await saveNewAssets(transaction, tripId, scan, signal);
+  await refreshTripAndAwards(transaction, tripId, getChangedRange(trip, dates, newPhotos));
+  if (signal?.aborted) {
+    throw new CancelledError();
+  }
+  return { addedCount: newPhotos.length };
 }
 
 /**
@@ -103,16 +119,14 @@ export async function rescanTrip(
 ): Promise<RescanResult> {
   const change = { tripId, dates: parseInput(tripDatesSchema, dates) };
   const scan = await scanUnlinkedAssets(context, change, options);
-  return changeTrip(context.database, tripId, async transaction => {
-    await createCheckpoint(options.signal)();
-    await saveDates(transaction, change);
-    return saveNewAssets(transaction, tripId, scan, options.signal);
-  });
+  return context.database
+    .transaction()
+    .execute(transaction => saveRescan(transaction, change, scan, options.signal));
 }
 
 /** Undoes a change of dates. The links that it added stay, and the dates filter them out. */
-export function restoreTripDates(database: Database, change: DatesChange): Promise<void> {
-  return changeTrip(database, change.tripId, transaction => saveDates(transaction, change));
+export async function restoreTripDates(database: Database, change: DatesChange): Promise<void> {
+  await database.transaction().execute(transaction => saveRescan(transaction, change, EMPTY_SCAN));
 }
 
 /** Adds the photos that `checkTripLibrary` offered. Any that cannot be added is not offered again. */
@@ -126,8 +140,13 @@ export async function addNewPhotos(
   const scan = await scanUnlinkedAssets(context, { tripId, dates }, options, asset =>
     offeredIds.has(asset.id),
   );
-  return changeTrip(context.database, tripId, async transaction => {
+  return context.database.transaction().execute(async transaction => {
     await dismissAssets(transaction, { tripId, assetIds: scan.assets.map(asset => asset.id) });
-    return saveNewAssets(transaction, tripId, scan, options.signal);
+    return saveRescan(
+      transaction,
+      { tripId, dates: await requireTrip(transaction, tripId) },
+      scan,
+      options.signal,
+    );
   });
 }
