@@ -45,10 +45,10 @@ function redeemCode(state: FakeApiState, request: Request): RedeemResponse {
 async function readFeedbackForm(request: Request): Promise<ExportedFeedback> {
   const headers = { 'Content-Type': request.get('Content-Type') ?? '' };
   const form = await new Response(request.body as Uint8Array<ArrayBuffer>, { headers }).formData();
-  const diagnostics = form.get('diagnostics') as Blob | null;
+  const diagnostics = form.getAll('diagnostics').at(0) as Blob | undefined;
   return {
-    id: form.get('id') as string,
-    text: form.get('text') as string,
+    id: form.getAll('id')[0] as string,
+    text: form.getAll('text')[0] as string,
     diagnostics: (await diagnostics?.text()) ?? null,
     createdAt: new Date().toISOString(),
   };

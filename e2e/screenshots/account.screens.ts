@@ -1,3 +1,4 @@
+import type { SyncRequest } from '../../mobile/src/api/schema';
 import {
   confirmAccountAction,
   createCredentials,
@@ -58,4 +59,20 @@ test('a second account', async ({ page, phone, captureScreen }) => {
 
   await page.getByRole('button', { name: 'Delete account' }).click();
   await captureScreen('account-delete');
+});
+
+test('a first sync', async ({ page, phone, captureScreen }) => {
+  await openApp(phone);
+  await createTrip(phone, SAMPLE_TRIPS.italy);
+  await goBack(phone);
+  // The upload gets no reply, so its progress stays on the screen.
+  await page.route('**/api/sync', async route => {
+    if ((route.request().postDataJSON() as SyncRequest).records.length === 0) {
+      await route.continue();
+    }
+  });
+
+  await signUp(phone);
+  await expect(page.getByRole('progressbar', { name: 'Uploading' })).toBeVisible();
+  await captureScreen('first-sync');
 });

@@ -1,14 +1,18 @@
 import { compact, groupBy, partition, uniq } from 'es-toolkit';
 import { type InsertObject, sql } from 'kysely';
 
+import { CAPTURE_TIME_TOLERANCE_MS } from '../domain/library/matchAssets';
 import type { RecordKind } from '../domain/records';
-import type { LocalVersion, MergeRule } from '../domain/sync/mergeRules';
+import type { MergeRule } from '../domain/sync/mergeRules';
 import { findTripId } from '../domain/sync/recordVersion';
+import type { TimeRange } from '../domain/time';
+import { getLocalVersions } from './localVersions';
+import { ALL_TIME } from './photos';
 import type { StoredRecord } from './recordPages';
 import { DATA_FIELDS_BY_KIND, type RecordTable, TABLE_BY_KIND } from './recordTables';
 import type { Database, Schema } from './schema';
-import { queueTripJobs } from './tripJobs';
-import { deleteTripChildren } from './trips';
+import { queuePhotoJob, queueRefreshJob } from './tripJobs';
+import { deleteTripChildren, findTrip } from './trips';
 
 function getIds(records: { id: string }[]): string[] {
   return records.map(record => record.id);
@@ -16,21 +20,6 @@ function getIds(records: { id: string }[]): string[] {
 
 function getTripIds(records: StoredRecord[]): string[] {
   return uniq(compact(records.map(findTripId)));
-}
-
-export async function getLocalVersions(
-  database: Database,
-  kind: RecordKind,
-  ids: string[],
-): Promise<Map<string, LocalVersion>> {
-  const { rows } = await sql<LocalVersion & { id: string }>`
-    with ids as (select value from json_each(${ids}))
-    select id, updatedAt, isDirty, 0 as isDeleted from ${sql.table(TABLE_BY_KIND[kind])}
-    where id in ids
-    union all
-    select id, updatedAt, isDirty, 1 from tombstones where id in ids and kind = ${kind}
-  `.execute(database);
-  return new Map(rows.map(row => [row.id, row]));
 }
 
 async function selectWinners(
@@ -51,6 +40,42 @@ async function selectWinners(
     }
   }
   return [...winners.values()];
+}
+
+/** `records` are of one kind and one trip. A new title or caption must not re-read every photo. */
+async function findChangedRange(
+  database: Database,
+  records: StoredRecord[],
+): Promise<TimeRange | null> {
+  const [record] = records;
+  if (record.kind === 'tripPhoto') {
+    const times = records.flatMap(({ data }) => (data && 'takenAt' in data ? data.takenAt : []));
+    return {
+      startTime: Math.min(...times) - CAPTURE_TIME_TOLERANCE_MS,
+      endTime: Math.max(...times) + CAPTURE_TIME_TOLERANCE_MS,
+    };
+  }
+  if (record.kind === 'trip' && record.data) {
+    const { startDate, endDate } = record.data;
+    const oldTrip = await findTrip(database, record.id);
+    return oldTrip?.startDate === startDate && oldTrip.endDate === endDate ? null : ALL_TIME;
+  }
+  return record.kind === 'book' ? null : ALL_TIME;
+}
+
+/** Call it before `records`, which are of one kind, are written. */
+async function queueTripJobs(database: Database, records: StoredRecord[]): Promise<void> {
+  const recordsByTripId = groupBy(records, record => findTripId(record) ?? '');
+  for (const tripId of getTripIds(records)) {
+    await queueRefreshJob(
+      database,
+      tripId,
+      await findChangedRange(database, recordsByTripId[tripId]),
+    );
+    if (records[0].kind === 'tripPhoto') {
+      await queuePhotoJob(database, tripId);
+    }
+  }
 }
 
 async function writeLiveRecords(
@@ -81,10 +106,6 @@ async function writeLiveRecords(
         .doUpdateSet(Object.fromEntries(columns.map(name => [name, sql.ref(`excluded.${name}`)]))),
     )
     .execute();
-  await queueTripJobs(database, 'refresh', getTripIds(records));
-  if (kind === 'tripPhoto') {
-    await queueTripJobs(database, 'resolvePhotos', getTripIds(records));
-  }
 }
 
 async function writeTombstones(
@@ -106,7 +127,9 @@ async function writeTombstones(
     await deleteTripChildren(database, tripId);
   }
   const changedTripIds = compact(deletedRows.map(row => row.tripId));
-  await queueTripJobs(database, 'refresh', uniq([...deletedTripIds, ...changedTripIds]));
+  for (const tripId of uniq([...deletedTripIds, ...changedTripIds])) {
+    await queueRefreshJob(database, tripId, ALL_TIME);
+  }
 }
 
 async function omitPartsOfDeletedTrips(
@@ -135,6 +158,7 @@ export async function mergeRecords(
     const winners = await selectWinners(database, kind, candidates, shouldReplace);
     const [tombstones, liveRecords] = partition(winners, record => record.data === null);
     if (liveRecords.length > 0) {
+      await queueTripJobs(database, liveRecords);
       await writeLiveRecords(database, kind, liveRecords);
     }
     if (tombstones.length > 0) {

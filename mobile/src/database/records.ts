@@ -5,7 +5,7 @@ import type { RecordKind, RecordsByKind } from '../domain/records';
 import type { Timestamp } from '../domain/time';
 import { splitIntoBatches } from './batches';
 import { getCorrectedTime, getDeviceState } from './deviceState';
-import { getLocalVersions } from './mergeRecords';
+import { getLocalVersions } from './localVersions';
 import { DATA_FIELDS_BY_KIND, type RecordTable, TABLE_BY_KIND } from './recordTables';
 import type { Database, Schema } from './schema';
 

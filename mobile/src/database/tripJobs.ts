@@ -1,27 +1,42 @@
-import type { SqlBool } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 
+import type { TimeRange } from '../domain/time';
 import type { Database, TripJobRow } from './schema';
 
-type TripJobType = TripJobRow['type'];
-
-export async function queueTripJobs(
+/** Widens the range of a job that is already queued. `changedRange` is that of `refreshTrip`. */
+export async function queueRefreshJob(
   database: Database,
-  type: TripJobType,
-  tripIds: string[],
+  tripId: string,
+  changedRange: TimeRange | null,
 ): Promise<void> {
-  if (tripIds.length > 0) {
-    // Replacing gives a job that is queued again a new id, so a run in progress does not remove it.
+  await database
+    .insertInto('tripJobs')
+    .values({ tripId, type: 'refresh' })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+  if (changedRange) {
+    const { startTime, endTime } = changedRange;
     await database
-      .replaceInto('tripJobs')
-      .values(tripIds.map(tripId => ({ tripId, type })))
+      .updateTable('tripJobs')
+      .set({
+        startTime: sql`min(${startTime}, coalesce(startTime, ${startTime}))`,
+        endTime: sql`max(${endTime}, coalesce(endTime, ${endTime}))`,
+      })
+      .where('tripId', '=', tripId)
+      .where('type', '=', 'refresh')
       .execute();
   }
+}
+
+export async function queuePhotoJob(database: Database, tripId: string): Promise<void> {
+  // Replacing gives a job that is queued again a new id, so a run in progress does not remove it.
+  await database.replaceInto('tripJobs').values({ tripId, type: 'resolvePhotos' }).execute();
 }
 
 /** The newest trip comes first, as in the list. `isTripVisible` is false until the trip arrives. */
 export function getTripJobs(
   database: Database,
-  type: TripJobType,
+  type: TripJobRow['type'],
 ): Promise<{ id: number; tripId: string; isTripVisible: SqlBool }[]> {
   return database
     .selectFrom('tripJobs')
@@ -33,6 +48,13 @@ export function getTripJobs(
     .execute();
 }
 
-export async function removeTripJob(database: Database, id: number): Promise<void> {
-  await database.deleteFrom('tripJobs').where('id', '=', id).execute();
+/** Resolves with the range that the job had. */
+export async function removeTripJob(database: Database, id: number): Promise<TimeRange | null> {
+  const job = await database
+    .deleteFrom('tripJobs')
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+  const { startTime = null, endTime = null } = job ?? {};
+  return startTime === null || endTime === null ? null : { startTime, endTime };
 }

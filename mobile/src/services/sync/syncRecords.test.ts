@@ -18,7 +18,13 @@ import {
 } from '../../../../dev/testing/testContext';
 import { getDeviceState } from '../../database/deviceState';
 import { getVisiblePhotos } from '../../database/photos';
-import { saveRecords, saveScannedRecords, updateRecords } from '../../database/records';
+import {
+  deleteRecords,
+  saveRecords,
+  saveScannedRecords,
+  updateRecords,
+} from '../../database/records';
+import { getStops } from '../../database/stops';
 import type { BookPage } from '../../domain/records';
 import { createBookId } from '../../domain/trips/recordIds';
 import { signIn, signUp } from '../account/authentication';
@@ -182,6 +188,16 @@ it('keeps a caption when another phone scans the same photo later', async () => 
   expect((await getLiveData(otherPhone))[`tripPhoto/${link.id}`]).toMatchObject({
     caption: 'Typed',
   });
+});
+
+it('does not let a scan bring back a stop that was merged on another phone', async () => {
+  const [, stop] = await getStops(phone.database, tripId);
+  await deleteRecords(phone.database, 'stop', [stop.id]);
+  await syncPhones(phone, otherPhone);
+
+  await saveScannedRecords(otherPhone.database, 'stop', [stop]);
+
+  expect(await getStops(otherPhone.database, tripId)).toHaveLength(2);
 });
 
 it('corrects a clock that is years behind', async () => {

@@ -8,6 +8,8 @@ import {
   type TestContext,
 } from '../../../../dev/testing/testContext';
 import { getVisiblePhotos } from '../../database/photos';
+import { updateRecords } from '../../database/records';
+import { findTripSummary } from '../../database/trips';
 import { signIn, signUp } from '../account/authentication';
 import { checkTripLibrary } from '../library/checkTripLibrary';
 import { resolveQueuedPhotos } from './tripJobs';
@@ -54,6 +56,25 @@ it('resolves the photos when access is granted after the pull', async () => {
   expect(await getPhotoUris(otherPhone)).not.toContain(null);
 });
 
+it('updates the totals for a photo that was hidden on another phone', async () => {
+  await syncPhones(otherPhone);
+  const photos = await getVisiblePhotos(phone.database, tripId);
+  await updateRecords(phone.database, 'tripPhoto', [photos[5].id], { hidden: true });
+
+  await syncPhones(phone, otherPhone);
+
+  expect(await findTripSummary(otherPhone.database, tripId)).toMatchObject({ stopCount: 2 });
+});
+
+it('updates the totals for dates that were narrowed on another phone', async () => {
+  await syncPhones(otherPhone);
+  await updateRecords(phone.database, 'trip', [tripId], { endDate: '2026-05-10' });
+
+  await syncPhones(phone, otherPhone);
+
+  expect(await findTripSummary(otherPhone.database, tripId)).toMatchObject({ stopCount: 1 });
+});
+
 describe('opening a trip on a phone without its photos', () => {
   let originalData: object;
 
@@ -61,7 +82,7 @@ describe('opening a trip on a phone without its photos', () => {
     originalData = await getLiveData(phone);
     otherPhone.device.photoLibrary.setAssets([]);
     await syncPhones(otherPhone);
-    await checkTripLibrary(otherPhone, tripId);
+    await checkTripLibrary(otherPhone, { tripId });
     await syncPhones(otherPhone, phone);
   });
 

@@ -25,8 +25,8 @@ export async function refreshQueuedTrips(
   for (const [index, job] of jobs.entries()) {
     onProgress?.({ completedCount: index, totalCount: jobs.length });
     await database.transaction().execute(async transaction => {
-      await refreshTrip(transaction, job.tripId);
-      await removeTripJob(transaction, job.id);
+      const changedRange = await removeTripJob(transaction, job.id);
+      await refreshTrip(transaction, job.tripId, changedRange);
       // Sharing the last job's transaction keeps a crash from leaving the awards outdated.
       if (index === jobs.length - 1) {
         const awardIds = await refreshAwards(transaction);

@@ -78,7 +78,12 @@ export function FeedbackForm({ initialText }: { initialText: string }): ReactEle
           </AppText>
         )}
       </Card>
-      <Button label="Send" icon={Send} isLoading={queueing.isLoading} onPress={sendMessage} />
+      <Button
+        label="Send"
+        icon={Send}
+        isLoading={queueing.isLoading || diagnosticsQuery.isFetching}
+        onPress={sendMessage}
+      />
     </>
   );
 }
