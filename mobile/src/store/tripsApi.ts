@@ -11,6 +11,7 @@ import { shareRoute } from '../services/trips/shareRoute';
 import { suggestTripDates } from '../services/trips/suggestTripDates';
 import { baseApi } from './baseApi';
 import { createTaskHook } from './createTaskHook';
+import { CAPTIONS_TAG } from './photosApi';
 
 export const {
   useGetTripsQuery,
@@ -31,7 +32,7 @@ export const {
     }),
     getTripPhotos: build.query<Photo[], string>({
       query: tripId => context => getVisiblePhotos(context.database, tripId),
-      providesTags: ['Trips'],
+      providesTags: [CAPTIONS_TAG],
     }),
     getSuggestedDates: build.query<DateRange, void>({
       query: () => context => suggestTripDates(context.device.photoLibrary),
