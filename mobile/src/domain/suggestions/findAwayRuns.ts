@@ -3,11 +3,13 @@ import { groupBy, mapValues, uniq } from 'es-toolkit';
 import { getDistanceMeters } from '../geo/distance';
 import type { AreaLookup } from './areas';
 import { type Home, listHomesOnDay } from './inferHomes';
+import { type Checkpoint, mapInBatches } from './mapInBatches';
 import { getMinSpan, getWeek, type Sighting, splitIntoRuns } from './sightings';
 
 /** Between these two distances, a photo neither ends a trip nor begins one. */
 const MAX_HOME_DISTANCE_METERS = 50_000;
 const MIN_AWAY_DISTANCE_METERS = 100_000;
+const DISTANCE_BATCH_SIZE = 1000;
 
 const COMMUTE_WINDOW_WEEKS = 16;
 const MIN_COMMUTE_WEEK_COUNT = 7;
@@ -23,11 +25,11 @@ function getHomeDistanceMeters(sighting: Sighting, homes: readonly Home[]): numb
 }
 
 /** The sightings far from home, grouped by the absence in which they were made. */
-function listAbsences(sightings: readonly Sighting[], homes: readonly Home[]): Sighting[][] {
+function listAbsences(sightings: readonly Sighting[], homeDistancesMeters: number[]): Sighting[][] {
   const absences: Sighting[][] = [];
   let isAway = false;
-  for (const sighting of sightings) {
-    const distanceMeters = getHomeDistanceMeters(sighting, homes);
+  sightings.forEach((sighting, index) => {
+    const distanceMeters = homeDistancesMeters[index];
     if (distanceMeters <= MAX_HOME_DISTANCE_METERS) {
       isAway = false;
     } else if (distanceMeters >= MIN_AWAY_DISTANCE_METERS) {
@@ -37,7 +39,7 @@ function listAbsences(sightings: readonly Sighting[], homes: readonly Home[]): S
       absences[absences.length - 1].push(sighting);
       isAway = true;
     }
-  }
+  });
   return absences;
 }
 
@@ -88,12 +90,20 @@ function isGapBetweenTrips(previous: Sighting, next: Sighting, homes: readonly H
   return gapDays > (isSameRegion ? MAX_GAP_DAYS.withinRegion : MAX_GAP_DAYS.betweenRegions);
 }
 
-export function findAwayRuns(
+export async function findAwayRuns(
   sightings: readonly Sighting[],
   homes: readonly Home[],
   getAreaId: AreaLookup,
-): Sighting[][] {
-  return removeCommutes(listAbsences(sightings, homes), getAreaId).flatMap(absence =>
+  checkpoint: Checkpoint,
+): Promise<Sighting[][]> {
+  const homeDistancesMeters = await mapInBatches(
+    sightings,
+    sighting => getHomeDistanceMeters(sighting, homes),
+    { batchSize: DISTANCE_BATCH_SIZE, checkpoint },
+  );
+  const absences = removeCommutes(listAbsences(sightings, homeDistancesMeters), getAreaId);
+  await checkpoint();
+  return absences.flatMap(absence =>
     splitIntoRuns(absence, (previous, next) => isGapBetweenTrips(previous, next, homes)),
   );
 }

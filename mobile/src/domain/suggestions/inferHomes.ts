@@ -1,15 +1,17 @@
-import { groupBy, medianBy, partition } from 'es-toolkit';
+import { groupBy, medianBy, partition, uniq, uniqBy } from 'es-toolkit';
 
 import type { Coordinates } from '../geo/coordinates';
 import type { AreaLookup } from './areas';
-import { isPlausibleHome } from './isPlausibleHome';
+import { assessHome } from './assessHome';
+import { type Checkpoint, mapInBatches } from './mapInBatches';
 import { countPhotoDays, countPhotos, getWeek, type Sighting, splitIntoRuns } from './sightings';
 
 /** A move must explain 8 weeks with photos, and a stay that ends back at home twice that. */
 const MOVE_PENALTY_WEEKS = 7.6;
-/** A week with this many photos looks like a holiday, and is weaker evidence of a home. */
-const BUSY_WEEK = { minPhotosPerDay: 8, weight: 0.5 };
+/** A week with more photos than this many typical weeks looks like a holiday, and counts less. */
+const MAX_EVERYDAY_PHOTO_RATIO = 2;
 const MOVE_OVERLAP_DAYS = 7;
+const WEEK_BATCH_SIZE = 100;
 
 export interface Home extends Coordinates {
   firstDay: number;
@@ -30,19 +32,33 @@ interface ScoredResidence {
   score: number;
 }
 
+interface WeekSummary {
+  areaIds: number[];
+  photoCount: number;
+}
+
+function summarizeWeek(week: Sighting[], getAreaId: AreaLookup): WeekSummary {
+  return { areaIds: uniq(week.map(getAreaId)), photoCount: countPhotos(week) };
+}
+
+/** The lower quartile, because trips can fill half the weeks of a library with few home photos. */
+function getTypicalPhotoCount(weeks: WeekSummary[]): number {
+  const photoCounts = weeks.map(({ photoCount }) => photoCount).sort((a, b) => a - b);
+  return photoCounts[Math.floor(photoCounts.length / 4)];
+}
+
 /**
  * The Viterbi algorithm: the sequence of areas with the most weeks that have a photo at home,
  * less a penalty for each move. Later visits to a former home therefore stay trips.
  */
-function findLastResidence(weeks: Sighting[][], getAreaId: AreaLookup): Residence | undefined {
+function findLastResidence(weeks: WeekSummary[]): Residence | undefined {
+  const maxEverydayPhotoCount = getTypicalPhotoCount(weeks) * MAX_EVERYDAY_PHOTO_RATIO;
   const bestByAreaId = new Map<number, ScoredResidence>();
   let best: ScoredResidence = { score: 0 };
-  weeks.forEach((week, weekIndex) => {
+  weeks.forEach(({ areaIds, photoCount }, weekIndex) => {
+    const weight = Math.min(1, maxEverydayPhotoCount / photoCount);
     const { residence: previous, score: previousScore } = best;
-    for (const areaSightings of Object.values(groupBy(week, getAreaId))) {
-      const areaId = getAreaId(areaSightings[0]);
-      const photosPerDay = countPhotos(areaSightings) / countPhotoDays(areaSightings);
-      const weight = photosPerDay >= BUSY_WEEK.minPhotosPerDay ? BUSY_WEEK.weight : 1;
+    for (const areaId of areaIds) {
       const stay = bestByAreaId.get(areaId) ?? {
         residence: { areaId, firstWeekIndex: 0 },
         score: 0,
@@ -63,25 +79,37 @@ function findLastResidence(weeks: Sighting[][], getAreaId: AreaLookup): Residenc
 function createHome(sightings: Sighting[]): Home {
   const firstDay = sightings[0].day;
   const lastDay = sightings[sightings.length - 1].day;
+  const dailySightings = uniqBy(sightings, ({ day }) => day);
   return {
-    lat: medianBy(sightings, ({ lat }) => lat),
-    lon: medianBy(sightings, ({ lon }) => lon),
+    lat: medianBy(dailySightings, ({ lat }) => lat),
+    lon: medianBy(dailySightings, ({ lon }) => lon),
     firstDay,
     lastDay,
-    photoDayRate: countPhotoDays(sightings) / (lastDay - firstDay + 1),
+    photoDayRate: dailySightings.length / (lastDay - firstDay + 1),
   };
 }
 
 /** The traveller's homes in time order. Empty for a library without photos at home. */
-export function inferHomes(sightings: readonly Sighting[], getAreaId: AreaLookup): Home[] {
+export async function inferHomes(
+  sightings: readonly Sighting[],
+  getAreaId: AreaLookup,
+  checkpoint: Checkpoint,
+): Promise<Home[]> {
   const weeks = splitIntoRuns(sightings, (previous, next) => getWeek(previous) !== getWeek(next));
+  const weekSummaries = await mapInBatches(weeks, week => summarizeWeek(week, getAreaId), {
+    batchSize: WEEK_BATCH_SIZE,
+    checkpoint,
+  });
   const homes: Home[] = [];
+  // One base of journeys is enough: at another home, many returns may have left no photo.
+  let hasHomePhotos = false;
   let endWeekIndex = weeks.length;
   for (
-    let residence = findLastResidence(weeks, getAreaId);
+    let residence = findLastResidence(weekSummaries);
     residence;
     residence = residence.previous
   ) {
+    await checkpoint();
     const { areaId, firstWeekIndex } = residence;
     const isInArea = (sighting: Sighting): boolean => getAreaId(sighting) === areaId;
     const runs = splitIntoRuns(
@@ -89,12 +117,16 @@ export function inferHomes(sightings: readonly Sighting[], getAreaId: AreaLookup
       (previous, next) => isInArea(previous) !== isInArea(next),
     );
     const [visits, absences] = partition(runs, run => isInArea(run[0]));
-    if (isPlausibleHome(visits, absences)) {
+    await checkpoint();
+    const { isPlausible, isBaseOfJourneys } = assessHome(visits, absences);
+    await checkpoint();
+    if (isPlausible) {
       homes.unshift(createHome(visits.flat()));
+      hasHomePhotos ||= isBaseOfJourneys;
     }
     endWeekIndex = firstWeekIndex;
   }
-  return homes;
+  return hasHomePhotos ? homes : [];
 }
 
 /** Two homes around a move: from shortly before the old one's last photo to the new one's first. */

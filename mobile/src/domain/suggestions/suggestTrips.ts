@@ -1,10 +1,11 @@
-import { chunk } from 'es-toolkit';
+import { asyncNoop } from 'es-toolkit';
 
 import type { PlaceData } from '../places/placeData';
 import { createAreaLookup } from './areas';
 import { describeTrips, nameSighting, type TripSuggestion } from './describeTrips';
 import { findAwayRuns } from './findAwayRuns';
 import { type Home, inferHomes, listHomesOnDay } from './inferHomes';
+import { type Checkpoint, mapInBatches } from './mapInBatches';
 import { dropUnreachableSightings, trimStraySightings } from './receivedPhotos';
 import { countPhotoDays, countPhotos, type Sighting } from './sightings';
 
@@ -17,8 +18,7 @@ const PARTIAL_SCAN_MARGIN_DAYS = 30;
 export interface SuggestTripsOptions {
   /** True while a newest-first scan has older photos left to read. */
   isPartial?: boolean;
-  /** Awaited between steps, so that the caller can yield to the UI or cancel. */
-  checkpoint?: () => Promise<void>;
+  checkpoint?: Checkpoint;
 }
 
 function hasEnoughPhotos(run: Sighting[]): boolean {
@@ -29,27 +29,25 @@ function hasEnoughPhotos(run: Sighting[]): boolean {
 export async function suggestTrips(
   allSightings: readonly Sighting[],
   placeData: PlaceData,
-  { isPartial = false, checkpoint }: SuggestTripsOptions = {},
+  { isPartial = false, checkpoint = asyncNoop }: SuggestTripsOptions = {},
 ): Promise<TripSuggestion[]> {
   const sightings = dropUnreachableSightings(allSightings);
-  await checkpoint?.();
+  await checkpoint();
   const getAreaId = createAreaLookup(sightings);
-  await checkpoint?.();
-  const homes = inferHomes(sightings, getAreaId);
+  await checkpoint();
+  const homes = await inferHomes(sightings, getAreaId, checkpoint);
   const findHome = (run: Sighting[]): Home | undefined => listHomesOnDay(homes, run[0].day)[0];
-  await checkpoint?.();
-  const runs = findAwayRuns(sightings, homes, getAreaId)
+  const runs = (await findAwayRuns(sightings, homes, getAreaId, checkpoint))
     .map(run => trimStraySightings(run, findHome(run)))
     .filter(hasEnoughPhotos)
     .filter(run => !isPartial || run[0].day - sightings[0].day >= PARTIAL_SCAN_MARGIN_DAYS);
 
   const suggestions: TripSuggestion[] = [];
   for (const run of runs) {
-    const namedRun = [];
-    for (const batch of chunk(run, NAMING_BATCH_SIZE)) {
-      await checkpoint?.();
-      namedRun.push(...batch.map(sighting => nameSighting(sighting, placeData)));
-    }
+    const namedRun = await mapInBatches(run, sighting => nameSighting(sighting, placeData), {
+      batchSize: NAMING_BATCH_SIZE,
+      checkpoint,
+    });
     const home = findHome(run);
     const homeCountryCode = home ? placeData.geocoder.geocode(home).countryCode : null;
     suggestions.push(...describeTrips(namedRun, homeCountryCode));

@@ -32,7 +32,7 @@ it.each([
   ['sparse trips', { tripPhotoDayRate: 0.4, maxTripPhotosPerDay: 3 }],
   ['received photos', { receivedPhotoDayRate: 0.03 }],
   ['long stays', { longStayRate: 0.2 }],
-  ['few home photos', { homePhotoDayRate: 0.04 }],
+  ['few home photos and a move', { homePhotoDayRate: 0.04, moveCount: 1 }],
   ['no home photos', { homePhotoDayRate: 0 }],
 ])('has a precision and recall of 0.95 on libraries with %s', async (_, options) => {
   const { precision, recall } = await measureAccuracy(options);

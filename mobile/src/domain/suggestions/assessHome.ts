@@ -9,6 +9,19 @@ const MIN_RETURN_RATE = { fewPhotosPerDay: 0.6, manyPhotosPerDay: 0.85 };
 const MAX_EVERYDAY_PHOTOS_PER_DAY = 4;
 const HOLIDAY_PATTERN = { minPhotoDaysPerOccasion: 2.5, maxShareOfWeeks: 0.4 };
 
+export interface HomeAssessment {
+  isPlausible: boolean;
+  isBaseOfJourneys: boolean;
+}
+
+interface VisitSummary {
+  visits: Sighting[][];
+  occasionDays: number[];
+  photoDayCount: number;
+  spanDays: number;
+  hasFewPhotosPerDay: boolean;
+}
+
 /** The days with photos, thinned out to at least a week apart. */
 function listOccasionDays(sightings: Sighting[]): number[] {
   const days = [sightings[0].day];
@@ -20,26 +33,33 @@ function listOccasionDays(sightings: Sighting[]): number[] {
   return days;
 }
 
-function hasFewPhotosPerDay(sightings: Sighting[]): boolean {
+function summarizeVisits(visits: Sighting[][]): VisitSummary {
+  const sightings = visits.flat();
   const days = Object.values(groupBy(sightings, ({ day }) => day));
-  return medianBy(days, countPhotos) <= MAX_EVERYDAY_PHOTOS_PER_DAY;
+  return {
+    visits,
+    occasionDays: listOccasionDays(sightings),
+    photoDayCount: days.length,
+    spanDays: sightings[sightings.length - 1].day - sightings[0].day,
+    hasFewPhotosPerDay: medianBy(days, countPhotos) <= MAX_EVERYDAY_PHOTOS_PER_DAY,
+  };
 }
 
 /**
  * In a library without home photos, the best area is only a destination. A home recurs, and
  * needs half the occasions when the traveller returned to it, and half again for few photos a day.
  */
-function isRecurringHome(visits: Sighting[][]): boolean {
-  const sightings = visits.flat();
+function isRecurringHome({ visits, occasionDays, hasFewPhotosPerDay }: VisitSummary): boolean {
   const requiredCount =
-    MAX_REQUIRED_OCCASION_COUNT /
-    (visits.length > 1 ? 2 : 1) /
-    (hasFewPhotosPerDay(sightings) ? 2 : 1);
-  return getMinSpan(listOccasionDays(sightings), requiredCount) <= RECURRENCE_WINDOW_DAYS;
+    MAX_REQUIRED_OCCASION_COUNT / (visits.length > 1 ? 2 : 1) / (hasFewPhotosPerDay ? 2 : 1);
+  return getMinSpan(occasionDays, requiredCount) <= RECURRENCE_WINDOW_DAYS;
 }
 
 /** Most journeys end at home, whereas few happen to end at a favorite destination. */
-function isBaseOfJourneys(visits: Sighting[][], absences: Sighting[][]): boolean {
+function isBaseOfJourneys(
+  { visits, hasFewPhotosPerDay }: VisitSummary,
+  absences: Sighting[][],
+): boolean {
   const startDay = visits[0][0].day - RECURRENCE_WINDOW_DAYS;
   const endDay = visits[visits.length - 1][0].day + RECURRENCE_WINDOW_DAYS;
   const journeys = absences
@@ -50,29 +70,28 @@ function isBaseOfJourneys(visits: Sighting[][], absences: Sighting[][]): boolean
       journey =>
         countPhotoDays(journey) > 1 && journey[0].day >= startDay && journey[0].day <= endDay,
     );
-  const minReturnRate = hasFewPhotosPerDay(visits.flat())
+  const minReturnRate = hasFewPhotosPerDay
     ? MIN_RETURN_RATE.fewPhotosPerDay
     : MIN_RETURN_RATE.manyPhotosPerDay;
   return visits.length >= journeys.length * minReturnRate;
 }
 
 /** Dense runs of photos with long pauses between them. */
-function hasHolidayPattern(sightings: Sighting[]): boolean {
-  const occasionCount = listOccasionDays(sightings).length;
-  const weekCount =
-    (sightings[sightings.length - 1].day - sightings[0].day) / OCCASION_SPACING_DAYS;
+function hasHolidayPattern(summary: VisitSummary): boolean {
+  const occasionCount = summary.occasionDays.length;
+  const weekCount = summary.spanDays / OCCASION_SPACING_DAYS;
   return (
-    !hasFewPhotosPerDay(sightings) &&
-    countPhotoDays(sightings) >= occasionCount * HOLIDAY_PATTERN.minPhotoDaysPerOccasion &&
+    !summary.hasFewPhotosPerDay &&
+    summary.photoDayCount >= occasionCount * HOLIDAY_PATTERN.minPhotoDaysPerOccasion &&
     occasionCount <= weekCount * HOLIDAY_PATTERN.maxShareOfWeeks
   );
 }
 
 /** `visits` and `absences` are the runs of sightings inside and outside one area. */
-export function isPlausibleHome(visits: Sighting[][], absences: Sighting[][]): boolean {
-  return (
-    isRecurringHome(visits) &&
-    isBaseOfJourneys(visits, absences) &&
-    !hasHolidayPattern(visits.flat())
-  );
+export function assessHome(visits: Sighting[][], absences: Sighting[][]): HomeAssessment {
+  const summary = summarizeVisits(visits);
+  return {
+    isPlausible: isRecurringHome(summary) && !hasHolidayPattern(summary),
+    isBaseOfJourneys: isBaseOfJourneys(summary, absences),
+  };
 }
