@@ -1,8 +1,8 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Phone } from './phone';
 
-export const TV_SIZE = { width: 1920, height: 1080 };
+const TV_SIZE = { width: 1920, height: 1080 };
 
 /** The address on the running show's screen, as a viewer would type it. */
 export async function readShowAddress({ page }: Phone): Promise<string> {
@@ -28,4 +28,9 @@ export async function openViewer({ page }: Phone, address: string): Promise<Page
   await viewer.setViewportSize(TV_SIZE);
   await viewer.goto(address);
   return viewer;
+}
+
+/** The slide on top. The previous one stays beneath it during the cross-fade. */
+export function getCurrentSlide(viewer: Page): Locator {
+  return viewer.getByRole('main').locator('.slide').last();
 }

@@ -36,13 +36,14 @@
       <div class="slide">
         <div class="backdrop"></div>
         <div class="media"></div>
-        <div class="scrim"></div>
-        <div class="text">
-          <p class="overline"></p>
-          <h1 class="heading" dir="auto">
-            <span class="heading-text"></span><span class="heading-suffix"></span>
-          </h1>
-          <p class="caption" dir="auto"></p>
+        <div class="scrim">
+          <div class="text">
+            <p class="overline"></p>
+            <h1 class="heading" dir="auto">
+              <span class="heading-text"></span><span class="heading-suffix"></span>
+            </h1>
+            <p class="caption" dir="auto"></p>
+          </div>
         </div>
         <div class="sketch">
           <img class="sketch-image" alt="The route" />

@@ -31,21 +31,19 @@
   background-size: contain;
 }
 
+/* It grows with the text, so that a long caption is as legible as a short one. */
 .scrim {
-  height: 52%;
+  height: auto;
   background: linear-gradient(
     rgba(6, 12, 9, 0),
-    rgba(6, 12, 9, 0.16) 20%,
-    rgba(6, 12, 9, 0.62) 52%,
+    rgba(6, 12, 9, 0.14) 2.8em,
+    rgba(6, 12, 9, 0.62) 7em,
     rgba(6, 12, 9, 0.88)
   );
 }
 
 .text {
-  position: absolute;
-  right: 15em;
-  bottom: 2.1em;
-  left: 2.4em;
+  padding: 7em 15em 2.1em 2.4em;
   text-align: left;
   text-shadow: 0 0.03em 0.25em rgba(6, 12, 9, 0.7);
   word-wrap: break-word;
@@ -78,14 +76,8 @@
   box-shadow: 0 0 0 0.24em rgba(63, 197, 146, 0.3);
 }
 
-.slide-title .scrim {
-  height: 75%;
-}
-
 .slide-title .text {
-  right: 11.5em;
-  bottom: 1.6em;
-  left: 1.85em;
+  padding: 5.4em 11.5em 1.6em 1.85em;
   font-size: 1.3em;
 }
 
@@ -95,8 +87,11 @@
 }
 
 .slide-closing .text {
+  position: absolute;
   right: 27em;
   bottom: 50%;
+  left: 0;
+  padding: 0 0 0 2.4em;
   margin-bottom: -2.8em;
 }
 
@@ -108,9 +103,9 @@
 
 @media (orientation: portrait) {
   .slide .text {
-    right: 1.4em;
-    bottom: 2em;
-    left: 1.4em;
+    right: 0;
+    bottom: 0;
+    padding: 7em 1.4em 2em;
     margin: 0;
     font-size: 1em;
   }

@@ -101,11 +101,12 @@ export function planShow(detail: TripDetail, photos: Photo[], unit: DistanceUnit
     overline: 'thanks for watching',
     caption: formatTripTotals(trip, unit),
     mediaFileName: null,
+    sketchFileName: sketches.closingRoute.fileName,
   };
   return {
     title: { slide: titleSlide, source: cover, sketch: sketches.wholeRoute },
     media: planMediaSlides(detail, selectHighlights(localPhotos, MAX_MEDIA_COUNT), sketches),
-    closing: { slide: closingSlide, source: cover, sketch: sketches.wholeRoute },
+    closing: { slide: closingSlide, source: cover, sketch: sketches.closingRoute },
     totalCount: photos.length,
     localCount: localPhotos.length,
   };

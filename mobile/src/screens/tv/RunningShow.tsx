@@ -43,7 +43,7 @@ export function RunningShow(props: RunningShowProps): ReactElement {
   }
 
   // A phone has one Cast session, so another receiver is offered only after this one is stopped.
-  const castButton = castTask.state.status !== 'running' && (
+  const castButton = hasWifi && castTask.state.status !== 'running' && (
     <IconButton icon={Cast} label="Cast to a screen" onPress={() => setIsCastDialogVisible(true)} />
   );
 
@@ -51,7 +51,7 @@ export function RunningShow(props: RunningShowProps): ReactElement {
     <Screen
       header={<ScreenHeader title={title} subtitle={subtitle} action={castButton} />}
       footer={<Button label="Stop the show" variant="secondary" onPress={onStop} />}>
-      {receiver && (
+      {hasWifi && receiver && (
         <CastStatus
           receiverName={receiver.name}
           state={castTask.state}

@@ -56,6 +56,8 @@ export async function prepareSlides(
   await publisher.publishSlide(plan.title);
   readyIndexes.push(TITLE_INDEX);
   reportProgress();
+  // The closing slide's files come early, so that a show that fills the disk still has them.
+  await publisher.publishSlide(plan.closing);
 
   try {
     for (const [mediaIndex, planned] of plan.media.entries()) {

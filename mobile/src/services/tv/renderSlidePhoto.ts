@@ -20,7 +20,7 @@ const BACKDROP_SCRIM_OPACITY = 0.35;
 const CLAMP: TileMode.Clamp = 0;
 
 /** JPEGs without metadata. */
-export interface SlideImages {
+interface SlideImages {
   photo: Uint8Array;
   backdrop: Uint8Array;
 }
@@ -45,6 +45,15 @@ function drawBackdrop(context: DrawingContext, image: SkImage): void {
   drawShapes(context, [{ path, color: darkColors.scrim, opacity: BACKDROP_SCRIM_OPACITY }]);
 }
 
+export async function renderBackdrop(graphics: Graphics, image: SkImage): Promise<Uint8Array> {
+  const { bytes } = await renderImage(
+    graphics,
+    { ...BACKDROP_FRAME, format: 'jpeg', quality: BACKDROP_QUALITY },
+    context => drawBackdrop(context, image),
+  );
+  return bytes;
+}
+
 /** Decodes `source` once for both images. Rejects when it cannot be decoded. */
 export function renderSlidePhoto(
   graphics: Graphics,
@@ -63,11 +72,6 @@ export function renderSlidePhoto(
       { ...size, format: 'jpeg', quality: PHOTO_QUALITY },
       context => drawImage(context, image, { x: 0, y: 0, ...size }, { fit: 'cover' }),
     );
-    const backdrop = await renderImage(
-      graphics,
-      { ...BACKDROP_FRAME, format: 'jpeg', quality: BACKDROP_QUALITY },
-      context => drawBackdrop(context, image),
-    );
-    return { photo: photo.bytes, backdrop: backdrop.bytes };
+    return { photo: photo.bytes, backdrop: await renderBackdrop(graphics, image) };
   });
 }

@@ -1,8 +1,9 @@
 import { hasLongHeading, type Slide } from '../../domain/tv/showFormat';
+import type { Graphics } from '../../platform/graphics';
 import { darkColors as colors } from '../../theme/colors';
 import { fonts } from '../../theme/fonts';
-import type { DrawingContext } from '../images/renderImage';
-import { drawText, measureText, type TextBlockMetrics, type TextBlockStyle } from '../images/text';
+import type { Point } from '../images/geometry';
+import { measureText, type TextBlockMetrics, type TextBlockStyle } from '../images/text';
 
 const BLOCK_GAP = 10;
 
@@ -15,12 +16,18 @@ export interface TextArea {
   fontSize: number;
 }
 
-/** Draws from the bottom up, so that a long caption pushes the heading higher. */
-export async function drawSlideText(
-  context: DrawingContext,
+interface TextBlock {
+  text: string;
+  position: Point;
+  style: TextBlockStyle;
+}
+
+/** Stacks the blocks from the bottom up, so that a long caption pushes the heading higher. */
+export async function layOutSlideText(
+  graphics: Graphics,
   slide: Slide,
   { left, bottom, maxWidth, fontSize }: TextArea,
-): Promise<void> {
+): Promise<TextBlock[]> {
   const headingSize = fontSize * (hasLongHeading(slide) ? 1.5 : 2.25);
   const captionStyle = { fontFamily: fonts.regular, fontSize, color: colors.onPhoto, maxWidth };
   const headingStyle = {
@@ -36,24 +43,25 @@ export async function drawSlideText(
     color: colors.accentText,
     maxWidth,
   };
+  const blocks: TextBlock[] = [];
   let y = bottom + BLOCK_GAP;
 
-  async function drawBlock(text: string, style: TextBlockStyle): Promise<TextBlockMetrics> {
-    y -= (await measureText(context.graphics, text, style)).height + BLOCK_GAP;
-    return drawText(context, text, { x: left, y }, style);
+  async function stackBlock(text: string, style: TextBlockStyle): Promise<TextBlockMetrics> {
+    const metrics = await measureText(graphics, text, style);
+    y -= metrics.height + BLOCK_GAP;
+    blocks.push({ text, position: { x: left, y }, style });
+    return metrics;
   }
 
   if (slide.caption !== '') {
-    await drawBlock(slide.caption.replace(/\s+/g, ' '), captionStyle);
+    await stackBlock(slide.caption.replace(/\s+/g, ' '), captionStyle);
   }
-  const heading = await drawBlock(slide.heading, headingStyle);
+  const heading = await stackBlock(slide.heading, headingStyle);
   // The metrics locate the end of a single line only.
   if (heading.lineCount === 1 && slide.headingSuffix !== '') {
-    const position = { x: left + heading.width, y };
-    await drawText(context, slide.headingSuffix, position, {
-      ...headingStyle,
-      color: colors.accent,
-    });
+    const style = { ...headingStyle, color: colors.accent };
+    blocks.push({ text: slide.headingSuffix, position: { x: left + heading.width, y }, style });
   }
-  await drawBlock(slide.overline, overlineStyle);
+  await stackBlock(slide.overline, overlineStyle);
+  return blocks;
 }

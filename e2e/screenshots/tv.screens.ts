@@ -1,0 +1,106 @@
+import { join } from 'node:path';
+
+import type { Page } from '@playwright/test';
+import { range } from 'es-toolkit';
+
+import { ROOT_DIRECTORY } from '../../dev/backend/environment';
+import { DEVICE_PATH } from '../../dev/preview/routes';
+import { COLOSSEUM, PARIS_AND_ROME_DATES } from '../../dev/testing/testAssets';
+import { MAX_SHOW_DURATION_MS } from '../../mobile/src/domain/tv/limits';
+import { expect, test } from '../support/fixtures';
+import { createTrip, openApp, SAMPLE_TRIPS } from '../support/trips';
+import { openViewer, selectFastestSlides, startShow } from '../support/tv';
+
+const LONG_TITLE =
+  'Ten unforgettable days around Iceland with waterfalls, glaciers and the aurora!!';
+const WHOLE_SHOW_TIMEOUT_MS = 200_000;
+
+async function captureViewer(viewer: Page, name: string, selector: string): Promise<void> {
+  await viewer.locator(selector).last().waitFor({ timeout: WHOLE_SHOW_TIMEOUT_MS });
+  const path = join(ROOT_DIRECTORY, 'screenshots', `tv-viewer-${name}.png`);
+  await viewer.screenshot({ path, animations: 'disabled' });
+}
+
+/** Simulates a disk that is full by the time the show writes `fileName`. */
+async function failWrite(page: Page, fileName: string): Promise<void> {
+  await page.route(
+    url => url.searchParams.get('path')?.endsWith(`/${fileName}`) ?? false,
+    route => (route.request().method() === 'PUT' ? route.abort() : route.fallback()),
+  );
+}
+
+test('viewer page', async ({ page, phone }) => {
+  await openApp(phone);
+  await createTrip(phone, { ...SAMPLE_TRIPS.iceland, title: LONG_TITLE });
+  const address = await startShow(phone);
+  await selectFastestSlides(phone);
+  await page.getByRole('switch', { name: 'Autoplay' }).click();
+  const viewer = await openViewer(phone, address);
+  await viewer.getByRole('button', { name: 'Play' }).waitFor();
+  await captureViewer(viewer, 'title', '.slide-title');
+  await viewer.keyboard.press('Enter');
+  for (const kind of ['photo', 'video', 'closing']) {
+    await captureViewer(viewer, kind, `.slide-${kind}`);
+  }
+  await page.getByRole('button', { name: 'Stop the show' }).click();
+  await captureViewer(viewer, 'ended', '.notice-ended');
+});
+
+test('show on TV', async ({ page, phone, captureScreen }) => {
+  async function captureState(name: string, text: string): Promise<void> {
+    await expect(page.getByText(text)).toBeVisible();
+    await captureScreen(`tv-${name}`);
+  }
+  const clickButton = (name: string): Promise<void> => page.getByRole('button', { name }).click();
+
+  await openApp(phone, { hasWifi: false });
+  await createTrip(phone, SAMPLE_TRIPS.italy);
+  await clickButton('Show on TV');
+  await captureState('no-wifi', 'Connect to the same network as the screen.');
+  await phone.setWifi(true);
+  await captureState('live', 'Live on your Wi-Fi');
+
+  await clickButton('Cast to a screen');
+  await captureState('cast-no-device', 'No screens found');
+  await phone.updateSettings({ hasCastDevice: true });
+  await captureState('cast-devices', 'Living room TV');
+  await clickButton('Living room TV');
+  await captureState('casting', 'playing');
+  await phone.setWifi(false);
+  await captureState('wifi-lost', 'Wi-Fi dropped');
+  await phone.setWifi(true);
+  await clickButton('Stop the show');
+  await captureState('stopped', 'The show has stopped');
+
+  await failWrite(page, '5.jpg');
+  await clickButton('Start again');
+  await captureState('shortened', 'Your phone ran out of space');
+  await page.clock.setSystemTime(Date.now() + MAX_SHOW_DURATION_MS);
+  await captureState('expired', 'The 2 hours are up');
+  await failWrite(page, 'show.json');
+  await clickButton('Start again');
+  await captureState('disk-full', 'Your phone is full');
+  await phone.setPermission('denied');
+  await captureState('denied', 'Photo access is off');
+});
+
+test('show on TV with 5,000 photos', async ({ page, phone, captureScreen }) => {
+  const library = range(5000).map(second => ({
+    takenAt: Date.UTC(2026, 4, 13, 8, 0, second),
+    ...COLOSSEUM,
+  }));
+  await openApp(phone, { library });
+  await createTrip(phone, { ...PARIS_AND_ROME_DATES, title: LONG_TITLE });
+  await startShow(phone);
+  await expect(page.getByText('Showing 1,200 of 5,000 photos.')).toBeVisible();
+  await captureScreen('tv-large-trip');
+});
+
+test('show on TV without readable photos', async ({ page, phone, captureScreen }) => {
+  await openApp(phone, { library: [{ takenAt: '2026-05-13T10:00+02:00', ...COLOSSEUM }] });
+  await createTrip(phone, PARIS_AND_ROME_DATES);
+  await page.route(`**${DEVICE_PATH}/assets/**`, route => route.abort());
+  await page.getByRole('button', { name: 'Show on TV' }).click();
+  await expect(page.getByText('No photos to show')).toBeVisible();
+  await captureScreen('tv-no-photos');
+});
