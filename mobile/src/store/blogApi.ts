@@ -9,13 +9,14 @@ import {
 } from '../services/photos/blogPhotos';
 import { loadWeather } from '../services/weather/loadWeather';
 import { baseApi } from './baseApi';
+import { CAPTIONS_TAG } from './photosApi';
 
 export const { useGetBlogPageQuery, useGetBlogStartIndexQuery, useGetWeatherQuery } =
   baseApi.injectEndpoints({
     endpoints: build => ({
       getBlogPage: build.query<BlogPage, BlogPageRequest>({
         query: request => context => getBlogPage(context.database, request),
-        providesTags: ['Trips'],
+        providesTags: [CAPTIONS_TAG],
       }),
       getBlogStartIndex: build.query<number, BlogStart>({
         query: start => context => getBlogStartIndex(context.database, start),

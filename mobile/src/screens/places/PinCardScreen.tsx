@@ -29,7 +29,7 @@ function PinCard({ pin, onEdit }: { pin: Pin; onEdit: () => void }): ReactElemen
       overline={`your pin · ${formatCoordinates(pin)}`}
       title={pin.name}
       action={<IconButton icon={Pencil} label="Edit pin" onPress={onEdit} />}
-      renderHero={size => <PlaceMap lat={pin.lat} lon={pin.lon} size={size} />}>
+      renderHero={size => <PlaceMap place={pin} size={size} />}>
       {pin.note !== '' && (
         <Card>
           <AppText variant="mono" color="textMuted">

@@ -33,7 +33,7 @@ export function PlaceCardScreen({ route }: StackScreenProps<'PlaceCard'>): React
         hasPhotos ? (
           <PlacePhotos place={place} width={size.width} />
         ) : (
-          <PlaceMap lat={stop.lat} lon={stop.lon} size={size} />
+          <PlaceMap place={stop} size={size} />
         )
       }>
       {stop.placeId !== null && <PlaceDetails key={stop.placeId} placeId={stop.placeId} />}

@@ -13,8 +13,8 @@ import {
   type PrintPhoto,
   type PrintSource,
 } from '../../domain/print/printPhoto';
-import { preselectPhotos } from '../../domain/share/preselectPhotos';
 import { MAX_SHARE_PHOTO_COUNT, SHARE_LIMIT_MESSAGE } from '../../domain/share/tripShare';
+import { selectHighlights } from '../../domain/trips/selectHighlights';
 import { useSettings } from '../../hooks/useSettings';
 import { useShareTripTask } from '../../store/shareTasks';
 import { ShareFooter } from './ShareFooter';
@@ -28,7 +28,7 @@ function groupByDay({ trip, photos }: PrintSource): PhotoSection<PrintPhoto>[] {
 }
 
 function getPreselectedIds(source: PrintSource): string[] {
-  return preselectPhotos(source.photos).map(photo => photo.id);
+  return selectHighlights(source.photos, MAX_SHARE_PHOTO_COUNT).map(photo => photo.id);
 }
 
 interface ShareComposerProps {

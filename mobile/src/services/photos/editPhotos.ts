@@ -2,7 +2,7 @@ import { updateRecords } from '../../database/records';
 import type { Database } from '../../database/schema';
 import { captionSchema } from '../../domain/trips/caption';
 import { parseInput } from '../parseInput';
-import { changeTrip } from '../trips/refreshTrip';
+import { changePhotos } from '../trips/refreshTrip';
 
 export interface CaptionChange {
   photoId: string;
@@ -32,13 +32,13 @@ export function setPhotosHidden(
   database: Database,
   { tripId, photoIds, hidden }: VisibilityChange,
 ): Promise<void> {
-  return changeTrip(database, tripId, transaction =>
+  return changePhotos(database, { tripId, photoIds }, transaction =>
     updateRecords(transaction, 'tripPhoto', photoIds, { hidden }),
   );
 }
 
 export function setCoverPhoto(database: Database, { tripId, photoId }: CoverChange): Promise<void> {
-  return changeTrip(database, tripId, transaction =>
+  return changePhotos(database, { tripId, photoIds: [] }, transaction =>
     updateRecords(transaction, 'trip', [tripId], { coverPhotoId: photoId }),
   );
 }
