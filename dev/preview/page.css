@@ -32,6 +32,15 @@ body,
   -webkit-font-smoothing: antialiased;
 }
 
+/*
+ * A phone keeps the layout of a screen that another one covers. Without one, a virtualized list
+ * measures every row as empty and mounts them all.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A phone's scroll bars take no space. */
 * {
   scrollbar-width: none;
