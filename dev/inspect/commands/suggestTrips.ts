@@ -3,7 +3,8 @@ import { Command } from 'commander';
 import { loadPlaceData } from '../../../mobile/src/domain/places/placeData';
 import { toSightings } from '../../../mobile/src/domain/suggestions/sightings';
 import { suggestTrips } from '../../../mobile/src/domain/suggestions/suggestTrips';
-import { isTagged, toPhotoDraft } from '../../../mobile/src/domain/trips/photoDraft';
+import { isTagged } from '../../../mobile/src/domain/trips/photoDraft';
+import { isAirborne } from '../../../mobile/src/domain/trips/transit';
 import { resolvePath } from '../arguments';
 import { printJson } from '../printJson';
 import { readSource, SOURCE_DESCRIPTION } from '../readSource';
@@ -12,7 +13,7 @@ async function printSuggestions(sourcePath: string): Promise<void> {
   const assets = await readSource(sourcePath);
   const photos = assets
     .filter(isTagged)
-    .map(toPhotoDraft)
+    .map(({ takenAt, location }) => ({ ...location, takenAt, isAirborne: isAirborne(location) }))
     .sort((a, b) => a.takenAt - b.takenAt);
   const suggestions = await suggestTrips(toSightings(photos), await loadPlaceData());
   printJson(

@@ -110,6 +110,7 @@ export interface ScannedAssetRow {
   /** Null, like `lon`, for an asset without a valid location. */
   lat: number | null;
   lon: number | null;
+  isAirborne: boolean;
 }
 
 export interface Schema {

@@ -71,7 +71,8 @@ const LOCAL_TABLES = [
     primary key (tripId, assetId)
   ) without rowid`,
   `create table scannedAssets (
-    id text not null, takenAt integer not null, lat real, lon real, primary key (takenAt, id)
+    id text not null, takenAt integer not null, lat real, lon real, isAirborne integer not null,
+    primary key (takenAt, id)
   ) without rowid`,
   `create table suggestedTrips (
     startDate text primary key, endDate text not null, title text not null,

@@ -31,6 +31,13 @@ interface NamedSighting extends Sighting, StopDescription, DateRange {
   leftAt: Timestamp;
 }
 
+interface RunContext {
+  homeCountryCode: string | null;
+  /** The sightings next to the run, which give the speed of its first and last leg. */
+  previous?: NamedSighting;
+  next?: NamedSighting;
+}
+
 /** A scan reruns the detection on mostly the same sightings, and geocoding is its main cost. */
 const namedSightings = new WeakMap<Sighting, NamedSighting>();
 
@@ -50,13 +57,23 @@ export function nameSighting(sighting: Sighting, placeData: PlaceData): NamedSig
   return namedSighting;
 }
 
+function findTransitSightings(
+  run: readonly NamedSighting[],
+  { previous, next }: RunContext,
+): Set<NamedSighting> {
+  return new Set([
+    ...run.filter(({ isAirborne }) => isAirborne),
+    ...findOverflownStops(compact([previous, ...run, next])),
+  ]);
+}
+
 function createSuggestion(
   sightings: NamedSighting[],
   dates: DateRange,
+  transitSightings: ReadonlySet<NamedSighting>,
   homeCountryCode: string | null,
 ): TripSuggestion {
-  const overflownSightings = new Set(findOverflownStops(sightings));
-  const landSightings = sightings.filter(sighting => !overflownSightings.has(sighting));
+  const landSightings = sightings.filter(sighting => !transitSightings.has(sighting));
   const titleStops = landSightings.map(
     ({ name, placeId, city, isInCity, countryCode, photoCount }) => ({
       name,
@@ -86,8 +103,9 @@ function createSuggestion(
 /** One suggestion for `run`, or several when it exceeds the longest trip that can be saved. */
 export function describeTrips(
   run: readonly NamedSighting[],
-  homeCountryCode: string | null,
+  context: RunContext,
 ): TripSuggestion[] {
+  const transitSightings = findTransitSightings(run, context);
   const suggestions: TripSuggestion[] = [];
   let remainingSightings = run;
   while (remainingSightings.length > 0) {
@@ -100,7 +118,14 @@ export function describeTrips(
       .sort()
       .reverse();
     const endDate = lastDate < maxEndDate ? lastDate : maxEndDate;
-    suggestions.push(createSuggestion(sightings, { startDate, endDate }, homeCountryCode));
+    suggestions.push(
+      createSuggestion(
+        sightings,
+        { startDate, endDate },
+        transitSightings,
+        context.homeCountryCode,
+      ),
+    );
     remainingSightings = remainingSightings.filter(sighting => sighting.startDate > maxEndDate);
   }
   return suggestions;

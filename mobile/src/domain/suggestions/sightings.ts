@@ -7,28 +7,34 @@ import type { TimedPoint } from '../trips/outliers';
 
 const SIGHTING_RADIUS_METERS = 5000;
 
-/** Consecutive photos of one day within 5 km of the first, which gives the coordinates. */
+export interface PhotoLocation extends TimedPoint {
+  /** Its altitude and speed are those of an aircraft. */
+  isAirborne?: boolean;
+}
+
+/** Consecutive photos of one day within 5 km of the first, which gives the location. */
 export interface Sighting extends Coordinates, TimeRange {
   /** Days since the epoch in solar time, which is near local time and needs no geocoding. */
   day: number;
   photoCount: number;
+  isAirborne: boolean;
 }
 
 /**
  * Condenses `photos`, oldest first and with valid locations, to what trip detection needs.
  * The results for consecutive batches can be concatenated.
  */
-export function toSightings(photos: readonly TimedPoint[]): Sighting[] {
+export function toSightings(photos: readonly PhotoLocation[]): Sighting[] {
   const sightings: Sighting[] = [];
   let sighting: Sighting | undefined;
   for (const photo of photos) {
-    const { lat, lon, takenAt } = photo;
+    const { lat, lon, takenAt, isAirborne = false } = photo;
     const day = Math.floor(takenAt / millisecondsInDay + lon / 360);
     if (sighting?.day === day && getDistanceMeters(sighting, photo) <= SIGHTING_RADIUS_METERS) {
       sighting.endTime = takenAt;
       sighting.photoCount++;
     } else {
-      sighting = { lat, lon, startTime: takenAt, endTime: takenAt, day, photoCount: 1 };
+      sighting = { lat, lon, startTime: takenAt, endTime: takenAt, day, photoCount: 1, isAirborne };
       sightings.push(sighting);
     }
   }

@@ -9,6 +9,7 @@ import { suggestTrips } from './suggestTrips';
 
 const BERLIN = { lat: 52.52, lon: 13.405 };
 const LEIPZIG = { lat: 51.34, lon: 12.375 };
+const TYROL = { lat: 47.3, lon: 12.4 };
 const ROME = { lat: 41.89, lon: 12.49 };
 const LISBON = { lat: 38.72, lon: -9.14 };
 const KYOTO = { lat: 35.01, lon: 135.77 };
@@ -129,6 +130,32 @@ it('holds back the run that a partial scan has not finished', async () => {
   const sightings = toSightings([...createPhotos(ROME, [1, 2]), ...createPhotos(KYOTO, [90, 91])]);
   const suggestions = await suggestTrips(sightings, await loadPlaceData(), { isPartial: true });
   expect(suggestions).toMatchObject([{ title: 'Kyoto' }]);
+});
+
+it('omits the country below an airborne photo', async () => {
+  const windowPhoto = { ...TYROL, takenAt: Date.parse('2024-04-11T06:00:00Z'), isAirborne: true };
+  const suggestions = await getSuggestions(
+    HOME_PHOTOS,
+    [windowPhoto],
+    createPhotos(ROME, [102, 103]),
+  );
+  expect(suggestions).toMatchObject([
+    { countryCodes: ['IT'], startDate: '2024-04-11', photoCount: 7 },
+  ]);
+});
+
+it.each([
+  ['outbound', '2024-04-11T09:00:00Z', '2024-04-11T10:00:00Z'],
+  ['return', '2024-04-12T13:00:00Z', '2024-04-12T12:00:00Z'],
+])('omits a country that the %s flight crossed, by its speed', async (_, homeTime, windowTime) => {
+  const homePhoto = { ...BERLIN, takenAt: Date.parse(homeTime) };
+  const windowPhoto = { ...TYROL, takenAt: Date.parse(windowTime) };
+  const suggestions = await getSuggestions(
+    HOME_PHOTOS,
+    [homePhoto, windowPhoto],
+    createPhotos(ROME, [101, 102]),
+  );
+  expect(suggestions).toMatchObject([{ countryCodes: ['IT'], photoCount: 7 }]);
 });
 
 it('finds nothing in an empty library', async () => {

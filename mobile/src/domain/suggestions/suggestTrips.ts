@@ -25,6 +25,13 @@ function hasEnoughPhotos(run: Sighting[]): boolean {
   return countPhotos(run) >= (countPhotoDays(run) > 1 ? MIN_PHOTO_COUNT : MIN_ONE_DAY_PHOTO_COUNT);
 }
 
+/** The elements of `sightings` just before and just after `run`. */
+function findAdjacentSightings(run: Sighting[], sightings: Sighting[]): (Sighting | undefined)[] {
+  const firstIndex = sightings.indexOf(run[0]);
+  const lastIndex = sightings.indexOf(run[run.length - 1], firstIndex);
+  return [sightings[firstIndex - 1], sightings[lastIndex + 1]];
+}
+
 /** The trips in `allSightings`. Both are oldest first. */
 export async function suggestTrips(
   allSightings: readonly Sighting[],
@@ -50,7 +57,10 @@ export async function suggestTrips(
     });
     const home = findHome(run);
     const homeCountryCode = home ? placeData.geocoder.geocode(home).countryCode : null;
-    suggestions.push(...describeTrips(namedRun, homeCountryCode));
+    const [previous, next] = findAdjacentSightings(run, sightings).map(
+      sighting => sighting && nameSighting(sighting, placeData),
+    );
+    suggestions.push(...describeTrips(namedRun, { homeCountryCode, previous, next }));
   }
   return suggestions;
 }

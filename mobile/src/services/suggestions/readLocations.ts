@@ -3,8 +3,9 @@ import { differenceBy, intersectionBy } from 'es-toolkit';
 import { getScannedAssets, saveScannedAssets } from '../../database/scannedAssets';
 import type { ScannedAssetRow } from '../../database/schema';
 import type { AssetReference, LibraryAsset } from '../../domain/assets';
-import type { TimedPoint } from '../../domain/trips/outliers';
+import type { PhotoLocation } from '../../domain/suggestions/sightings';
 import { isTagged } from '../../domain/trips/photoDraft';
+import { isAirborne } from '../../domain/trips/transit';
 import type { ServiceContext } from '../context';
 import { readSelectedAssets } from '../library/readSelectedAssets';
 
@@ -14,11 +15,15 @@ function getCacheKey({ id, takenAt }: Pick<AssetReference, 'id' | 'takenAt'>): s
 }
 
 function toScannedAsset(asset: LibraryAsset): ScannedAssetRow {
-  const { lat, lon } = isTagged(asset) ? asset.location : { lat: null, lon: null };
-  return { id: asset.id, takenAt: asset.takenAt, lat, lon };
+  const { id, takenAt } = asset;
+  if (!isTagged(asset)) {
+    return { id, takenAt, lat: null, lon: null, isAirborne: false };
+  }
+  const { lat, lon } = asset.location;
+  return { id, takenAt, lat, lon, isAirborne: isAirborne(asset.location) };
 }
 
-function hasLocation(row: ScannedAssetRow): row is ScannedAssetRow & TimedPoint {
+function hasLocation(row: ScannedAssetRow): row is ScannedAssetRow & PhotoLocation {
   return row.lat !== null;
 }
 
@@ -29,7 +34,7 @@ function hasLocation(row: ScannedAssetRow): row is ScannedAssetRow & TimedPoint 
 export async function readLocations(
   { database, device }: ServiceContext,
   references: AssetReference[],
-): Promise<TimedPoint[]> {
+): Promise<PhotoLocation[]> {
   const range = {
     startTime: references[0].takenAt,
     endTime: references[references.length - 1].takenAt,
