@@ -42,8 +42,8 @@ test('book editor', async ({ page, phone, captureScreen }) => {
   await selectOption(page, 'Sepia');
   await pressButton(page, /^Change photo/);
   await captureScreen('book-photo-picker');
-  await selectOption(page, /^Trevi Fountain/);
-  await captureScreen('book-sepia');
+  await selectOption(page, /low resolution$/);
+  await captureScreen('book-sepia-low-resolution');
   await pressButton(page, 'Reorder pages');
   await captureScreen('book-reorder');
   await pressButton(page, 'Close');

@@ -1,6 +1,6 @@
-import { sortBy, uniq } from 'es-toolkit';
+import { partition, uniq } from 'es-toolkit';
 
-import type { PrintPhoto, PrintSource } from '../print/printPhoto';
+import type { PrintSource } from '../print/printPhoto';
 import { type BookPage, MAX_BOOK_PAGE_COUNT, type PageLayout } from '../records';
 import { getVisiblePages, PHOTO_COUNT_BY_LAYOUT, type VisiblePage } from './bookPages';
 
@@ -12,11 +12,12 @@ export function getUsedPhotoIds(pages: BookPage[]): Set<string> {
 function suggestPhotoIds(pages: BookPage[], page: VisiblePage, source: PrintSource): string[] {
   const usedIds = getUsedPhotoIds(pages);
   const pageTime = page.photos.at(-1)?.takenAt ?? 0;
-  const criteria = [
-    (photo: PrintPhoto): number => Number(usedIds.has(photo.id)),
-    (photo: PrintPhoto): number => Math.abs(photo.takenAt - pageTime),
-  ];
-  return sortBy(source.photos, criteria).map(photo => photo.id);
+  const nearestIds = [...source.photos]
+    .sort(
+      (first, second) => Math.abs(first.takenAt - pageTime) - Math.abs(second.takenAt - pageTime),
+    )
+    .map(photo => photo.id);
+  return partition(nearestIds, id => !usedIds.has(id)).flat();
 }
 
 export function updatePage(

@@ -22,18 +22,21 @@ export interface TextBlock extends Size {
 }
 
 function wrapParagraph(paragraph: string, fontFamily: FontFamily, maxWidthEm: number): string[] {
-  const fitsLine = (text: string): boolean =>
-    measureTextWidth(text.trimEnd(), fontFamily) <= maxWidthEm;
+  // A space may extend past the end of a line.
+  const fitsAt = (offsetEm: number, text: string): boolean =>
+    offsetEm + measureTextWidth(text.trimEnd(), fontFamily) <= maxWidthEm;
   const words = paragraph.match(/\S+ ?/g) ?? [];
   // Chinese, Japanese and Thai have no spaces, so their sentences are split as long words are.
-  const segments = words.flatMap(word => (fitsLine(word) ? word : splitGraphemes(word)));
+  const segments = words.flatMap(word => (fitsAt(0, word) ? word : splitGraphemes(word)));
   const lines = [''];
+  let lineWidthEm = 0;
   for (const segment of segments) {
-    if (fitsLine(lines[lines.length - 1] + segment)) {
-      lines[lines.length - 1] += segment;
-    } else {
-      lines.push(segment);
+    if (!fitsAt(lineWidthEm, segment)) {
+      lines.push('');
+      lineWidthEm = 0;
     }
+    lines[lines.length - 1] += segment;
+    lineWidthEm += measureTextWidth(segment, fontFamily);
   }
   return lines.map(line => line.trim());
 }

@@ -27,6 +27,7 @@ const TEXT_WIDTH = WIDTH - 2 * TRAVEL_CARD_MARGIN;
 const PHOTO_FRAME: Frame = { x: 0, y: 0, width: WIDTH, height: 290 };
 const MAP_FRAME: Frame = { x: 0, y: PHOTO_FRAME.height, width: WIDTH, height: 240 };
 const MAP_FADE_HEIGHT = 26;
+const TITLE_FADE_HEIGHT = 100;
 const ROUTE_INSET = 18;
 const DATES_TOP = 254;
 const TOTALS_TOP = 538;
@@ -72,11 +73,13 @@ function layOutHeader(source: PrintSource): PageElement[] {
   const photo = findCoverPhoto(source);
   const title = fitText(source.trip.title, TITLE_STYLE, { width: TEXT_WIDTH, height: 84 });
   const x = TRAVEL_CARD_MARGIN;
+  const titleTop = DATES_TOP - title.height - 6;
+  const fadeTop = titleTop - TITLE_FADE_HEIGHT;
   const datesStyle = { ...LABEL_STYLE, color: colors.text };
   return [
     ...(photo ? [{ kind: 'photo', frame: PHOTO_FRAME, photo, style: 'normal' } as const] : []),
-    createFade(110, PHOTO_FRAME.height - 110, [0, 0.16, 0.5, 0.82, 1]),
-    ...positionText(title, { x, y: DATES_TOP - title.height - 6 }),
+    createFade(fadeTop, PHOTO_FRAME.height - fadeTop, [0, 0.2, 0.58, 0.84, 1]),
+    ...positionText(title, { x, y: titleTop }),
     layOutLine(formatDateRange(source.trip), datesStyle, { x, y: DATES_TOP, width: TEXT_WIDTH }),
   ];
 }
@@ -89,7 +92,7 @@ function layOutMap({ trip, stops }: TripDetail, baseMap: BaseMapData): PageEleme
   const landViewport = { ...route.viewport, bounds, width: WIDTH, height: MAP_FRAME.height };
   const land = layOutSketchLand(baseMap, landViewport, trip.countryCodes);
   const landShapes = [
-    { path: land.landPath, color: darkColors.land, opacity: 0.4 },
+    { path: land.landPath, color: darkColors.land, opacity: 0.6 },
     { path: land.visitedLandPath, color: darkColors.visitedLand },
     { path: land.borderPath + land.gridPath, color: colors.background, strokeWidth: 0.4 },
   ];
