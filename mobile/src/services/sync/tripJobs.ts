@@ -6,7 +6,7 @@ import { getTripJobs, removeTripJob } from '../../database/tripJobs';
 import type { CountProgress } from '../../domain/sync/syncState';
 import { refreshAwards } from '../awards/refreshAwards';
 import type { ServiceContext } from '../context';
-import { canListPhotos, resolveTripPhotos } from '../library/resolveTripPhotos';
+import { resolveTripPhotos } from '../library/resolveTripPhotos';
 import { createCheckpoint } from '../scheduling';
 import { refreshTrip } from '../trips/refreshTrip';
 
@@ -52,7 +52,8 @@ export async function resolveQueuedPhotos(
     await getTripJobs(database, 'refresh'),
     job => job.tripId,
   ).filter(job => job.isTripVisible);
-  if (jobs.length === 0 || !canListPhotos(await device.photoLibrary.getPermission())) {
+  const { access } = await device.photoLibrary.getPermission();
+  if (access === 'undetermined' || access === 'denied') {
     return;
   }
   const checkpoint = createCheckpoint();
