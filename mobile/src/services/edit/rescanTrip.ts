@@ -16,10 +16,10 @@ import { createPhotoLinker } from '../../domain/trips/photoLinks';
 import type { PhotoDraft, TaggedAsset } from '../../domain/trips/routeDraft';
 import { getScanRange } from '../../domain/trips/tripDates';
 import { tripDatesSchema } from '../../domain/trips/tripForm';
+import { isScanBlocked } from '../../platform/photoLibrary';
 import { CancelledError } from '../errors';
 import type { LibraryContext } from '../library/locateAssets';
 import { readSelectedAssets } from '../library/readSelectedAssets';
-import { canListPhotos } from '../library/resolveTripPhotos';
 import { parseInput } from '../parseInput';
 import { createCheckpoint, type TaskOptions } from '../scheduling';
 import { refreshTripAndAwards } from '../trips/refreshTrip';
@@ -48,8 +48,7 @@ async function scanUnlinkedAssets(
   options: TaskOptions<CountProgress>,
   isSelected: (asset: AssetReference) => boolean = () => true,
 ): Promise<LibraryScan> {
-  const permission = await photoLibrary.getPermission();
-  if (!canListPhotos(permission) || !permission.canReadLocation) {
+  if (isScanBlocked(await photoLibrary.getPermission())) {
     return EMPTY_SCAN;
   }
   const listing = await photoLibrary.listAssets(getScanRange(dates));

@@ -27,7 +27,7 @@ export interface Resolution {
   unmatchedAssets: AssetReference[];
 }
 
-export function canListPhotos({ access }: PhotoPermission): boolean {
+function canListPhotos({ access }: PhotoPermission): boolean {
   return access === 'full' || access === 'limited';
 }
 
