@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
 
+import { getTitleSuffix } from '../domain/titleSuffix';
 import { useTheme } from '../theme';
 import { AppText, type AppTextProps } from './AppText';
-
-const ENDS_IN_PUNCTUATION = /[.!?…。]$/;
 
 interface TitleProps extends Omit<AppTextProps, 'variant' | 'children'> {
   variant?: 'largeTitle' | 'title';
@@ -22,7 +21,7 @@ export function Title({ variant = 'title', children, ...textProps }: TitleProps)
       maxFontSizeMultiplier={1.4}
       {...textProps}>
       {children}
-      {!ENDS_IN_PUNCTUATION.test(children) && <Text style={{ color: colors.accent }}>.</Text>}
+      <Text style={{ color: colors.accent }}>{getTitleSuffix(children)}</Text>
     </AppText>
   );
 }
