@@ -1,4 +1,4 @@
-import { delay, range } from 'es-toolkit';
+import { delay, range, retry } from 'es-toolkit';
 
 import type { LibraryAsset } from '../../mobile/src/domain/assets';
 import { DEFAULT_SETTINGS, type Settings } from '../../mobile/src/domain/settings';
@@ -12,6 +12,7 @@ import { createTestContext, createTestTrip, type TestContext } from './testConte
 const FIRST_CAPTURE_TIME = Date.parse('2026-05-13T08:00:00Z');
 const POLL_INTERVAL_MS = 20;
 const MAX_POLL_COUNT = 2000;
+const MAX_RETRY_COUNT = 2;
 
 export interface TestTrip extends TestContext {
   tripId: string;
@@ -76,8 +77,10 @@ export async function startTestShow(trip: TestTrip): Promise<TestShow> {
     return ending;
   }
 
-  async function fetchJson<Body>(fileName: string): Promise<Body> {
-    return (await fetch(reports[0].show.url + fileName)).json() as Promise<Body>;
+  /** Retries as the viewer does: a reply is cut short when the file is replaced during it. */
+  function fetchJson<Body>(fileName: string): Promise<Body> {
+    const url = reports[0].show.url + fileName;
+    return retry(async () => (await fetch(url)).json() as Promise<Body>, MAX_RETRY_COUNT);
   }
 
   async function isPrepared(): Promise<boolean> {

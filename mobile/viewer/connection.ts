@@ -19,6 +19,7 @@ function parseResponse<Body>(request: XMLHttpRequest): Body | null {
   try {
     return request.status === 200 ? (JSON.parse(request.responseText) as Body) : null;
   } catch {
+    // A reply can be cut short when the phone replaces the file during it.
     return null;
   }
 }

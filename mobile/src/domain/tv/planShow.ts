@@ -4,6 +4,7 @@ import { formatCount, formatDate, formatDateRange, formatLocalTime } from '../fo
 import { getCountryName } from '../places/countries';
 import type { DistanceUnit } from '../settings';
 import { countDays, toLocalDate } from '../time';
+import { getTitleSuffix } from '../titleSuffix';
 import { formatTripTotals } from '../trips/formatTripTotals';
 import { getDayNumber } from '../trips/groupStopsByDay';
 import { selectHighlights } from '../trips/selectHighlights';
@@ -12,7 +13,6 @@ import { MAX_MEDIA_COUNT } from './limits';
 import type { Slide } from './showFormat';
 import { locateMarker, planSketches, type ShowSketch, type ShowSketches } from './showSketches';
 
-const ENDS_IN_PUNCTUATION = /[.!?…。]$/;
 const MAX_NAMED_COUNTRY_COUNT = 4;
 
 type LocalPhoto = Photo & { uri: string };
@@ -35,7 +35,7 @@ export interface ShowPlan {
 }
 
 function formatHeading(heading: string): Pick<Slide, 'heading' | 'headingSuffix'> {
-  return { heading, headingSuffix: ENDS_IN_PUNCTUATION.test(heading) ? '' : '.' };
+  return { heading, headingSuffix: getTitleSuffix(heading) };
 }
 
 /** "day 4 · Tue 18 Nov 2025 · 15:30" */

@@ -3,7 +3,7 @@ import { v4 as createUuid } from 'uuid';
 
 import type { FileSystem } from '../../platform/fileSystem';
 import { UserError } from '../errors';
-import { runExclusively } from './runExclusively';
+import { runExclusively } from '../runExclusively';
 
 export class StorageError extends UserError {
   constructor() {

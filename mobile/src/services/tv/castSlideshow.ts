@@ -6,9 +6,9 @@ import type { CastDevice, CastSession } from '../../platform/cast';
 import type { Graphics } from '../../platform/graphics';
 import type { ServiceContext } from '../context';
 import { UserError } from '../errors';
+import { runExclusively } from '../runExclusively';
 import type { TaskOptions } from '../scheduling';
 import { renderCastFrame } from './renderCastFrame';
-import { runExclusively } from './runExclusively';
 import type { LiveShow } from './serveShow';
 
 /** Of consecutive still slides. A receiver that refuses a video only lacks its codec. */

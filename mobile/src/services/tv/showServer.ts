@@ -2,7 +2,7 @@ import { Mutex } from 'es-toolkit';
 
 import { createShowToken } from '../../domain/tv/token';
 import type { DeviceAdapters } from '../../platform/adapters';
-import { runExclusively } from './runExclusively';
+import { runExclusively } from '../runExclusively';
 import { getShowsPath, ShowDirectory } from './ShowDirectory';
 
 export interface ShowSite {
