@@ -34,9 +34,9 @@ export async function getStopCells(
       fn.agg<string>('group_concat', ['stops.tripId']).distinct().as('tripIds'),
     ])
     .where('stops.tripId', 'in', database.selectFrom('visibleTrips').select('id'))
-    .where(({ between }) => between('lat', south, north))
-    .where(({ between, or }) =>
-      or(WORLD_COPY_OFFSETS.map(offset => between('lon', west + offset, east + offset))),
+    .where(eb => eb.between('lat', south, north))
+    .where(eb =>
+      eb.or(WORLD_COPY_OFFSETS.map(offset => eb.between('lon', west + offset, east + offset))),
     )
     .groupBy([
       sql`cast((stops.lat + 90) / ${cellDegrees} as integer)`,

@@ -31,7 +31,7 @@ export function getExclusiveVisits(database: Database, tripId: string): Promise<
     .selectFrom('visits')
     .selectAll()
     .where('tripId', '=', tripId)
-    .where(({ eb, refTuple }) => eb(refTuple('kind', 'key'), 'not in', otherVisits))
+    .where(eb => eb(eb.refTuple('kind', 'key'), 'not in', otherVisits))
     .orderBy('visitedAt')
     .execute();
 }

@@ -15,8 +15,8 @@ import {
 import type { MapFrame } from '../map/routeCamera';
 import type { Viewport } from '../map/viewport';
 
-/** Keeps the photo, badge and label of the outermost markers in view. */
-const MARKER_PADDING: Padding = { left: 44, top: 44, right: 48, bottom: 56 };
+/** Keeps the outermost markers in view, and clear of the buttons in the bottom corners. */
+const MARKER_PADDING: Padding = { left: 44, top: 44, right: 48, bottom: 76 };
 const MAX_OVERVIEW_ZOOM = 3;
 const MAX_TRIP_ZOOM = 11;
 export const MAX_CLUSTER_ZOOM = 17;

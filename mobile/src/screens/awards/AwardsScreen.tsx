@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
@@ -44,7 +44,7 @@ function MedalCollection({ medals }: { medals: MedalSummary[] }): ReactElement {
   const [kind, setKind] = useState<AwardKind>('country');
   /** Null while the search field is closed. */
   const [searchText, setSearchText] = useState<string | null>(null);
-  const query = useDeferredValue(searchText?.trim() ?? '');
+  const query = searchText?.trim() ?? '';
   const searchMedals = useMemo(() => createMedalSearch(medals), [medals]);
   const shownMedals = useMemo(
     () => (query ? searchMedals(query) : medals.filter(medal => medal.kind === kind)),

@@ -10,22 +10,30 @@ import { formatDate } from '../../domain/format';
 import { useRootNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme';
 
+/** A name with a `longWord` is set smaller, so that the word does not break. */
+const LAYOUTS = {
+  regular: { medalSize: 88, longWord: /[^\s-]{15}/ },
+  compact: { medalSize: 76, longWord: /[^\s-]{12}/ },
+};
+
 interface MedalCellProps {
   medal: MedalSummary;
-  medalSize: number;
+  isCompact: boolean;
 }
 
 /** An earned medal opens the trip that earned it. */
-export function MedalCell({ medal, medalSize }: MedalCellProps): ReactElement {
+export function MedalCell({ medal, isCompact }: MedalCellProps): ReactElement {
   const navigation = useRootNavigation();
   const { name, countryName, firstVisit } = medal;
   const fullName = compact([name, countryName]).join(', ');
+  const { medalSize, longWord } = isCompact ? LAYOUTS.compact : LAYOUTS.regular;
+  const nameVariant = longWord.test(name) ? 'smallLabel' : 'label';
 
   if (!firstVisit) {
     return (
       <View accessible role="img" aria-label={`${fullName}, locked`} style={styles.cell}>
         <Medal design={medal} size={medalSize} isLocked />
-        <AppText variant="label" color="textSecondary" align="center" style={styles.name}>
+        <AppText variant={nameVariant} color="textSecondary" align="center" style={styles.name}>
           {name}
         </AppText>
         {countryName !== undefined && (
@@ -45,7 +53,7 @@ export function MedalCell({ medal, medalSize }: MedalCellProps): ReactElement {
       onPress={() => navigation.navigate('TripDetail', { tripId: firstVisit.tripId })}
       style={styles.cell}>
       <Medal design={medal} size={medalSize} />
-      <AppText variant="label" align="center" style={styles.name}>
+      <AppText variant={nameVariant} align="center" style={styles.name}>
         {name}
       </AppText>
       <AppText variant="mono" color="textMuted" align="center" style={styles.caption}>

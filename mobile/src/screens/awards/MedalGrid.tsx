@@ -27,7 +27,7 @@ export const MedalGrid = memo(function MedalGrid(props: MedalGridProps): ReactEl
   const paddingBottom = useBottomClearance();
   const { width, fontScale } = useWindowDimensions();
   const columnCount = width / fontScale < MIN_THREE_COLUMN_WIDTH ? 2 : 3;
-  const medalSize = useIsCompactWidth() ? 76 : 88;
+  const isCompact = useIsCompactWidth();
   const rows = useMemo(
     () => buildMedalRows(medals, { columnCount, emptyHint, lockedNote }),
     [medals, columnCount, emptyHint, lockedNote],
@@ -57,7 +57,7 @@ export const MedalGrid = memo(function MedalGrid(props: MedalGridProps): ReactEl
             {row.medals.map((medal, index) => (
               // The index as key lets a recycled row keep its views.
               <View key={index} style={{ width: `${100 / columnCount}%` }}>
-                <MedalCell medal={medal} medalSize={medalSize} />
+                <MedalCell medal={medal} isCompact={isCompact} />
               </View>
             ))}
           </View>
