@@ -14,7 +14,7 @@ import { getTripDetail } from '../../mobile/src/services/trips/getTripDetail';
 import { refreshTrip } from '../../mobile/src/services/trips/refreshTrip';
 import { RecordStore } from '../fakeApi/recordStore';
 import { createRandom, type Random } from '../samples/drawing/random';
-import { getLiveData, syncPhones } from '../testing/testAccounts';
+import { getLiveData, getLiveRecords, syncPhones } from '../testing/testAccounts';
 import { COLOSSEUM, createTestAsset, EIFFEL_TOWER, TREVI_FOUNTAIN } from '../testing/testAssets';
 import { createTestContext, type TestContext } from '../testing/testContext';
 import { makeRandomEdit } from './edits';
@@ -119,13 +119,13 @@ export class SyncSimulation {
     this.trueTime += millisecondsInMinute;
     this.editCount += 1;
     const stampErrorMs = (await getCorrectedTime(phone.database)) - this.trueTime;
-    const before = await getLiveData(phone);
+    const before = await getLiveRecords(phone);
     const isRescan = await makeRandomEdit({
       phone,
       random: this.random,
       text: `Edit ${this.editCount}`,
     });
-    this.expectedState.addChange(before, await getLiveData(phone), {
+    this.expectedState.addChange(before, await getLiveRecords(phone), {
       isRescan,
       isClockUnknown: Math.abs(stampErrorMs) > millisecondsInMinute,
     });

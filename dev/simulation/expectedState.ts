@@ -1,19 +1,21 @@
 import { isEqual, union } from 'es-toolkit';
 
+import type { RecordVersion } from '../../mobile/src/domain/sync/recordVersion';
+
 /** The data of live records, by `kind/id`. */
-export type Snapshot = Record<string, object>;
+export type Snapshot = Record<string, object | null>;
 
 /** What all phones must end with, worked out from the true order of the edits alone. */
 export class ExpectedState {
-  /** Undefined marks a deleted record. */
-  private readonly dataByKey = new Map<string, object | undefined>();
+  /** Null marks a deleted record. */
+  private readonly dataByKey = new Map<string, object | null>();
   /** Edited with a clock that the phone could not know was wrong, so any of its versions may win. */
   private readonly unorderedKeys = new Set<string>();
   private readonly deletedTripKeys = new Set<string>();
 
   addChange(
-    before: Snapshot,
-    after: Snapshot,
+    before: Partial<Record<string, RecordVersion>>,
+    after: Partial<Record<string, RecordVersion>>,
     { isRescan, isClockUnknown }: { isRescan: boolean; isClockUnknown: boolean },
   ): void {
     for (const key of union(Object.keys(before), Object.keys(after))) {
@@ -21,7 +23,7 @@ export class ExpectedState {
       if (isEqual(before[key], after[key]) || (isRescan && isKnown)) {
         continue;
       }
-      this.dataByKey.set(key, after[key]);
+      this.dataByKey.set(key, after[key]?.data ?? null);
       if (key.startsWith('trip/') && !(key in after)) {
         this.deletedTripKeys.add(key);
       }

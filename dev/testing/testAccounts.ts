@@ -1,7 +1,9 @@
+import { keyBy, mapValues } from 'es-toolkit';
+
 import { createPageReader, VISIBLE_RECORDS } from '../../mobile/src/database/recordPages';
 import { getTripSummaries } from '../../mobile/src/database/trips';
 import type { Credentials } from '../../mobile/src/domain/account/credentials';
-import { getRecordKey } from '../../mobile/src/domain/sync/recordVersion';
+import { getRecordKey, type RecordVersion } from '../../mobile/src/domain/sync/recordVersion';
 import type { ServiceContext } from '../../mobile/src/services/context';
 import { renameTrip } from '../../mobile/src/services/edit/renameTrip';
 import { syncRecords } from '../../mobile/src/services/sync/syncRecords';
@@ -31,16 +33,18 @@ export function setTripTitle(
   return renameTrip(database, { tripId, title });
 }
 
-/** The data of each live, visible record, by `kind/id`. */
-export async function getLiveData({ database }: ServiceContext): Promise<Record<string, object>> {
+/** Each live, visible record, by `kind/id`. */
+export async function getLiveRecords({
+  database,
+}: ServiceContext): Promise<Record<string, RecordVersion>> {
   const readPage = createPageReader(VISIBLE_RECORDS);
-  const dataByKey: Record<string, object> = {};
+  const records: RecordVersion[] = [];
   for (let page = await readPage(database); page.length > 0; page = await readPage(database)) {
-    for (const record of page) {
-      if (record.data) {
-        dataByKey[getRecordKey(record)] = record.data;
-      }
-    }
+    records.push(...page.filter(record => record.data !== null));
   }
-  return dataByKey;
+  return keyBy(records, getRecordKey);
+}
+
+export async function getLiveData(phone: ServiceContext): Promise<Record<string, object | null>> {
+  return mapValues(await getLiveRecords(phone), record => record.data);
 }

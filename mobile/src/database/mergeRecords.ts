@@ -1,5 +1,5 @@
 import { compact, groupBy, partition, uniq } from 'es-toolkit';
-import { type InsertObject, sql } from 'kysely';
+import { sql } from 'kysely';
 
 import { CAPTURE_TIME_TOLERANCE_MS } from '../domain/library/matchAssets';
 import type { RecordKind } from '../domain/records';
@@ -10,7 +10,7 @@ import { getLocalVersions } from './localVersions';
 import { ALL_TIME } from './photos';
 import type { StoredRecord } from './recordPages';
 import { DATA_FIELDS_BY_KIND, type RecordTable, TABLE_BY_KIND } from './recordTables';
-import type { Database, Schema } from './schema';
+import type { Database } from './schema';
 import { queuePhotoJob, queueRefreshJob } from './tripJobs';
 import { deleteTripChildren, findTrip } from './trips';
 
@@ -99,7 +99,7 @@ async function writeLiveRecords(
     .execute();
   await database
     .insertInto(table)
-    .values(rows as InsertObject<Schema, RecordTable>[])
+    .values(rows)
     .onConflict(conflict =>
       conflict
         .column('id')

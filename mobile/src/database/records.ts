@@ -1,5 +1,5 @@
 import { pick } from 'es-toolkit';
-import { type InsertObject, sql } from 'kysely';
+import { sql } from 'kysely';
 
 import type { RecordKind, RecordsByKind } from '../domain/records';
 import type { Timestamp } from '../domain/time';
@@ -7,7 +7,7 @@ import { splitIntoBatches } from './batches';
 import { getCorrectedTime, getDeviceState } from './deviceState';
 import { getLocalVersions } from './localVersions';
 import { DATA_FIELDS_BY_KIND, type RecordTable, TABLE_BY_KIND } from './recordTables';
-import type { Database, Schema } from './schema';
+import type { Database } from './schema';
 
 // Every edit made on this phone goes through this module, which marks the record dirty and stamps
 // it later than the version that it replaces, whatever the phone's clock says.
@@ -52,7 +52,7 @@ async function upsertRecords<Kind extends RecordKind>(
     const rows = batch.map(record => ({ ...pick(record, fields), ...syncColumns, id: record.id }));
     await database
       .insertInto(table)
-      .values(rows as unknown as InsertObject<Schema, RecordTable>[])
+      .values(rows)
       .onConflict(conflict =>
         conflict.column('id').doUpdateSet({
           ...Object.fromEntries(fields.map(field => [field, sql.ref(`excluded.${field}`)])),
