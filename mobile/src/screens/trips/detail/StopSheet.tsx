@@ -2,7 +2,7 @@ import BottomSheet, { useBottomSheetScrollableCreator } from '@gorhom/bottom-she
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
@@ -33,6 +33,8 @@ export function StopSheet({
   onSelectStop,
 }: StopSheetProps): ReactElement {
   const bottomClearance = useBottomClearance();
+  // The sheet has no height until its first layout, and an unbounded list mounts every row.
+  const maxHeight = useWindowDimensions().height - topInset;
   const sheetRef = useRef<BottomSheet>(null);
   const listRef = useRef<FlashListRef<StopListItem<RouteStop>>>(null);
   const SheetScrollView = useBottomSheetScrollableCreator();
@@ -68,44 +70,47 @@ export function StopSheet({
       accessibilityLabel=""
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}>
-      <FlashList
-        ref={listRef}
-        data={items}
-        keyExtractor={item => item.stop.id}
-        renderScrollComponent={SheetScrollView}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: bottomClearance }}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          <View style={styles.empty}>
-            <Banner
-              icon={EyeOff}
-              tone="accent"
-              title="No stops to show."
-              message="Widen the dates or show hidden photos in Edit trip."
-            />
-          </View>
-        }
-        renderItem={({ item: { stop, heading } }) => (
-          <>
-            {heading !== null && (
-              <AppText role="heading" variant="mono" color="accentText" style={styles.dayHeading}>
-                {heading}
-              </AppText>
-            )}
-            <StopRow
-              stop={stop}
-              isSelected={stop.id === selectedStopId}
-              onPress={() => onSelectStop(stop.id)}
-            />
-          </>
-        )}
-      />
+      <View style={[styles.list, { maxHeight }]}>
+        <FlashList
+          ref={listRef}
+          data={items}
+          keyExtractor={item => item.stop.id}
+          renderScrollComponent={SheetScrollView}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingBottom: bottomClearance }}
+          ListHeaderComponent={header}
+          ListEmptyComponent={
+            <View style={styles.empty}>
+              <Banner
+                icon={EyeOff}
+                tone="accent"
+                title="No stops to show."
+                message="Widen the dates or show hidden photos in Edit trip."
+              />
+            </View>
+          }
+          renderItem={({ item: { stop, heading } }) => (
+            <>
+              {heading !== null && (
+                <AppText role="heading" variant="mono" color="accentText" style={styles.dayHeading}>
+                  {heading}
+                </AppText>
+              )}
+              <StopRow
+                stop={stop}
+                isSelected={stop.id === selectedStopId}
+                onPress={() => onSelectStop(stop.id)}
+              />
+            </>
+          )}
+        />
+      </View>
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   dayHeading: { paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
   empty: { padding: spacing.gutter },
 });
