@@ -73,6 +73,6 @@ test('a first sync', async ({ page, phone, captureScreen }) => {
   });
 
   await signUp(phone);
-  await expect(page.getByRole('progressbar', { name: 'Uploading' })).toBeVisible();
+  await expect(page.getByText('Saving to your account')).toBeVisible();
   await captureScreen('first-sync');
 });

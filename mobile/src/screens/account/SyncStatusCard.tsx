@@ -15,8 +15,8 @@ import { LabelledProgress } from '../profile/LabelledProgress';
 import { SYNC_STATUS_STYLES } from './syncStatusStyles';
 
 const STEP_LABELS: Record<SyncProgress['step'], string> = {
-  download: 'Downloading',
-  upload: 'Uploading',
+  download: 'Getting your trips',
+  upload: 'Saving to your account',
   refresh: 'Preparing your trips',
 };
 

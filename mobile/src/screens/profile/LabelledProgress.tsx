@@ -9,7 +9,7 @@ import { MIN_TOUCH_TARGET, spacing, useTheme } from '../../theme';
 interface LabelledProgressProps {
   label: string;
   completedCount: number;
-  /** Without a total, a spinner takes the position of the bar. */
+  /** Without it, and until the first step completes, a spinner replaces the bar. */
   totalCount?: number;
 }
 
@@ -19,21 +19,21 @@ export function LabelledProgress({
   totalCount = 0,
 }: LabelledProgressProps): ReactElement {
   const { colors } = useTheme();
-  const hasTotal = totalCount > 0;
+  const hasBar = totalCount > 0 && completedCount > 0;
   return (
     <View style={styles.container}>
       <View style={styles.labels}>
-        {!hasTotal && <ActivityIndicator aria-hidden size="small" color={colors.accent} />}
+        {!hasBar && <ActivityIndicator aria-hidden size="small" color={colors.accent} />}
         <AppText variant="label" color="textSecondary" style={styles.label}>
           {label}
         </AppText>
         {completedCount > 0 && (
           <AppText variant="mono" color="textMuted">
-            {formatNumber(completedCount)} {hasTotal ? `of ${formatNumber(totalCount)}` : 'so far'}
+            {formatNumber(completedCount)} {hasBar ? `of ${formatNumber(totalCount)}` : 'so far'}
           </AppText>
         )}
       </View>
-      {hasTotal && (
+      {hasBar && (
         <ProgressBar label={label} completedCount={completedCount} totalCount={totalCount} />
       )}
     </View>
