@@ -1,10 +1,10 @@
-import { groupBy, medianBy, partition, uniq, uniqBy } from 'es-toolkit';
+import { medianBy, partition, uniq, uniqBy } from 'es-toolkit';
 
 import type { Coordinates } from '../geo/coordinates';
 import type { AreaLookup } from './areas';
 import { assessHome } from './assessHome';
 import { type Checkpoint, mapInBatches } from './mapInBatches';
-import { countPhotoDays, countPhotos, getWeek, type Sighting, splitIntoRuns } from './sightings';
+import { countPhotos, getWeek, type Sighting, splitIntoRuns } from './sightings';
 
 /** A move must explain 8 weeks with photos, and a stay that ends back at home twice that. */
 const MOVE_PENALTY_WEEKS = 7.6;

@@ -11,6 +11,7 @@ import { countPhotoDays, countPhotos, type Sighting } from './sightings';
 
 const MIN_ONE_DAY_PHOTO_COUNT = 6;
 const MIN_PHOTO_COUNT = 3;
+const TRIMMING_BATCH_SIZE = 20;
 const NAMING_BATCH_SIZE = 50;
 /** A partial scan needs this much history before a run to tell a trip from a former home. */
 const PARTIAL_SCAN_MARGIN_DAYS = 30;
@@ -44,8 +45,12 @@ export async function suggestTrips(
   await checkpoint();
   const homes = await inferHomes(sightings, getAreaId, checkpoint);
   const findHome = (run: Sighting[]): Home | undefined => listHomesOnDay(homes, run[0].day)[0];
-  const runs = (await findAwayRuns(sightings, homes, getAreaId, checkpoint))
-    .map(run => trimStraySightings(run, findHome(run)))
+  const awayRuns = await findAwayRuns(sightings, homes, getAreaId, checkpoint);
+  const trimmedRuns = await mapInBatches(awayRuns, run => trimStraySightings(run, findHome(run)), {
+    batchSize: TRIMMING_BATCH_SIZE,
+    checkpoint,
+  });
+  const runs = trimmedRuns
     .filter(hasEnoughPhotos)
     .filter(run => !isPartial || run[0].day - sightings[0].day >= PARTIAL_SCAN_MARGIN_DAYS);
 
