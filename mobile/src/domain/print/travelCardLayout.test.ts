@@ -1,6 +1,7 @@
 import { createTestSource } from '../../../../dev/testing/printFixtures';
+import { loadBaseMap } from '../map/loadBaseMap';
 import type { RouteStop } from '../trips/tripSummary';
-import { getTravelTotals } from './travelCardLayout';
+import { getTravelTotals, layOutTravelCard } from './travelCardLayout';
 
 const { trip, stops } = createTestSource([]);
 const [paris, rome] = stops;
@@ -26,5 +27,13 @@ describe('getTravelTotals', () => {
 
   it('does not count a stop in transit', () => {
     expect(formatTotals([paris, { ...rome, inTransit: true }])).toContain('1 place');
+  });
+});
+
+describe('layOutTravelCard', () => {
+  it('has finite paths for a trip whose photos are all hidden', async () => {
+    const card = layOutTravelCard({ ...createTestSource([]), stops: [] }, await loadBaseMap());
+
+    expect(JSON.stringify(card)).not.toMatch(/NaN|Infinity/);
   });
 });

@@ -77,7 +77,9 @@ function layOutHeader(source: PrintSource): PageElement[] {
   const fadeTop = titleTop - TITLE_FADE_HEIGHT;
   const datesStyle = { ...LABEL_STYLE, color: colors.text };
   return [
-    ...(photo ? [{ kind: 'photo', frame: PHOTO_FRAME, photo, style: 'normal' } as const] : []),
+    photo
+      ? { kind: 'photo', frame: PHOTO_FRAME, photo, style: 'normal' }
+      : { kind: 'gradient', frame: PHOTO_FRAME, color: colors.accent, opacities: [0.6, 0] },
     createFade(fadeTop, PHOTO_FRAME.height - fadeTop, [0, 0.2, 0.58, 0.84, 1]),
     ...positionText(title, { x, y: titleTop }),
     layOutLine(formatDateRange(source.trip), datesStyle, { x, y: DATES_TOP, width: TEXT_WIDTH }),
