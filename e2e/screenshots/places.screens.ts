@@ -19,7 +19,7 @@ test('place card', async ({ page, phone, captureScreen }) => {
 });
 
 test('pin card', async ({ page, phone, captureScreen }) => {
-  await openApp(phone, { library: [{ takenAt: '2026-05-09T10:00Z', lat: 43.77, lon: 11.25 }] });
+  await openApp(phone, { library: [{ takenAt: '2026-05-09T10:00Z', lat: 48.14, lon: 11.58 }] });
   await unlockPro(phone);
   await createTrip(phone, SAMPLE_TRIPS.italy);
   await goBack(phone);

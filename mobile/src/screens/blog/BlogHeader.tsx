@@ -56,11 +56,11 @@ export function BlogHeader(props: BlogHeaderProps): ReactElement {
       {photoCount > 1 && (
         // With a `step`, the slider would allocate an entry per photo on every render.
         <Slider
-          aria-label="Position in the trip"
+          accessibilityLabel="Position in the trip"
+          accessibilityValue={{ text: position }}
           aria-valuemin={1}
           aria-valuemax={photoCount}
           aria-valuenow={index + 1}
-          aria-valuetext={position}
           minimumValue={1}
           maximumValue={photoCount}
           value={index + 1}

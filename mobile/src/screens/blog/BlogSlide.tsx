@@ -2,10 +2,11 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { BlogPhoto } from '../../domain/blog/blogPage';
+import type { Size } from '../../domain/map/plane';
 import { BlogVideo } from './BlogVideo';
 import { BlurredBackdrop } from './BlurredBackdrop';
 import { UnavailablePhoto } from './UnavailablePhoto';
-import type { BlogLayout } from './useBlogLayout';
+import { type BlogLayout, getPhotoFrame } from './useBlogLayout';
 import { useBlogPhoto } from './useBlogPhoto';
 import type { MediaProps } from './useMediaState';
 import { ZoomablePhoto } from './ZoomablePhoto';
@@ -17,8 +18,8 @@ interface BlogSlideProps extends MediaProps {
   isCurrent: boolean;
 }
 
-function SlideContent(props: BlogSlideProps & { photo: BlogPhoto }): ReactElement {
-  const { photo, layout, isCurrent, media, onMediaAction } = props;
+function SlideContent(props: BlogSlideProps & { photo: BlogPhoto; frame: Size }): ReactElement {
+  const { photo, frame, isCurrent, media, onMediaAction } = props;
   const { uri } = photo;
   if (uri === null || media.failedUris.includes(uri)) {
     return <UnavailablePhoto photo={photo} />;
@@ -38,7 +39,7 @@ function SlideContent(props: BlogSlideProps & { photo: BlogPhoto }): ReactElemen
       uri={uri}
       label={`Photo of ${photo.stop.name}`}
       pixelSize={photo}
-      frame={layout.photoFrame}
+      frame={frame}
       isZoomed={media.zoomedUri === uri}
       onZoomChange={isZoomed => onMediaAction({ type: 'zoom', uri: isZoomed ? uri : null })}
       onError={reportFailure}
@@ -51,11 +52,12 @@ export const BlogSlide = memo(function BlogSlide(props: BlogSlideProps): ReactEl
   if (!photo) {
     return null;
   }
+  const frame = getPhotoFrame(props.layout, photo.caption);
   return (
     <>
       {photo.uri !== null && <BlurredBackdrop uri={photo.uri} size={props.layout.screen} />}
-      <View style={props.layout.photoFrame}>
-        <SlideContent photo={photo} {...props} />
+      <View style={frame}>
+        <SlideContent photo={photo} frame={frame} {...props} />
       </View>
     </>
   );

@@ -89,7 +89,7 @@ export function PhotoDetails(props: PhotoDetailsProps): ReactElement {
         {!hasCaption && <Icon glyph={Pencil} size={15} color="textMuted" />}
         <AppText
           color={hasCaption ? 'textPrimary' : 'textMuted'}
-          numberOfLines={6}
+          numberOfLines={layout.maxCaptionLineCount}
           style={styles.shrinking}>
           {hasCaption ? photo.caption : 'Add a caption'}
         </AppText>

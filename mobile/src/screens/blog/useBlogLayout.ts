@@ -1,27 +1,46 @@
+import { sumBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Size } from '../../domain/map/plane';
 import { useIsPro } from '../../hooks/useIsPro';
-import { MAX_FONT_SCALE, MIN_TOUCH_TARGET } from '../../theme';
+import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, textVariants } from '../../theme';
 
 export const CARD_MARGIN = 12;
 export const CARD_PADDING = 14;
 const HEADER_HEIGHT = 86;
 const MINI_MAP_SIZE = 78;
 const MINI_MAP_SIZE_WITH_WEATHER = 96;
+const MEAN_CHARACTER_WIDTH = 7.8;
+/** The share of the photo frame that a long caption may take. */
+const MAX_CAPTION_RATIO = 0.28;
+
+type PhotoFrame = Size & { top: number };
 
 export interface BlogLayout {
   screen: Size;
-  /** The area between the header and the card, which a photo is fitted to. */
-  photoFrame: Size & { top: number };
+  fontScale: number;
+  /** The area between the header and a card with one line of caption. */
+  photoFrame: PhotoFrame;
+  maxCaptionLineCount: number;
   cardBottom: number;
   miniMapSize: number;
   hasWeatherRow: boolean;
 }
 
-/** Reserves one line for the caption. A longer one covers part of the frame and moves no photo. */
+/** Estimates the lines of `caption`, so that a slide has its final layout before it is in view. */
+export function getPhotoFrame(layout: BlogLayout, caption: string): PhotoFrame {
+  const { photoFrame, fontScale, maxCaptionLineCount } = layout;
+  const lineWidth = photoFrame.width - 2 * (CARD_MARGIN + CARD_PADDING);
+  const lineCount = sumBy(caption.split('\n'), paragraph =>
+    Math.max(1, Math.ceil((paragraph.length * MEAN_CHARACTER_WIDTH * fontScale) / lineWidth)),
+  );
+  const extraLineCount = Math.min(lineCount, maxCaptionLineCount) - 1;
+  const extraHeight = extraLineCount * textVariants.body.lineHeight * fontScale;
+  return { ...photoFrame, height: photoFrame.height - extraHeight };
+}
+
 export function useBlogLayout({ width, height }: Size): BlogLayout {
   const insets = useSafeAreaInsets();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
@@ -33,9 +52,12 @@ export function useBlogLayout({ width, height }: Size): BlogLayout {
     const cardBottom = Math.max(insets.bottom, CARD_MARGIN);
     const cardHeight = CARD_PADDING + miniMapSize * Math.max(1, fontScale) + MIN_TOUCH_TARGET;
     const frameHeight = height - top - CARD_MARGIN - cardHeight - cardBottom;
+    const lineHeight = textVariants.body.lineHeight * fontScale;
     return {
       screen: { width, height },
+      fontScale,
       photoFrame: { top, width, height: frameHeight },
+      maxCaptionLineCount: 1 + Math.floor((frameHeight * MAX_CAPTION_RATIO) / lineHeight),
       cardBottom,
       miniMapSize,
       hasWeatherRow,

@@ -58,7 +58,7 @@ function DetailSections({ details }: { details: PlaceResponse }): ReactElement {
           <ListRow
             icon={Lock}
             label="More details with Pro"
-            description="Phone, admission and access, where listed"
+            description="Phone, admission and access"
             onPress={() => navigation.navigate('Pro')}
           />
         </ListGroup>

@@ -7,8 +7,8 @@ import type { Size } from '../../domain/map/plane';
 import type { MapSource } from '../../platform/mapView';
 import { createPinMarker } from '../world/PinMarker';
 
-/** About 80 km across, which shows the coast and the nearest towns. */
-const ZOOM = 8;
+/** About 300 km across, so that the bundled map has a coast or towns to show. */
+const ZOOM = 6;
 const PADDING = { top: 56, right: 0, bottom: 0, left: 0 };
 const NO_COUNTRY_CODES: string[] = [];
 const NO_SOURCES: MapSource[] = [];
@@ -23,7 +23,7 @@ export function PlaceMap({ place: { lat, lon, name }, size }: PlaceMapProps): Re
   const { viewport, onRegionChange } = useMapViewport(camera, size);
   const markers = useMemo(() => {
     const pin = { ...camera.center, id: 'place', name, note: '' };
-    return [createPinMarker({ anchor: pin, items: [pin] })];
+    return [{ ...createPinMarker({ anchor: pin, items: [pin] }), label: undefined }];
   }, [camera, name]);
   return (
     <BaseMap

@@ -15,6 +15,8 @@ import type { VisitedPlace } from '../../domain/placeCard/visitedPlace';
 import { useRootNavigation } from '../../navigation/routes';
 import { MIN_TOUCH_TARGET, spacing, ThemeProvider } from '../../theme';
 
+const MIN_WIDTH_FOR_LONG_LABEL = 330;
+
 interface PlacePhotosProps {
   /** Has at least one visit. */
   place: VisitedPlace;
@@ -64,7 +66,12 @@ export function PlacePhotos({ place, width }: PlacePhotosProps): ReactElement {
               />
             </ThemeProvider>
           )}
-          {hasMedal && <Chip icon={Award} label="Medal earned" />}
+          {hasMedal && (
+            <Chip
+              icon={Award}
+              label={width < MIN_WIDTH_FOR_LONG_LABEL ? 'Medal' : 'Medal earned'}
+            />
+          )}
         </View>
         {photos.length > 1 && (
           <>

@@ -16,16 +16,19 @@ import { formatTripTotals } from '../../domain/trips/formatTripTotals';
 import { useAppConfig } from '../../hooks/useAppConfig';
 import { createThemedStyles, spacing } from '../../theme';
 
-const COLLAGE_HEIGHT = 150;
+/** Leaves the first row of the grid in view on a small phone. */
+const COLLAGE_HEIGHT_RATIO = 0.17;
 const COLLAGE_PHOTO_COUNT = 2;
 
 function Collage({ trip, photos }: TripShare): ReactElement {
   const styles = useStyles();
   const shownPhotos = photos.slice(0, COLLAGE_PHOTO_COUNT);
   const otherPhotoCount = photos.length - shownPhotos.length;
-  const width = useWindowDimensions().width - 2 * spacing.gutter;
+  const windowSize = useWindowDimensions();
+  const width = windowSize.width - 2 * spacing.gutter;
+  const height = Math.round(windowSize.height * COLLAGE_HEIGHT_RATIO);
   return (
-    <View aria-hidden style={styles.collage}>
+    <View aria-hidden style={[styles.collage, { height }]}>
       {shownPhotos.map(photo => (
         <View key={photo.id} style={styles.filling}>
           <AssetImage uri={photo.uri} style={styles.filling} />
@@ -42,7 +45,7 @@ function Collage({ trip, photos }: TripShare): ReactElement {
         points={trip.outline}
         countryCodes={trip.countryCodes}
         width={Math.ceil(width / (shownPhotos.length + 1))}
-        height={COLLAGE_HEIGHT}
+        height={height}
       />
     </View>
   );
@@ -57,7 +60,9 @@ export function SharePreview({ share }: { share: TripShare }): ReactElement {
       <Card isPadded={false}>
         <Collage {...share} />
         <View style={styles.summary}>
-          <AppText variant="heading">{share.trip.title}</AppText>
+          <AppText variant="heading" numberOfLines={2}>
+            {share.trip.title}
+          </AppText>
           <AppText variant="mono" color="textMuted">
             {formatTripTotals(share.trip, share.distanceUnit)}
           </AppText>
@@ -65,14 +70,14 @@ export function SharePreview({ share }: { share: TripShare }): ReactElement {
         <ListRow
           icon={MessageSquareText}
           label="Read the message"
-          description="Places, captions and a link to Wayprint"
+          description="Places, captions and app link"
           onPress={() => setIsMessageOpen(true)}
         />
       </Card>
       <View style={styles.note}>
         <Icon glyph={ShieldCheck} size={16} color="textMuted" />
         <AppText variant="footnote" color="textMuted" style={styles.filling}>
-          Photos are sent without GPS or camera data.
+          Photos go without their GPS data.
         </AppText>
       </View>
       <Dialog isVisible={isMessageOpen} title="Message" onClose={() => setIsMessageOpen(false)}>
@@ -87,7 +92,7 @@ export function SharePreview({ share }: { share: TripShare }): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   preview: { gap: spacing.md, paddingVertical: spacing.xs },
-  collage: { height: COLLAGE_HEIGHT, flexDirection: 'row', gap: 2 },
+  collage: { flexDirection: 'row', gap: 2 },
   filling: { flex: 1 },
   overflow: {
     position: 'absolute',
