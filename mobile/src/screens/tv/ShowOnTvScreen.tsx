@@ -2,7 +2,6 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '../../components/EmptyState';
-import { PhotoAccessState } from '../../components/PhotoAccessState';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -12,6 +11,7 @@ import { useNetworkStatus } from '../../hooks/useNetworkStatus';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useGetPhotoPermissionQuery } from '../../store/photoLibraryApi';
 import { EndedShow, FailedShow } from './EndedShow';
+import { PhotoAccessPrompt } from './PhotoAccessPrompt';
 import { RunningShow } from './RunningShow';
 import { useSlideshow } from './useSlideshow';
 
@@ -34,7 +34,7 @@ function TripShow({ trip }: { trip: TripSummary }): ReactElement {
 
   function renderContent(): ReactElement {
     if (permission && !canReadPhotos) {
-      return <PhotoAccessState permission={permission} />;
+      return <PhotoAccessPrompt access={permission.access} />;
     }
     if (!hasWifi) {
       return (
