@@ -18,6 +18,8 @@ export class ExpectedState {
     after: Partial<Record<string, RecordVersion>>,
     { isRescan, isClockUnknown }: { isRescan: boolean; isClockUnknown: boolean },
   ): void {
+    // No other phone can have edited the records of a new trip, so their stamps do not matter.
+    const isNewTrip = Object.keys(after).some(key => key.startsWith('trip/') && !(key in before));
     for (const key of union(Object.keys(before), Object.keys(after))) {
       const isKnown = this.dataByKey.has(key);
       if (isEqual(before[key], after[key]) || (isRescan && isKnown)) {
@@ -27,7 +29,7 @@ export class ExpectedState {
       if (key.startsWith('trip/') && !(key in after)) {
         this.deletedTripKeys.add(key);
       }
-      if (isClockUnknown && isKnown) {
+      if (isClockUnknown && !isNewTrip && !isRescan) {
         this.unorderedKeys.add(key);
       }
     }
