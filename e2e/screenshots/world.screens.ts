@@ -33,7 +33,7 @@ test('two trips at one place', async ({ page, phone, captureScreen }) => {
   await captureScreen('world-trip-choice');
 });
 
-test('pins', async ({ page, phone, captureScreen }) => {
+test('a guest without trips', async ({ page, phone, captureScreen }) => {
   await openApp(phone);
   await openTab(phone, 'World');
   await waitForMap(page);
@@ -41,7 +41,10 @@ test('pins', async ({ page, phone, captureScreen }) => {
   await longPressMap(page);
   await page.getByRole('button', { name: 'Unlock' }).click();
   await captureScreen('world-pin-lock');
-  await goBack(phone);
+});
+
+test('pins', async ({ page, phone, captureScreen }) => {
+  await openApp(phone);
   await unlockPro(phone);
   await openTab(phone, 'World');
   await page.getByRole('button', { name: 'Add a pin' }).click();
