@@ -9,7 +9,6 @@ import { MAX_STOP_NAME_LENGTH, type Stop } from '../records';
 import type { Timestamp } from '../time';
 import { MAX_STOP_RADIUS_METERS } from '../trips/clusters';
 import { describeStop } from '../trips/describeStop';
-import type { TimedPoint } from '../trips/outliers';
 import { createStopId } from '../trips/recordIds';
 import type { StopWithPhotos } from '../trips/tripSummary';
 

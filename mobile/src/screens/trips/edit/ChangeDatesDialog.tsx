@@ -70,12 +70,7 @@ export function ChangeDatesDialog({ trip, onClose }: ChangeDatesDialogProps): Re
         <>
           <DateRangeField value={dates} error={datesError} onChange={setDates} />
           {permission && isScanBlocked(permission) ? (
-            <Banner
-              icon={ImageOff}
-              title="No photos can be added."
-              message="Wayprint needs your photos and their locations."
-              action={accessAction}
-            />
+            <Banner icon={ImageOff} title="Adding photos needs access." action={accessAction} />
           ) : (
             <LimitedAccessBanner />
           )}

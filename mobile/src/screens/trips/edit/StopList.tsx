@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import Merge from 'lucide-react-native/icons/merge';
 import RouteOff from 'lucide-react-native/icons/route-off';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, startTransition, useMemo, useOptimistic } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -12,10 +12,12 @@ import type { EditableStop } from '../../../domain/edit/editableStop';
 import type { Trip } from '../../../domain/records';
 import { getStopListItems, type StopListItem } from '../../../domain/trips/groupStopsByDay';
 import {
+  editApi,
   useGetEditableStopsQuery,
   useMergeStopsMutation,
   useUndoStopEditMutation,
 } from '../../../store/editApi';
+import { useAppDispatch } from '../../../store/hooks';
 import { spacing } from '../../../theme';
 import { PillButton } from './PillButton';
 import { StopCard } from './StopCard';
@@ -27,20 +29,26 @@ interface StopListProps {
 }
 
 export function StopList({ trip, header }: StopListProps): ReactElement {
+  const dispatch = useAppDispatch();
   const paddingBottom = useBottomClearance();
   const showEditResult = useEditFeedback();
   const stopsQuery = useGetEditableStopsQuery(trip.id);
   const [mergeStops, merge] = useMergeStopsMutation();
   const [undoStopEdit] = useUndoStopEditMutation();
-  const stops = stopsQuery.currentData;
+  const [stops, removeStop] = useOptimistic(stopsQuery.currentData, (savedStops, stopId: string) =>
+    savedStops?.filter(stop => stop.id !== stopId),
+  );
   const items = useMemo(
     () => getStopListItems(stops ?? [], trip.startDate),
     [stops, trip.startDate],
   );
 
   async function saveMerge(earlierStopId: string, laterStopId: string): Promise<void> {
+    removeStop(laterStopId);
     const result = await mergeStops({ earlierStopId, laterStopId });
     showEditResult(result, { text: 'Stops merged', undoEdit: undoStopEdit });
+    // The optimistic state ends with the transition, so it has to outlast the refetch.
+    await dispatch(editApi.util.getRunningQueryThunk('getEditableStops', trip.id));
   }
 
   function renderItem({ stop, heading }: StopListItem<EditableStop>, index: number): ReactElement {
@@ -59,9 +67,9 @@ export function StopList({ trip, header }: StopListProps): ReactElement {
             label="Merge these stops"
             accessibilityLabel={`Merge these stops: ${stop.name} and ${nextStop.name}`}
             tone="accent"
-            // A double tap would repeat the merge, and its error would replace the Undo button.
+            // A double tap would merge a third stop, and Undo reverts one merge only.
             isDisabled={merge.isLoading || stopsQuery.isFetching}
-            onPress={() => saveMerge(stop.id, nextStop.id)}
+            onPress={() => startTransition(() => saveMerge(stop.id, nextStop.id))}
           />
         )}
       </View>
