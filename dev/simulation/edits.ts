@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 
 import { windowed } from 'es-toolkit';
@@ -11,6 +12,7 @@ import type { ServiceContext } from '../../mobile/src/services/context';
 import { mergeStops, renameStop, splitStop } from '../../mobile/src/services/edit/editStops';
 import { renameTrip } from '../../mobile/src/services/edit/renameTrip';
 import { rescanTrip } from '../../mobile/src/services/edit/rescanTrip';
+import type { UserError } from '../../mobile/src/services/errors';
 import { deleteTrip } from '../../mobile/src/services/trips/deleteTrip';
 import { changeTrip } from '../../mobile/src/services/trips/refreshTrip';
 import type { Random } from '../samples/drawing/random';
@@ -58,7 +60,10 @@ async function splitRandomStop({ phone, random, tripId }: EditInput): Promise<vo
   );
   if (pairs.length > 0) {
     const [, photo] = random.pickItem(pairs);
-    await splitStop(phone.database, { stopId: photo.stopId, photoId: photo.id });
+    // The app refuses to split at a photo that was taken before the first stop began.
+    await splitStop(phone.database, { stopId: photo.stopId, photoId: photo.id }).catch(
+      (error: UserError) => assert.equal(error.code, 'cannot_split', error),
+    );
   }
 }
 
