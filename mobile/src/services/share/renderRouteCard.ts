@@ -6,7 +6,7 @@ import { loadBaseMap } from '../../domain/map/loadBaseMap';
 import { getRectCenter } from '../../domain/map/plane';
 import { layOutSketch } from '../../domain/map/sketchLayout';
 import { buildRouteShapes } from '../../domain/print/routeShapes';
-import { buildRectanglePath } from '../../domain/print/shapes';
+import { buildHorizontalPath, buildRectanglePath } from '../../domain/print/shapes';
 import { SHARE_SIGNATURE, type TripShare } from '../../domain/share/tripShare';
 import { formatTripTotals } from '../../domain/trips/formatTripTotals';
 import type { Graphics } from '../../platform/graphics';
@@ -60,10 +60,15 @@ async function drawPanel(context: DrawingContext, panel: Panel, top: number): Pr
   }
 }
 
+/** A stroke with round caps forms the pill that keeps the text legible over the route. */
 async function drawLabel(context: DrawingContext, { text, fontSize, rect }: Label): Promise<void> {
-  // The layout only estimates the width of a label, so its block gets room on both sides.
-  const position = { x: getRectCenter(rect).x - maxWidth / 2, y: rect.top };
-  await drawText(context, text, position, { ...LABEL_STYLE, fontSize, color: colors.textPrimary });
+  const style = { ...LABEL_STYLE, fontSize: fontSize - 1, color: colors.textPrimary };
+  const { width, height } = await measureText(context.graphics, text, style);
+  const { x, y } = getRectCenter(rect);
+  const length = Math.max(1, width - height / 3);
+  const path = buildHorizontalPath({ x: x - length / 2, y }, length);
+  drawShapes(context, [{ path, color: colors.surface, strokeWidth: height, opacity: 0.92 }]);
+  await drawText(context, text, { x: x - maxWidth / 2, y: y - height / 2 }, style);
 }
 
 async function drawMap(context: DrawingContext, share: TripShare, height: number): Promise<void> {
