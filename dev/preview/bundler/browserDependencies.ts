@@ -6,7 +6,6 @@ export const BROWSER_DEPENDENCIES = [
   '@date-fns/tz',
   '@gorhom/bottom-sheet',
   '@photostructure/tz-lookup',
-  '@rapideditor/country-coder',
   '@react-native-community/slider',
   '@react-navigation/bottom-tabs',
   '@react-navigation/native',

@@ -12,8 +12,6 @@ import {
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
-export { isScanBlocked } from '../platform/photoLibrary';
-
 /** Explains a `permission` that blocks scanning, and offers the way to grant it. */
 export function PhotoAccessState({ permission }: { permission: PhotoPermission }): ReactElement {
   const [requestPermission] = useRequestPhotoPermissionMutation();
