@@ -48,7 +48,8 @@ export function StopList({ trip, header }: StopListProps): ReactElement {
     const result = await mergeStops({ earlierStopId, laterStopId });
     showEditResult(result, { text: 'Stops merged', undoEdit: undoStopEdit });
     // The optimistic state ends with the transition, so it has to outlast the refetch.
-    await dispatch(editApi.util.getRunningQueryThunk('getEditableStops', trip.id));
+    const options = { subscribe: false, forceRefetch: true };
+    await dispatch(editApi.endpoints.getEditableStops.initiate(trip.id, options));
   }
 
   function renderItem({ stop, heading }: StopListItem<EditableStop>, index: number): ReactElement {

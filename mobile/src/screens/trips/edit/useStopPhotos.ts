@@ -42,10 +42,8 @@ export function useStopPhotos(stop: StopWithPhotos | undefined): StopPhotos {
         undoEdit: () => setPhotosHidden({ ...change, hidden: !hidden }),
       });
       // The optimistic state ends with this transition, so it has to outlast the refetch.
-      // `initiate` starts one if the invalidation is delayed, and does not wait for a running one.
       const options = { subscribe: false, forceRefetch: true };
       await dispatch(editApi.endpoints.getStopWithPhotos.initiate(stop.id, options));
-      await dispatch(editApi.util.getRunningQueryThunk('getStopWithPhotos', stop.id));
     });
   }
 
