@@ -32,6 +32,8 @@ export async function pressButton(page: Page, name: string | RegExp): Promise<vo
 export async function openEditor(page: Page): Promise<void> {
   await pressButton(page, 'More actions');
   await pressButton(page, 'Edit trip');
+  // Until it has faded out, the menu's focus trap takes the focus from any field.
+  await expect(page.locator('[aria-modal]')).toHaveCount(0);
   await expect(page.getByRole('button', { name: /^Rename trip/ })).toBeVisible();
 }
 
