@@ -52,6 +52,8 @@ export async function createBrowserPlatform(): Promise<PlatformAdapters> {
     keychain: createFakeKeychain(createBrowserStorage('keychain')),
     network,
     photoLibrary,
+    // The preview draws its system dialogs in the app's own theme.
+    setAppearance: () => {},
     shareSheet: { shareFiles: showShareSheet },
     staticServer: browserStaticServer,
     storage: createBrowserStorage('storage'),
