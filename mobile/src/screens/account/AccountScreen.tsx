@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { Footnote } from '../../components/Footnote';
 import { ListGroup } from '../../components/ListGroup';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useSession } from '../../hooks/useSession';
 import type { StackScreenProps } from '../../navigation/routes';
-import { Footnote } from '../profile/Footnote';
 import { DeleteAccountRow, DownloadDataRow, SignOutRow } from './AccountActions';
 import { CopyTripsCard } from './CopyTripsCard';
 import { SyncStatusCard } from './SyncStatusCard';

@@ -3,10 +3,8 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '../../components/Icon';
+import { PlainIconButton } from '../../components/PlainIconButton';
 import { TextField, type TextFieldProps } from '../../components/TextField';
-import { Touchable } from '../../components/Touchable';
-import { MIN_TOUCH_TARGET } from '../../theme';
 
 export function PasswordField(fieldProps: TextFieldProps): ReactElement {
   const [isRevealed, setIsRevealed] = useState(false);
@@ -16,12 +14,12 @@ export function PasswordField(fieldProps: TextFieldProps): ReactElement {
       autoCorrect={false}
       secureTextEntry={!isRevealed}
       trailing={
-        <Touchable
-          aria-label={isRevealed ? 'Hide password' : 'Show password'}
+        <PlainIconButton
+          icon={isRevealed ? EyeOff : Eye}
+          label={isRevealed ? 'Hide password' : 'Show password'}
           onPress={() => setIsRevealed(!isRevealed)}
-          style={styles.toggle}>
-          <Icon glyph={isRevealed ? EyeOff : Eye} color="textMuted" />
-        </Touchable>
+          style={styles.toggle}
+        />
       }
       {...fieldProps}
     />
@@ -29,11 +27,5 @@ export function PasswordField(fieldProps: TextFieldProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toggle: {
-    width: MIN_TOUCH_TARGET,
-    height: MIN_TOUCH_TARGET,
-    marginRight: -10,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  toggle: { marginRight: -10 },
 });

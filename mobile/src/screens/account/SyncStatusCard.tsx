@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ActionCard } from '../../components/ActionCard';
 import { Button } from '../../components/Button';
 import { formatTimeAgo } from '../../domain/account/formatTimeAgo';
 import { formatCount } from '../../domain/format';
@@ -10,7 +11,6 @@ import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useRootNavigation } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks';
 import { requestSync } from '../../store/syncSlice';
-import { ActionCard } from '../profile/ActionCard';
 import { LabelledProgress } from '../profile/LabelledProgress';
 import { SYNC_STATUS_STYLES } from './syncStatusStyles';
 

@@ -4,15 +4,15 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
 import { Medal } from '../../components/Medal';
+import { PlainIconButton } from '../../components/PlainIconButton';
 import { Touchable } from '../../components/Touchable';
 import { formatCount } from '../../domain/format';
 import { getAwardId } from '../../domain/trips/recordIds';
 import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { useRootNavigation } from '../../navigation/routes';
 import { useGetNewMedalsQuery } from '../../store/awardsApi';
-import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 
 const MEDAL_SIZE = 44;
 const MEDAL_OVERLAP = 14;
@@ -54,12 +54,12 @@ export function NewMedalsCard({ tripId }: { tripId: string }): ReactElement | nu
           </AppText>
         </View>
       </Touchable>
-      <Touchable
-        aria-label="Dismiss new medals"
+      <PlainIconButton
+        icon={X}
+        label="Dismiss new medals"
+        color="accentText"
         onPress={() => setIsDismissed(true)}
-        style={styles.dismiss}>
-        <Icon glyph={X} size={18} color="accentText" />
-      </Touchable>
+      />
     </View>
   );
 }
@@ -77,5 +77,4 @@ const useStyles = createThemedStyles(colors => ({
   medals: { flexDirection: 'row', paddingRight: MEDAL_OVERLAP },
   medal: { marginRight: -MEDAL_OVERLAP },
   text: { flex: 1 },
-  dismiss: { width: MIN_TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -7,32 +7,14 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
-import { Icon, type IconGlyph } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { Touchable } from '../../components/Touchable';
+import { PlainIconButton } from '../../components/PlainIconButton';
 import { formatNumber } from '../../domain/format';
 import { useRootNavigation } from '../../navigation/routes';
 import { MIN_TOUCH_TARGET, useTheme } from '../../theme';
 import { CARD_MARGIN } from './useBlogLayout';
 
 const MAX_ONE_LINE_PHOTO_COUNT = 999;
-
-interface StepButtonProps {
-  icon: IconGlyph;
-  label: string;
-  isDisabled: boolean;
-  onPress: () => void;
-}
-
-function StepButton({ icon, label, isDisabled, onPress }: StepButtonProps): ReactElement {
-  return (
-    <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} style={styles.step}>
-      <View style={isDisabled && styles.disabled}>
-        <Icon glyph={icon} color="onPhoto" />
-      </View>
-    </Touchable>
-  );
-}
 
 interface BlogHeaderProps {
   index: number;
@@ -78,9 +60,10 @@ export function BlogHeader(props: BlogHeaderProps): ReactElement {
       <View style={styles.row}>
         <IconButton icon={X} label="Close" onPress={() => navigation.goBack()} />
         <View style={styles.stepper}>
-          <StepButton
+          <PlainIconButton
             icon={ChevronLeft}
             label="Previous photo"
+            color="onPhoto"
             isDisabled={index === 0}
             onPress={() => onIndexChange(index - 1)}
           />
@@ -94,9 +77,10 @@ export function BlogHeader(props: BlogHeaderProps): ReactElement {
             {dayNumber !== undefined && `day ${dayNumber}${separator}`}
             {position}
           </AppText>
-          <StepButton
+          <PlainIconButton
             icon={ChevronRight}
             label="Next photo"
+            color="onPhoto"
             isDisabled={index === photoCount - 1}
             onPress={() => onIndexChange(index + 1)}
           />
@@ -120,13 +104,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   // A fixed width keeps the buttons under the finger while the counter grows.
   stepper: { width: 232, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
-  step: {
-    width: MIN_TOUCH_TARGET,
-    height: MIN_TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  disabled: { opacity: 0.3 },
   counter: { flex: 1, marginHorizontal: -8, pointerEvents: 'none' },
   menu: { width: MIN_TOUCH_TARGET },
 });

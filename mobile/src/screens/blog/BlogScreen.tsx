@@ -1,10 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactElement } from 'react';
 import { StatusBar, View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -14,35 +11,23 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useGetBlogStartIndexQuery } from '../../store/blogApi';
 import { createThemedStyles, ThemeProvider } from '../../theme';
+import { NoPhotosScreen } from '../trips/NoPhotosScreen';
 import { BlogViewer } from './BlogViewer';
 
 type ScreenProps = StackScreenProps<'Blog'>;
 
-function TripBlog({ trip, stops, route, navigation }: TripDetail & ScreenProps): ReactElement {
+function TripBlog({ trip, stops, route }: TripDetail & ScreenProps): ReactElement {
   const styles = useStyles();
   const { size, onLayout } = useLayoutSize();
   const startIndexQuery = useGetBlogStartIndexQuery(route.params);
   const startIndex = startIndexQuery.currentData;
-  const header = <ScreenHeader title="Blog" variant="modal" />;
 
   if (trip.photoCount === 0) {
-    return (
-      <Screen header={header}>
-        <EmptyState
-          icon={ImageOff}
-          title="No photos to show"
-          message="This trip’s photos are hidden, or are no longer in your library.">
-          <Button
-            label="Edit trip"
-            onPress={() => navigation.navigate('EditTrip', { tripId: trip.id })}
-          />
-        </EmptyState>
-      </Screen>
-    );
+    return <NoPhotosScreen title="Blog" tripId={trip.id} purpose="show" />;
   }
   if (startIndex === undefined) {
     return (
-      <Screen header={header}>
+      <Screen header={<ScreenHeader title="Blog" variant="modal" />}>
         <QueryFallback query={startIndexQuery} skeletonHeights={[340, 128]} />
       </Screen>
     );

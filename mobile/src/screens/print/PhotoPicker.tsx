@@ -3,28 +3,20 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
-import { PhotoGrid, type PhotoSection } from '../../components/PhotoGrid';
+import { PhotoGrid } from '../../components/PhotoGrid';
 import { PhotoTile } from '../../components/PhotoTile';
 import { useBottomClearance } from '../../components/Screen';
-import { groupByDay } from '../../domain/book/selectPhotos';
 import { formatCount } from '../../domain/format';
 import {
   describePhoto,
-  formatPhotosHeading,
   isLowResolution,
   type PrintPhoto,
   type PrintSource,
 } from '../../domain/print/printPhoto';
 import { createThemedStyles, radii } from '../../theme';
+import { getDaySections } from '../trips/getDaySections';
 import { FullScreenModal } from './FullScreenModal';
 import { LowResolutionBadge } from './LowResolutionBadge';
-
-function getDaySections({ photos, trip }: PrintSource): PhotoSection<PrintPhoto>[] {
-  return groupByDay(photos).map(day => ({
-    heading: formatPhotosHeading(day, trip.startDate),
-    photos: day,
-  }));
-}
 
 interface PhotoPickerProps {
   source: PrintSource;

@@ -7,9 +7,9 @@ import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 
-import { type Fact, FactList } from '../profile/FactList';
+import { type InfoItem, InfoList } from '../../components/InfoList';
 
-const PRO_FEATURES: Fact[] = [
+const PRO_FEATURES: InfoItem[] = [
   { icon: BookOpen, title: 'Photo books', text: 'An A5 book with maps and captions, as a PDF.' },
   { icon: Mail, title: 'Postcards', text: 'Your own photo, ready to print on A4.' },
   { icon: Contrast, title: 'Photo styles', text: 'Print in black and white or in sepia.' },
@@ -20,5 +20,5 @@ const PRO_FEATURES: Fact[] = [
 ];
 
 export function ProFeatureList(): ReactElement {
-  return <FactList facts={PRO_FEATURES} />;
+  return <InfoList items={PRO_FEATURES} />;
 }

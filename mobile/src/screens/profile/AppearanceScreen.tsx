@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { Footnote } from '../../components/Footnote';
 import { Icon } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -12,7 +13,6 @@ import { Touchable } from '../../components/Touchable';
 import type { Appearance } from '../../domain/settings';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import { createThemedStyles, spacing } from '../../theme';
-import { Footnote } from './Footnote';
 import { PREVIEW_SIZE, SchemePreview } from './SchemePreview';
 import { APPEARANCE_LABELS } from './settingLabels';
 

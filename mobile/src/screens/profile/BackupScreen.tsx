@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { Footnote } from '../../components/Footnote';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { BackupCard } from './backup/BackupCard';
 import { RestoreCard } from './backup/RestoreCard';
-import { Footnote } from './Footnote';
 
 export function BackupScreen(): ReactElement {
   return (

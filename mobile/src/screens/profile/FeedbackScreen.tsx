@@ -4,13 +4,13 @@ import { ListGroup } from '../../components/ListGroup';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { SectionLabel } from '../../components/SectionLabel';
 import {
   useGetFeedbackMessagesQuery,
   useGetUnsentFeedbackTextQuery,
 } from '../../store/feedbackApi';
 import { FeedbackForm } from './feedback/FeedbackForm';
 import { FeedbackRow } from './feedback/FeedbackRow';
-import { SectionLabel } from './SectionLabel';
 
 export function FeedbackScreen(): ReactElement {
   const textQuery = useGetUnsentFeedbackTextQuery();

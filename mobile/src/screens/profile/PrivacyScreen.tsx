@@ -7,15 +7,15 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
+import { type InfoItem, InfoList } from '../../components/InfoList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { SectionLabel } from '../../components/SectionLabel';
 import { APP_VERSION } from '../../domain/appVersion';
 import { CreditList } from './CreditList';
 import { BUNDLED_DATA_CREDITS, DESIGN_CREDITS, ONLINE_DATA_CREDITS } from './credits';
-import { type Fact, FactList } from './FactList';
-import { SectionLabel } from './SectionLabel';
 
-const PRIVACY_FACTS: Fact[] = [
+const PRIVACY_POINTS: InfoItem[] = [
   {
     icon: Smartphone,
     title: 'Photos stay on your phone',
@@ -51,7 +51,7 @@ const PRIVACY_FACTS: Fact[] = [
 export function PrivacyScreen(): ReactElement {
   return (
     <Screen header={<ScreenHeader title="Privacy and credits" />}>
-      <FactList facts={PRIVACY_FACTS} />
+      <InfoList items={PRIVACY_POINTS} />
       <SectionLabel>Data in the app</SectionLabel>
       <CreditList credits={BUNDLED_DATA_CREDITS} />
       <SectionLabel>Data from the internet</SectionLabel>

@@ -2,12 +2,12 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import type { ReactElement } from 'react';
 
+import { ActionCard } from '../../components/ActionCard';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SegmentedControl, type SegmentOption } from '../../components/SegmentedControl';
 import type { DistanceUnit, TemperatureUnit } from '../../domain/settings';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
-import { ActionCard } from './ActionCard';
 
 const DISTANCE_OPTIONS: SegmentOption<DistanceUnit>[] = [
   { value: 'km', label: 'Kilometres' },

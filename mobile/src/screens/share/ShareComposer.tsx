@@ -1,31 +1,20 @@
-import { groupBy, xor } from 'es-toolkit';
+import { xor } from 'es-toolkit';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { Button } from '../../components/Button';
-import { PhotoGrid, type PhotoSection } from '../../components/PhotoGrid';
+import { PhotoGrid } from '../../components/PhotoGrid';
 import { PhotoTile } from '../../components/PhotoTile';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useSnackbar } from '../../components/Snackbar';
-import {
-  describePhoto,
-  formatPhotosHeading,
-  type PrintPhoto,
-  type PrintSource,
-} from '../../domain/print/printPhoto';
+import { describePhoto, type PrintSource } from '../../domain/print/printPhoto';
 import { MAX_SHARE_PHOTO_COUNT, SHARE_LIMIT_MESSAGE } from '../../domain/share/tripShare';
 import { selectHighlights } from '../../domain/trips/selectHighlights';
 import { useSettings } from '../../hooks/useSettings';
 import { useShareTripTask } from '../../store/shareTasks';
+import { getDaySections } from '../trips/getDaySections';
 import { ShareFooter } from './ShareFooter';
 import { SharePreview } from './SharePreview';
-
-function groupByDay({ trip, photos }: PrintSource): PhotoSection<PrintPhoto>[] {
-  return Object.values(groupBy(photos, photo => photo.date)).map(dayPhotos => ({
-    heading: formatPhotosHeading(dayPhotos, trip.startDate),
-    photos: dayPhotos,
-  }));
-}
 
 function getPreselectedIds(source: PrintSource): string[] {
   return selectHighlights(source.photos, MAX_SHARE_PHOTO_COUNT).map(photo => photo.id);
@@ -44,7 +33,7 @@ export function ShareComposer({ source, initialPhotoId }: ShareComposerProps): R
     const initialPhoto = source.photos.find(photo => photo.id === initialPhotoId);
     return initialPhoto ? [initialPhoto.id] : getPreselectedIds(source);
   });
-  const sections = useMemo(() => groupByDay(source), [source]);
+  const sections = useMemo(() => getDaySections(source), [source]);
   const photos = useMemo(() => {
     const selectedIdSet = new Set(selectedIds);
     return source.photos.filter(photo => selectedIdSet.has(photo.id));

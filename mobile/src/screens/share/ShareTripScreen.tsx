@@ -1,19 +1,11 @@
-import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { LimitedAccessBanner } from '../../components/LimitedAccessBanner';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import type { StackScreenProps } from '../../navigation/routes';
 import { PrintSourceLoader } from '../print/PrintSourceLoader';
+import { NoPhotosScreen } from '../trips/NoPhotosScreen';
 import { ShareComposer } from './ShareComposer';
 
-export function ShareTripScreen({
-  route,
-  navigation,
-}: StackScreenProps<'ShareTrip'>): ReactElement {
+export function ShareTripScreen({ route }: StackScreenProps<'ShareTrip'>): ReactElement {
   const { tripId, photoId } = route.params;
   return (
     <PrintSourceLoader tripId={tripId} title="Share">
@@ -21,18 +13,7 @@ export function ShareTripScreen({
         source.photos.length > 0 ? (
           <ShareComposer source={source} initialPhotoId={photoId} />
         ) : (
-          <Screen header={<ScreenHeader title="Share" />}>
-            <LimitedAccessBanner />
-            <EmptyState
-              icon={ImageOff}
-              title="No photos to share"
-              message="This trip’s photos are hidden or aren’t on this phone, and videos aren’t shared.">
-              <Button
-                label="Edit trip"
-                onPress={() => navigation.navigate('EditTrip', { tripId })}
-              />
-            </EmptyState>
-          </Screen>
+          <NoPhotosScreen title="Share" tripId={tripId} purpose="share" />
         )
       }
     </PrintSourceLoader>

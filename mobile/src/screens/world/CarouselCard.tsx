@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { AssetImage } from '../../components/AssetImage';
-import { Icon } from '../../components/Icon';
+import { PlainIconButton } from '../../components/PlainIconButton';
 import { Touchable } from '../../components/Touchable';
 import { listTripFacts, type WorldTrip } from '../../domain/world/worldOverview';
 import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { useRootNavigation } from '../../navigation/routes';
-import { createThemedStyles, MIN_TOUCH_TARGET, radii, shadows, spacing } from '../../theme';
+import { createThemedStyles, radii, shadows, spacing } from '../../theme';
 
 export const CARD_HEIGHT = 82;
 /** Three lines of text fit `CARD_HEIGHT` up to this scale. */
@@ -46,12 +46,12 @@ export function CarouselCard({ trip, onLocate }: CarouselCardProps): ReactElemen
         </View>
       </Touchable>
       {trip.bounds && (
-        <Touchable
-          aria-label={`Show ${trip.title} on the map`}
+        <PlainIconButton
+          icon={LocateFixed}
+          label={`Show ${trip.title} on the map`}
+          color="accentText"
           onPress={onLocate}
-          style={styles.locate}>
-          <Icon glyph={LocateFixed} color="accentText" />
-        </Touchable>
+        />
       )}
     </View>
   );
@@ -70,5 +70,4 @@ const useStyles = createThemedStyles(colors => ({
   link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingLeft: 10 },
   cover: { width: 60, height: 60, borderRadius: radii.thumbnail },
   text: { flex: 1 },
-  locate: { width: MIN_TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -8,7 +8,7 @@ import { useSettings } from '../../../hooks/useSettings';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useGetBookPagesQuery } from '../../../store/printApi';
 import { ProGate } from '../../pro/ProGate';
-import { NoPhotosScreen } from '../NoPhotosScreen';
+import { NoPhotosScreen } from '../../trips/NoPhotosScreen';
 import { PrintSourceLoader } from '../PrintSourceLoader';
 import { BOOK_TITLE, BookEditor } from './BookEditor';
 import { BookIllustration } from './BookIllustration';
@@ -18,7 +18,7 @@ function SavedBookLoader({ options }: { options: BookLayoutOptions }): ReactElem
   const pagesQuery = useGetBookPagesQuery(trip.id);
 
   if (photos.length === 0) {
-    return <NoPhotosScreen title={BOOK_TITLE} tripId={trip.id} />;
+    return <NoPhotosScreen title={BOOK_TITLE} tripId={trip.id} purpose="print" />;
   }
   if (pagesQuery.currentData === undefined) {
     return (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { findCoverPhoto } from '../../../domain/print/printPhoto';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { ProGate } from '../../pro/ProGate';
-import { NoPhotosScreen } from '../NoPhotosScreen';
+import { NoPhotosScreen } from '../../trips/NoPhotosScreen';
 import { PrintSourceLoader } from '../PrintSourceLoader';
 import { POSTCARD_TITLE, PostcardEditor } from './PostcardEditor';
 import { PostcardIllustration } from './PostcardIllustration';
@@ -23,7 +23,7 @@ export function PostcardScreen({ route }: StackScreenProps<'Postcard'>): ReactEl
             {photo ? (
               <PostcardEditor source={source} initialPhoto={photo} />
             ) : (
-              <NoPhotosScreen title={POSTCARD_TITLE} tripId={tripId} />
+              <NoPhotosScreen title={POSTCARD_TITLE} tripId={tripId} purpose="print" />
             )}
           </ProGate>
         );

@@ -3,12 +3,12 @@ import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
+import { ActionCard } from '../../../components/ActionCard';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { formatCount } from '../../../domain/format';
 import { useShareBackupTask } from '../../../store/backupTasks';
 import { useGetTripsQuery } from '../../../store/tripsApi';
-import { ActionCard } from '../ActionCard';
 import { LabelledProgress } from '../LabelledProgress';
 
 export function BackupCard(): ReactElement {

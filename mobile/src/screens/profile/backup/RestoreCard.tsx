@@ -4,12 +4,12 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
+import { ActionCard } from '../../../components/ActionCard';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { formatImportSummary, type ImportSummary } from '../../../domain/backup/importSummary';
 import type { RestoreProgress } from '../../../services/backup/restoreBackup';
 import { useRestoreBackupTask } from '../../../store/backupTasks';
-import { ActionCard } from '../ActionCard';
 import { LabelledProgress } from '../LabelledProgress';
 
 const STEP_LABELS: Record<RestoreProgress['step'], string> = {

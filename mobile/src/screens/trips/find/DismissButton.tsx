@@ -1,17 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Icon } from '../../../components/Icon';
+import { PlainIconButton } from '../../../components/PlainIconButton';
 import { useSnackbar } from '../../../components/Snackbar';
-import { Touchable } from '../../../components/Touchable';
 import type { SuggestedTrip } from '../../../domain/suggestions/suggestedTrip';
 import { getErrorMessage } from '../../../store/serviceError';
 import {
   useDismissSuggestionMutation,
   useRestoreSuggestionMutation,
 } from '../../../store/suggestionsApi';
-import { MIN_TOUCH_TARGET } from '../../../theme';
 
 export function DismissButton({ suggestion }: { suggestion: SuggestedTrip }): ReactElement {
   const showSnackbar = useSnackbar();
@@ -27,20 +24,6 @@ export function DismissButton({ suggestion }: { suggestion: SuggestedTrip }): Re
   }
 
   return (
-    <Touchable
-      aria-label={`Dismiss ${suggestion.title}`}
-      onPress={dismissWithUndo}
-      style={styles.button}>
-      <Icon glyph={X} size={18} color="textMuted" />
-    </Touchable>
+    <PlainIconButton icon={X} label={`Dismiss ${suggestion.title}`} onPress={dismissWithUndo} />
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    width: MIN_TOUCH_TARGET,
-    height: MIN_TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});

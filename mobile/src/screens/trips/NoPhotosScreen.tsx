@@ -8,15 +8,24 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useRootNavigation } from '../../navigation/routes';
 
-export function NoPhotosScreen({ title, tripId }: { title: string; tripId: string }): ReactElement {
+const MESSAGES = {
+  show: 'This trip’s photos are hidden, or are no longer in your library.',
+  print: 'This trip’s photos are hidden or aren’t on this phone, and videos can’t be printed.',
+  share: 'This trip’s photos are hidden or aren’t on this phone, and videos aren’t shared.',
+};
+
+interface NoPhotosScreenProps {
+  title: string;
+  tripId: string;
+  purpose: keyof typeof MESSAGES;
+}
+
+export function NoPhotosScreen({ title, tripId, purpose }: NoPhotosScreenProps): ReactElement {
   const navigation = useRootNavigation();
   return (
     <Screen header={<ScreenHeader title={title} />}>
       <LimitedAccessBanner />
-      <EmptyState
-        icon={ImageOff}
-        title="No photos to print"
-        message="This trip’s photos are hidden or aren’t on this phone, and videos can’t be printed.">
+      <EmptyState icon={ImageOff} title={`No photos to ${purpose}`} message={MESSAGES[purpose]}>
         <Button label="Edit trip" onPress={() => navigation.navigate('EditTrip', { tripId })} />
       </EmptyState>
     </Screen>

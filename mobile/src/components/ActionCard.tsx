@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import type { IconGlyph } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
-import type { Tone } from '../../components/tones';
-import { spacing } from '../../theme';
+import { spacing } from '../theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import type { IconGlyph } from './Icon';
+import { IconTile } from './IconTile';
+import type { Tone } from './tones';
 
 interface ActionCardProps {
   icon: IconGlyph;

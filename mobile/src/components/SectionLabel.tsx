@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { spacing } from '../../theme';
+import { spacing } from '../theme';
+import { AppText } from './AppText';
 
 export function SectionLabel({ children }: { children: string }): ReactElement {
   return (

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { spacing } from '../../theme';
+import { spacing } from '../theme';
+import { AppText } from './AppText';
 
 /** A remark under a card. */
 export function Footnote({ children }: { children: ReactNode }): ReactElement {

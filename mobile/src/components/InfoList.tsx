@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import type { IconGlyph } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
-import { ListGroup } from '../../components/ListGroup';
-import { spacing } from '../../theme';
+import { spacing } from '../theme';
+import { AppText } from './AppText';
+import type { IconGlyph } from './Icon';
+import { IconTile } from './IconTile';
+import { ListGroup } from './ListGroup';
 
-export interface Fact {
+export interface InfoItem {
   icon: IconGlyph;
   title: string;
   text: string;
 }
 
 /** A card of rows that inform and cannot be tapped. */
-export function FactList({ facts }: { facts: Fact[] }): ReactElement {
+export function InfoList({ items }: { items: InfoItem[] }): ReactElement {
   return (
     <ListGroup>
-      {facts.map(({ icon, title, text }) => (
+      {items.map(({ icon, title, text }) => (
         <View key={title} accessible style={styles.row}>
           <IconTile icon={icon} />
           <View style={styles.text}>
