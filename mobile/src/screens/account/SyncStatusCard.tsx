@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ActionCard } from '../../components/ActionCard';
 import { Button } from '../../components/Button';
+import { LabelledProgress } from '../../components/LabelledProgress';
 import { formatTimeAgo } from '../../domain/account/formatTimeAgo';
 import { formatCount } from '../../domain/format';
 import type { SyncProgress, SyncStatus } from '../../domain/sync/syncState';
@@ -11,7 +12,6 @@ import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useRootNavigation } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks';
 import { requestSync } from '../../store/syncSlice';
-import { LabelledProgress } from '../profile/LabelledProgress';
 import { SYNC_STATUS_STYLES } from './syncStatusStyles';
 
 const STEP_LABELS: Record<SyncProgress['step'], string> = {

@@ -6,50 +6,40 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
 import { ActionMenu, type MenuAction } from '../../components/ActionMenu';
-import { useSnackbar } from '../../components/Snackbar';
 import type { Photo, TripSummary } from '../../domain/trips/tripSummary';
+import { useEditFeedback } from '../../hooks/useEditFeedback';
 import { useRootNavigation } from '../../navigation/routes';
 import { useSetCoverPhotoMutation, useSetPhotosHiddenMutation } from '../../store/photosApi';
-import { getErrorMessage } from '../../store/serviceError';
 
 interface BlogMenuProps {
   trip: TripSummary;
   photo: Photo;
   onEditCaption: () => void;
-  /** Called when Undo has shown the hidden photo again. */
+  /** Called after an Undo of hiding the photo. */
   onRestore: () => void;
 }
 
 export function BlogMenu({ trip, photo, onEditCaption, onRestore }: BlogMenuProps): ReactElement {
   const { tripId, id: photoId } = photo;
   const navigation = useRootNavigation();
-  const showSnackbar = useSnackbar();
+  const showEditResult = useEditFeedback();
   const [setCoverPhoto] = useSetCoverPhotoMutation();
   const [setPhotosHidden] = useSetPhotosHiddenMutation();
   const noun = photo.isVideo ? 'video' : 'photo';
 
   async function setAsCover(): Promise<void> {
-    const { error } = await setCoverPhoto({ tripId, photoId });
-    showSnackbar({ text: error ? getErrorMessage(error) : 'This is now the trip’s cover' });
-  }
-
-  async function restorePhoto(): Promise<void> {
-    const { error } = await setPhotosHidden({ tripId, photoIds: [photoId], hidden: false });
-    if (error) {
-      showSnackbar({ text: getErrorMessage(error) });
-    } else {
-      onRestore();
-    }
+    showEditResult(await setCoverPhoto({ tripId, photoId }), {
+      text: 'Cover changed',
+      undoEdit: () => setCoverPhoto({ tripId, photoId: trip.coverPhotoId }),
+    });
   }
 
   async function hidePhoto(): Promise<void> {
-    const { error } = await setPhotosHidden({ tripId, photoIds: [photoId], hidden: true });
-    const text = photo.isVideo ? 'Video hidden' : 'Photo hidden';
-    showSnackbar(
-      error
-        ? { text: getErrorMessage(error) }
-        : { text, action: { label: 'Undo', onPress: restorePhoto } },
-    );
+    const change = { tripId, photoIds: [photoId] };
+    showEditResult(await setPhotosHidden({ ...change, hidden: true }), {
+      text: photo.isVideo ? 'Video hidden' : 'Photo hidden',
+      undoEdit: () => setPhotosHidden({ ...change, hidden: false }).finally(onRestore),
+    });
   }
 
   const hasImage = photo.uri !== null && !photo.isVideo;

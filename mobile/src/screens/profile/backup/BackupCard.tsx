@@ -6,10 +6,10 @@ import type { ReactElement } from 'react';
 import { ActionCard } from '../../../components/ActionCard';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { LabelledProgress } from '../../../components/LabelledProgress';
 import { formatCount } from '../../../domain/format';
 import { useShareBackupTask } from '../../../store/backupTasks';
 import { useGetTripsQuery } from '../../../store/tripsApi';
-import { LabelledProgress } from '../LabelledProgress';
 
 export function BackupCard(): ReactElement {
   const { state, start, cancel } = useShareBackupTask();

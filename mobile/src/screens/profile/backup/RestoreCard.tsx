@@ -7,10 +7,10 @@ import type { ReactElement } from 'react';
 import { ActionCard } from '../../../components/ActionCard';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { LabelledProgress } from '../../../components/LabelledProgress';
 import { formatImportSummary, type ImportSummary } from '../../../domain/backup/importSummary';
 import type { RestoreProgress } from '../../../services/backup/restoreBackup';
 import { useRestoreBackupTask } from '../../../store/backupTasks';
-import { LabelledProgress } from '../LabelledProgress';
 
 const STEP_LABELS: Record<RestoreProgress['step'], string> = {
   check: 'Checking the file',

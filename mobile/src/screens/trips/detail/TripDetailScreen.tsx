@@ -12,7 +12,7 @@ import type { TripDetail } from '../../../domain/trips/tripSummary';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { createThemedStyles, MIN_TOUCH_TARGET, spacing } from '../../../theme';
 import { NewMedalsCard } from '../../awards/NewMedalsCard';
-import { LibraryChangesBanner } from '../edit/LibraryChangesBanner';
+import { LibraryNotices } from '../library/LibraryNotices';
 import { SkippedNotice } from '../SkippedNotice';
 import { StopSheet } from './StopSheet';
 import { TripActions } from './TripActions';
@@ -89,7 +89,7 @@ function TripOverview({ trip, stops, route, navigation }: TripDetail & ScreenPro
               action={{ label: 'OK', onPress: () => navigation.setParams({ skippedCount: 0 }) }}
             />
             {isNew && <NewMedalsCard tripId={tripId} />}
-            <LibraryChangesBanner tripId={tripId} />
+            <LibraryNotices key={tripId} trip={trip} />
           </View>
         }
       />

@@ -13,12 +13,12 @@ import { formatCount } from '../../../domain/format';
 import type { Trip } from '../../../domain/records';
 import { tripDatesSchema } from '../../../domain/trips/tripForm';
 import { getValidationMessage } from '../../../domain/validation';
+import { useEditFeedback } from '../../../hooks/useEditFeedback';
 import { isScanBlocked } from '../../../platform/photoLibrary';
 import { useRescanTripTask, useRestoreTripDatesMutation } from '../../../store/editApi';
 import { useGetPhotoPermissionQuery } from '../../../store/photoLibraryApi';
-import { ScanProgress } from './ScanProgress';
-import { useAccessAction } from './useAccessAction';
-import { useEditFeedback } from './useEditFeedback';
+import { ScanProgress } from '../library/ScanProgress';
+import { useAccessAction } from '../library/useAccessAction';
 
 interface ChangeDatesDialogProps {
   trip: Trip;

@@ -4,7 +4,6 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactElement, useMemo } from 'react';
 
 import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
 import { PhotoGrid, type PhotoSection } from '../../../components/PhotoGrid';
 import { PhotoTile } from '../../../components/PhotoTile';
 import { QueryFallback } from '../../../components/QueryFallback';
@@ -14,10 +13,11 @@ import { TripLoader } from '../../../components/TripLoader';
 import { formatPhotoLabel } from '../../../domain/edit/describePhotos';
 import { formatGroupHeading, groupStopsByDay } from '../../../domain/trips/groupStopsByDay';
 import { isCoverCandidate, type Photo, type TripDetail } from '../../../domain/trips/tripSummary';
+import { useEditFeedback } from '../../../hooks/useEditFeedback';
 import { type StackScreenProps, useRootNavigation } from '../../../navigation/routes';
 import { useSetCoverPhotoMutation } from '../../../store/photosApi';
 import { useGetTripPhotosQuery } from '../../../store/tripsApi';
-import { useEditFeedback } from './useEditFeedback';
+import { UnavailableScreen } from '../UnavailableScreen';
 
 const TITLE = 'Cover photo';
 
@@ -59,14 +59,12 @@ function CoverPicker({ detail }: { detail: TripDetail }): ReactElement {
   }
   if (sections.length === 0) {
     return (
-      <Screen header={header}>
-        <EmptyState
-          icon={ImageOff}
-          title="No photos to choose from"
-          message="A cover has to be on this phone and not hidden.">
-          <Button label="Go back" onPress={() => navigation.goBack()} />
-        </EmptyState>
-      </Screen>
+      <UnavailableScreen
+        header={header}
+        icon={ImageOff}
+        title="No photos to choose from"
+        message="A cover has to be on this phone and not hidden."
+      />
     );
   }
   return (

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { TextInputDialog } from '../../../components/TextInputDialog';
 import { MAX_STOP_NAME_LENGTH, type Stop } from '../../../domain/records';
+import { useEditFeedback } from '../../../hooks/useEditFeedback';
 import { useRenameStopMutation, useUndoStopEditMutation } from '../../../store/editApi';
 import type { ServiceError } from '../../../store/serviceError';
-import { useEditFeedback } from './useEditFeedback';
 
 interface RenameStopDialogProps {
   stop: Stop;

@@ -3,7 +3,6 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
 import { PhotoGrid, type PhotoSection } from '../../../components/PhotoGrid';
 import { PhotoTile } from '../../../components/PhotoTile';
 import { Screen } from '../../../components/Screen';
@@ -12,11 +11,12 @@ import { formatPhotoLabel } from '../../../domain/edit/describePhotos';
 import { getSplitIndexes, suggestSplitIndex } from '../../../domain/edit/splitIndex';
 import { formatCount, formatLocalTime } from '../../../domain/format';
 import type { Photo, StopWithPhotos } from '../../../domain/trips/tripSummary';
+import { useEditFeedback } from '../../../hooks/useEditFeedback';
 import { type StackScreenProps, useRootNavigation } from '../../../navigation/routes';
 import { useSplitStopMutation, useUndoStopEditMutation } from '../../../store/editApi';
+import { UnavailableScreen } from '../UnavailableScreen';
 import { StopLoader } from './StopLoader';
 import { TileTag } from './TileTag';
-import { useEditFeedback } from './useEditFeedback';
 
 const TITLE = 'Split stop';
 
@@ -57,14 +57,12 @@ function SplitEditor({ stop }: { stop: StopWithPhotos }): ReactElement {
 
   if (suggestedIndex === undefined) {
     return (
-      <Screen header={header}>
-        <EmptyState
-          icon={Scissors}
-          title="Nothing to split"
-          message="A stop needs photos from at least two moments.">
-          <Button label="Go back" onPress={() => navigation.goBack()} />
-        </EmptyState>
-      </Screen>
+      <UnavailableScreen
+        header={header}
+        icon={Scissors}
+        title="Nothing to split"
+        message="A stop needs photos from at least two moments."
+      />
     );
   }
   return (

@@ -11,6 +11,7 @@ import { useBottomClearance } from '../../../components/Screen';
 import type { EditableStop } from '../../../domain/edit/editableStop';
 import type { Trip } from '../../../domain/records';
 import { getStopListItems, type StopListItem } from '../../../domain/trips/groupStopsByDay';
+import { useEditFeedback } from '../../../hooks/useEditFeedback';
 import {
   editApi,
   useGetEditableStopsQuery,
@@ -21,7 +22,6 @@ import { useAppDispatch } from '../../../store/hooks';
 import { spacing } from '../../../theme';
 import { PillButton } from './PillButton';
 import { StopCard } from './StopCard';
-import { useEditFeedback } from './useEditFeedback';
 
 interface StopListProps {
   trip: Trip;

@@ -12,10 +12,10 @@ import { ListRow } from '../../../components/ListRow';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { getSplitIndexes } from '../../../domain/edit/splitIndex';
 import type { StopWithPhotos } from '../../../domain/trips/tripSummary';
+import { useEditFeedback } from '../../../hooks/useEditFeedback';
 import { useRootNavigation } from '../../../navigation/routes';
 import { useSetStopInTransitMutation, useUndoStopEditMutation } from '../../../store/editApi';
 import { spacing } from '../../../theme';
-import { useEditFeedback } from './useEditFeedback';
 
 interface StopSettingsProps {
   stop: StopWithPhotos;

@@ -9,11 +9,11 @@ import { TextInputDialog } from '../../../components/TextInputDialog';
 import { formatDateRange } from '../../../domain/format';
 import { MAX_TRIP_TITLE_LENGTH } from '../../../domain/records';
 import type { TripSummary } from '../../../domain/trips/tripSummary';
+import { useEditFeedback } from '../../../hooks/useEditFeedback';
 import { useRootNavigation } from '../../../navigation/routes';
 import { useRenameTripMutation } from '../../../store/editApi';
 import { ChangeDatesDialog } from './ChangeDatesDialog';
 import { Hint } from './Hint';
-import { useEditFeedback } from './useEditFeedback';
 
 export function TripSettings({ trip }: { trip: TripSummary }): ReactElement {
   const navigation = useRootNavigation();

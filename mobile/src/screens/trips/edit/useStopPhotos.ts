@@ -1,11 +1,11 @@
 import { startTransition, useMemo, useOptimistic } from 'react';
 
 import type { Photo, StopWithPhotos } from '../../../domain/trips/tripSummary';
+import { useEditFeedback } from '../../../hooks/useEditFeedback';
 import type { VisibilityChange } from '../../../services/photos/editPhotos';
 import { editApi } from '../../../store/editApi';
 import { useAppDispatch } from '../../../store/hooks';
 import { useSetPhotosHiddenMutation } from '../../../store/photosApi';
-import { useEditFeedback } from './useEditFeedback';
 
 export interface StopPhotos {
   /** With hidden photos, and without missing ones. */

@@ -5,16 +5,16 @@ import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { MapContainer } from '../../../components/map/MapContainer';
-import { Screen, useBottomClearance } from '../../../components/Screen';
+import { useBottomClearance } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { TripLoader } from '../../../components/TripLoader';
 import type { TripDetail } from '../../../domain/trips/tripSummary';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { type StackScreenProps, useRootNavigation } from '../../../navigation/routes';
 import { createThemedStyles, MIN_TOUCH_TARGET, spacing } from '../../../theme';
+import { UnavailableScreen } from '../UnavailableScreen';
 import { ReplayCard } from './ReplayCard';
 import { ReplayMap } from './ReplayMap';
 import { useReplay } from './useReplay';
@@ -69,18 +69,6 @@ function RouteReplay({ trip, stops }: TripDetail): ReactElement {
   );
 }
 
-function EmptyRoute(): ReactElement {
-  return (
-    <Screen header={<ScreenHeader variant="modal" title={TITLE} />}>
-      <EmptyState
-        icon={RouteOff}
-        title="Nothing to replay"
-        message="A replay needs at least two stops."
-      />
-    </Screen>
-  );
-}
-
 export function RouteReplayScreen({ route }: StackScreenProps<'RouteReplay'>): ReactElement {
   return (
     <TripLoader tripId={route.params.tripId} title={TITLE}>
@@ -89,7 +77,12 @@ export function RouteReplayScreen({ route }: StackScreenProps<'RouteReplay'>): R
         detail.stops.length > 1 ? (
           <RouteReplay key={detail.stops.length} {...detail} />
         ) : (
-          <EmptyRoute />
+          <UnavailableScreen
+            header={<ScreenHeader variant="modal" title={TITLE} />}
+            icon={RouteOff}
+            title="Nothing to replay"
+            message="A replay needs at least two stops."
+          />
         )
       }
     </TripLoader>

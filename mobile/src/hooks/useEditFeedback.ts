@@ -1,5 +1,5 @@
-import { useSnackbar } from '../../../components/Snackbar';
-import { getErrorMessage, type ServiceError } from '../../../store/serviceError';
+import { useSnackbar } from '../components/Snackbar';
+import { getErrorMessage, type ServiceError } from '../store/serviceError';
 
 type MutationResult<Data> =
   { data: Data; error?: undefined } | { data?: undefined; error: Partial<ServiceError> };

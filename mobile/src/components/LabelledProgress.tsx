@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { ProgressBar } from '../../components/ProgressBar';
-import { formatNumber } from '../../domain/format';
-import { MIN_TOUCH_TARGET, spacing, useTheme } from '../../theme';
+import { formatNumber } from '../domain/format';
+import { MIN_TOUCH_TARGET, spacing, useTheme } from '../theme';
+import { AppText } from './AppText';
+import { ProgressBar } from './ProgressBar';
 
 interface LabelledProgressProps {
   label: string;

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '../../../components/Banner';
 import type { TripSummary } from '../../../domain/trips/tripSummary';
-import { useGetTripQuery } from '../../../store/tripsApi';
 import { NewPhotosCard } from './NewPhotosCard';
 import { PlaceholderBanner } from './PlaceholderBanner';
 import { useLibraryStatus } from './useLibraryStatus';
 
-function LibraryNotices({ trip }: { trip: TripSummary }): ReactElement {
+/** Keeps the open trip in step with the photo library, and tells the traveller what differs. */
+export function LibraryNotices({ trip }: { trip: TripSummary }): ReactElement {
   const { status, hasFailed, checkLibrary, clearNewAssets } = useLibraryStatus(trip);
 
   if (hasFailed) {
@@ -36,10 +36,4 @@ function LibraryNotices({ trip }: { trip: TripSummary }): ReactElement {
       )}
     </>
   );
-}
-
-/** Keeps the open trip in step with the photo library, and tells the traveller what differs. */
-export function LibraryChangesBanner({ tripId }: { tripId: string }): ReactElement | null {
-  const { currentData: detail } = useGetTripQuery(tripId);
-  return detail ? <LibraryNotices key={tripId} trip={detail.trip} /> : null;
 }
