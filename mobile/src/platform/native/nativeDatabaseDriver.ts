@@ -5,7 +5,8 @@ import type { DatabaseDriver } from '../databaseDriver';
 function openConnection(): DB {
   const connection = open({ name: 'wayprint.sqlite' });
   connection.executeSync('PRAGMA journal_mode = WAL');
-  connection.executeSync('PRAGMA foreign_keys = ON');
+  // Android 12 and older give SQLite no temporary directory, so a large sort would fail.
+  connection.executeSync('PRAGMA temp_store = MEMORY');
   return connection;
 }
 
