@@ -63,6 +63,17 @@ test('New trip refuses an end date before the start date', async ({ page, phone 
   await expect(page.getByRole('button', { name: 'Create trip' })).toBeDisabled();
 });
 
+test('New trip asks before it discards a typed title', async ({ page, phone }) => {
+  await openApp(phone);
+  await page.getByRole('button', { name: 'New trip' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Honeymoon');
+
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Honeymoon');
+});
+
 test('picking more photos under limited access extends the route', async ({ page, phone }) => {
   await openApp(phone, { library: TWO_CITIES, permission: 'limited' });
   await page.getByRole('button', { name: 'New trip' }).click();

@@ -127,7 +127,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
             value={field.value}
             error={fieldState.error?.message}
             onChangeText={field.onChange}
-            onSubmitEditing={() => submitForm()}
+            onSubmitEditing={formState.isSubmitting ? undefined : () => submitForm()}
           />
         )}
       />

@@ -1,6 +1,6 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -36,12 +36,16 @@ export function OnboardingScreen({ navigation }: StackScreenProps<'Onboarding'>)
     navigation.reset({ routes: [{ name: 'Tabs' }] });
   }
 
-  async function allowPhotoAccess(): Promise<void> {
-    const { data: answer } = await requestPermission();
-    if (!answer || !isScanBlocked(answer)) {
-      finishOnboarding();
+  // Access can also arrive later, from the phone's settings.
+  const isSettled =
+    permissionRequest.isError ||
+    (permissionRequest.isSuccess && permission !== undefined && !isScanBlocked(permission));
+  const handleSettled = useEffectEvent(finishOnboarding);
+  useEffect(() => {
+    if (isSettled) {
+      handleSettled();
     }
-  }
+  }, [isSettled]);
 
   const skipButton = <Button label="Not now" variant="text" onPress={finishOnboarding} />;
 
@@ -65,7 +69,7 @@ export function OnboardingScreen({ navigation }: StackScreenProps<'Onboarding'>)
           <Button
             label="Allow photo access"
             isLoading={permissionRequest.isLoading}
-            onPress={allowPhotoAccess}
+            onPress={requestPermission}
           />
           {skipButton}
         </>

@@ -1,10 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { useSnackbar } from '../../components/Snackbar';
 import { TextField } from '../../components/TextField';
+import { useIsPro } from '../../hooks/useIsPro';
 import { useSession } from '../../hooks/useSession';
 import { useRootNavigation } from '../../navigation/routes';
 import { useRedeemProCodeMutation } from '../../store/accountApi';
@@ -15,15 +17,20 @@ export function RedeemDialog({ onClose }: { onClose: () => void }): ReactElement
   const navigation = useRootNavigation();
   const isFocused = useIsFocused();
   const session = useSession();
+  const isPro = useIsPro();
   const showSnackbar = useSnackbar();
   const [code, setCode] = useState('');
   const [redeemProCode, redemption] = useRedeemProCodeMutation();
   const needsSignIn = session.status !== 'signedIn';
 
   async function submitCode(): Promise<void> {
+    // A second press of the return key would report the code as already used.
+    if (redemption.isLoading) {
+      return;
+    }
     const { error } = await redeemProCode(code);
     if (!error) {
-      showSnackbar({ text: 'Pro is unlocked' });
+      showSnackbar({ text: isPro ? 'Pro is extended' : 'Pro is unlocked' });
       onClose();
     }
   }
@@ -33,8 +40,11 @@ export function RedeemDialog({ onClose }: { onClose: () => void }): ReactElement
     navigation.navigate('SignIn');
   }
 
+  // Only Cancel discards a typed code.
+  const requestClose = code === '' ? onClose : (): void => Keyboard.dismiss();
+
   return (
-    <Dialog isVisible={isFocused} title="Enter your code" onClose={onClose}>
+    <Dialog isVisible={isFocused} title="Enter your code" onClose={requestClose}>
       <TextField
         label="Access code"
         hint={
@@ -52,7 +62,11 @@ export function RedeemDialog({ onClose }: { onClose: () => void }): ReactElement
         onChangeText={setCode}
         onSubmitEditing={submitCode}
       />
-      <Button label="Unlock Pro" isLoading={redemption.isLoading} onPress={submitCode} />
+      <Button
+        label={isPro ? 'Extend Pro' : 'Unlock Pro'}
+        isLoading={redemption.isLoading}
+        onPress={submitCode}
+      />
       {needsSignIn && (
         <Button label="Sign in or create account" variant="tonal" onPress={openSignIn} />
       )}

@@ -1,4 +1,4 @@
-import Plus from 'lucide-react-native/icons/plus';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -18,10 +18,10 @@ export function NoTripsCard(): ReactElement {
         Each trip puts its photos on this map and turns its countries green.
       </AppText>
       <Button
-        label="New trip"
-        icon={Plus}
+        label="Find my trips"
+        icon={Sparkles}
         size="compact"
-        onPress={() => navigation.navigate('NewTrip')}
+        onPress={() => navigation.navigate('FindTrips')}
         style={styles.button}
       />
     </FloatingCard>

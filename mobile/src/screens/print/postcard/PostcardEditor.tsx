@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
+import { DiscardGuard } from '../../../components/DiscardGuard';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { createPostcard, type Postcard } from '../../../domain/postcard/postcard';
 import type { PrintPhoto, PrintSource } from '../../../domain/print/printPhoto';
@@ -12,7 +13,6 @@ import { spacing } from '../../../theme';
 import { EditorLayout } from '../EditorLayout';
 import { ExportButton } from '../ExportButton';
 import { PhotoPicker } from '../PhotoPicker';
-import { DiscardGuard } from './DiscardGuard';
 import { PhotoStrip } from './PhotoStrip';
 import { PostcardControls } from './PostcardControls';
 import { PostcardPreview } from './PostcardPreview';
@@ -77,7 +77,11 @@ export function PostcardEditor({ source, initialPhoto }: PostcardEditorProps): R
           onClose={() => setIsPickingPhoto(false)}
         />
       )}
-      <DiscardGuard hasUnexportedText={hasUnexportedText} />
+      <DiscardGuard
+        hasUnsavedText={hasUnexportedText}
+        title="Discard this postcard?"
+        message="You haven’t exported what you wrote."
+      />
     </EditorLayout>
   );
 }

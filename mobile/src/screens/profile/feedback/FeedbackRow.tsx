@@ -9,6 +9,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { FieldError } from '../../../components/Field';
 import type { FeedbackMessage, FeedbackStatus } from '../../../domain/feedback';
 import { useRemoveFeedbackMutation, useRequeueFeedbackMutation } from '../../../store/feedbackApi';
 import { getErrorMessage } from '../../../store/serviceError';
@@ -22,7 +23,7 @@ const STATUS_CHIPS: Record<FeedbackStatus, ComponentProps<typeof Chip>> = {
 
 function FailedMessageActions({ messageId }: { messageId: string }): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
-  const [requeueFeedback] = useRequeueFeedbackMutation();
+  const [requeueFeedback, requeueing] = useRequeueFeedbackMutation();
   const [removeFeedback, removal] = useRemoveFeedbackMutation();
   return (
     <View style={styles.actions}>
@@ -38,6 +39,7 @@ function FailedMessageActions({ messageId }: { messageId: string }): ReactElemen
         size="compact"
         onPress={() => setIsConfirming(true)}
       />
+      {requeueing.error && <FieldError message={getErrorMessage(requeueing.error)} />}
       <ConfirmDialog
         isVisible={isConfirming}
         isDestructive

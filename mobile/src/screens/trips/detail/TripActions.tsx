@@ -41,5 +41,6 @@ export function TripActions({ tripId }: { tripId: string }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginHorizontal: -spacing.sm, paddingTop: spacing.xs },
-  action: { flex: 1, alignItems: 'center', gap: 6 },
+  // A longer label gets a wider column, so that none wraps on a narrow phone.
+  action: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 6 },
 });

@@ -64,7 +64,7 @@ export function TripMenu({ trip }: { trip: Trip }): ReactElement {
         confirmLabel="Delete"
         isDestructive
         isLoading={deletion.isLoading}
-        error={deletion.error?.message}
+        error={deletion.error && getErrorMessage(deletion.error)}
         onConfirm={confirmDelete}
         onCancel={() => setIsConfirmingDelete(false)}
       />

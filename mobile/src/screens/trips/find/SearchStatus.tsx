@@ -21,7 +21,8 @@ interface SearchStatusProps {
 
 export function SearchStatus({ search, tripCount }: SearchStatusProps): ReactElement {
   const { state, start, cancel } = search;
-  if (state.status === 'succeeded') {
+  // The suggestions are read a moment after the search has ended.
+  if (state.status === 'succeeded' && tripCount > 0) {
     return (
       <Banner
         icon={Sparkles}

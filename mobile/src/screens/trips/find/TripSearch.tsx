@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { ErrorState } from '../../../components/ErrorState';
 import { LimitedAccessBanner } from '../../../components/LimitedAccessBanner';
 import { Screen } from '../../../components/Screen';
 import { useSnackbar } from '../../../components/Snackbar';
@@ -27,7 +28,7 @@ export function TripSearch({ header }: { header: ReactNode }): ReactElement {
   const navigation = useRootNavigation();
   const showSnackbar = useSnackbar();
   const libraryRevision = useLibraryRevision();
-  const { data: suggestions = [], isFetching, refetch } = useGetSuggestionsQuery();
+  const { data: suggestions = [], error, isFetching, refetch } = useGetSuggestionsQuery();
   const search = useFindTripsTask();
   const addition = useAddSuggestedTripsTask();
 
@@ -49,6 +50,13 @@ export function TripSearch({ header }: { header: ReactNode }): ReactElement {
     }
   }
 
+  if (error) {
+    return (
+      <Screen header={header}>
+        <ErrorState error={error} onRetry={refetch} />
+      </Screen>
+    );
+  }
   if (search.state.status === 'succeeded' && !isFetching && suggestions.length === 0) {
     return (
       <Screen header={header}>

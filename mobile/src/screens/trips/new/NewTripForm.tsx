@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 
 
 import { Button } from '../../../components/Button';
 import { DateRangeField } from '../../../components/DateRangeField';
+import { DiscardGuard } from '../../../components/DiscardGuard';
 import { FieldError } from '../../../components/Field';
 import { LimitedAccessBanner } from '../../../components/LimitedAccessBanner';
 import { Screen } from '../../../components/Screen';
@@ -52,6 +53,7 @@ export function NewTripForm({ header, initialDates }: NewTripFormProps): ReactEl
     }
   }
 
+  const isSubmitted = creation.status === 'running' || creation.status === 'succeeded';
   const footer =
     scan.status === 'running' ? (
       <Button label="Cancel" variant="secondary" onPress={cancelScan} />
@@ -83,6 +85,11 @@ export function NewTripForm({ header, initialDates }: NewTripFormProps): ReactEl
         scan={scan}
         hasValidDates={datesError === undefined}
         onRescan={() => startScan(dates)}
+      />
+      <DiscardGuard
+        hasUnsavedText={Boolean(typedTitle) && !isSubmitted}
+        title="Discard this trip?"
+        message="You’ve named it, but it hasn’t been created yet."
       />
     </Screen>
   );
