@@ -1,6 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StatusBar, View } from 'react-native';
+import { View } from 'react-native';
 
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
@@ -40,10 +39,8 @@ function TripBlog({ trip, stops, route }: TripDetail & ScreenProps): ReactElemen
 }
 
 export function BlogScreen(props: ScreenProps): ReactElement {
-  const isFocused = useIsFocused();
   return (
     <ThemeProvider scheme="dark">
-      {isFocused && <StatusBar barStyle="light-content" />}
       <TripLoader tripId={props.route.params.tripId} title="Blog">
         {detail => <TripBlog {...detail} {...props} />}
       </TripLoader>

@@ -16,14 +16,15 @@ export function ProScreen({ navigation }: StackScreenProps<'Pro'>): ReactElement
   const isPro = useIsPro();
   const [wasOpenedWithPro] = useState(isPro);
   const [isRedeeming, setIsRedeeming] = useState(false);
+  const hasUnlockedPro = isPro && !wasOpenedWithPro;
 
   // Unlocking, by a code or by signing in to a Pro account, returns to what the user wanted to do.
   useFocusEffect(
     useCallback(() => {
-      if (isPro && !wasOpenedWithPro) {
+      if (hasUnlockedPro) {
         navigation.goBack();
       }
-    }, [isPro, wasOpenedWithPro, navigation]),
+    }, [hasUnlockedPro, navigation]),
   );
 
   const footer = (
@@ -39,7 +40,8 @@ export function ProScreen({ navigation }: StackScreenProps<'Pro'>): ReactElement
       <ProStatusCard />
       <SectionLabel>What Pro adds</SectionLabel>
       <ProFeatureList />
-      {isRedeeming && <RedeemDialog onClose={() => setIsRedeeming(false)} />}
+      {/* On iOS, a dialog that opens while its screen is leaving can block every touch. */}
+      {isRedeeming && !hasUnlockedPro && <RedeemDialog onClose={() => setIsRedeeming(false)} />}
     </Screen>
   );
 }

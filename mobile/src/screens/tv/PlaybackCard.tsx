@@ -27,7 +27,8 @@ export const PlaybackCard = memo(function PlaybackCard(): ReactElement {
         </AppText>
       </View>
       <Slider
-        aria-label="Seconds per slide"
+        accessibilityLabel="Seconds per slide"
+        accessibilityValue={{ text: `${secondsPerSlide} seconds` }}
         aria-valuemin={MIN_SECONDS_PER_SLIDE}
         aria-valuemax={MAX_SECONDS_PER_SLIDE}
         aria-valuenow={secondsPerSlide}

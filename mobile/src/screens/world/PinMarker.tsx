@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import Svg, { Circle, Path, Text } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 
 import type { BaseMapMarker } from '../../components/map/baseMapMarker';
+import { SvgText } from '../../components/SvgText';
 import { formatCount } from '../../domain/format';
 import type { MarkerGroup } from '../../domain/map/markerGroups';
 import type { Pin } from '../../domain/records';
@@ -26,7 +27,7 @@ export function PinMarker({ pinCount = 1 }: { pinCount?: number }): ReactElement
       {pinCount === 1 ? (
         <Circle cx={22} cy={20} r={4.5} fill={colors.onAccent} />
       ) : (
-        <Text
+        <SvgText
           x={22}
           y={24.5}
           textAnchor="middle"
@@ -34,7 +35,7 @@ export function PinMarker({ pinCount = 1 }: { pinCount?: number }): ReactElement
           fontSize={12}
           fill={colors.onAccent}>
           {pinCount}
-        </Text>
+        </SvgText>
       )}
     </Svg>
   );
