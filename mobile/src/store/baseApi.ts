@@ -40,5 +40,7 @@ export const baseApi = createApi({
   tagTypes: CACHE_TAGS,
   // Reading SQLite again is cheap, and a closed screen's photos should not stay in memory.
   keepUnusedDataFor: 0,
+  // By default no query reloads while any is pending, such as one that waits for the server.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });

@@ -17,7 +17,6 @@ export const { useDismissNewPhotosMutation } = baseApi.injectEndpoints({
   }),
 });
 
-/** Not a query: it can take seconds, and RTK Query delays every refetch while a query is pending. */
 export const useCheckTripLibraryTask = createTaskHook<LibraryCheck, LibraryStatus, never>(
   checkTripLibrary,
 );
