@@ -81,7 +81,11 @@ function planMediaSlides(
 export function planShow(detail: TripDetail, photos: Photo[], unit: DistanceUnit): ShowPlan {
   const { trip, stops } = detail;
   const sketches = planSketches(stops, trip.countryCodes);
-  const localPhotos = photos.filter((photo): photo is LocalPhoto => photo.uri !== null);
+  // During a sync, a photo can belong to a stop that is not on the route yet.
+  const stopIds = new Set(stops.map(stop => stop.id));
+  const localPhotos = photos.filter(
+    (photo): photo is LocalPhoto => photo.uri !== null && stopIds.has(photo.stopId),
+  );
   const stills = localPhotos.filter(photo => !photo.isVideo);
   const cover = stills.find(photo => photo.id === trip.coverPhoto?.id) ?? stills.at(0);
 

@@ -169,4 +169,25 @@ describe('undoStopEdit', () => {
     expect(await getStopData(fixture)).toEqual(stops);
     expect(await fixture.getTrip()).toEqual(trip);
   });
+
+  it('keeps a later edit of the same stop, such as a pulled one', async () => {
+    const fixture = await createTripFixture();
+    const edit = await mergeWithNext(fixture, 1);
+    await renameStopAt(fixture, 1, 'Gelato');
+
+    await expect(undoStopEdit(fixture.database, edit)).rejects.toMatchObject({
+      code: 'stop_changed',
+    });
+    expect(await fixture.describeRoute()).toEqual(['Eiffel Tower: 3', 'Gelato: 3']);
+  });
+
+  it('rejects the edit of a stop that was merged away since', async () => {
+    const fixture = await createTripFixture();
+    const edit = await renameStopAt(fixture, 2, 'Gelato');
+    await mergeWithNext(fixture, 1);
+
+    await expect(undoStopEdit(fixture.database, edit)).rejects.toMatchObject({
+      code: 'stop_not_found',
+    });
+  });
 });

@@ -1,6 +1,7 @@
 import { differenceBy, omit } from 'es-toolkit';
 
 import { deleteRecords, saveRecords } from '../../database/records';
+import { DATA_FIELDS_BY_KIND } from '../../database/recordTables';
 import type { Database } from '../../database/schema';
 import { getStopsWithPhotos } from '../../database/stops';
 import {
@@ -134,9 +135,22 @@ export function setStopInTransit(
   return updateStop(database, stopId, { inTransit });
 }
 
+function hasEqualData(stop: Stop, otherStop: Stop): boolean {
+  return DATA_FIELDS_BY_KIND.stop.every(field => stop[field] === otherStop[field]);
+}
+
+/** Rejects when a stop has changed since the edit, because a pull can arrive while Undo is offered. */
 export function undoStopEdit(database: Database, { before, after }: StopEdit): Promise<void> {
   return database.transaction().execute(async transaction => {
     await requireTrip(transaction, before[0].tripId);
+    for (const stop of after) {
+      if (!hasEqualData(stop, await requireStop(transaction, stop.id))) {
+        throw new UserError(
+          'stop_changed',
+          'This stop has changed since, so that can’t be undone.',
+        );
+      }
+    }
     await writeStopEdit(transaction, { before: after, after: before });
   });
 }

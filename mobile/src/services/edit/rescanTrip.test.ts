@@ -11,6 +11,7 @@ import {
   createTripFixture,
   type TripFixture,
 } from '../../../../dev/testing/testTrip';
+import { updateRecords } from '../../database/records';
 import { CancelledError } from '../errors';
 import { setCaption } from '../photos/editPhotos';
 import { mergeStops } from './editStops';
@@ -28,6 +29,18 @@ async function rescanRoute(fixture: TripFixture, dates = DATES) {
 }
 
 describe('rescanTrip', () => {
+  it('keeps dates that a pull changes during a rescan with unchanged dates', async () => {
+    const fixture = await createTripFixture();
+    jest.spyOn(fixture.library, 'listAssets').mockImplementationOnce(async () => {
+      await updateRecords(fixture.database, 'trip', [fixture.tripId], WIDER_DATES);
+      return fixture.library.getAssets();
+    });
+
+    await rescanRoute(fixture);
+
+    expect(await fixture.getTrip()).toMatchObject(WIDER_DATES);
+  });
+
   it('writes no record when neither the dates nor the library changed', async () => {
     const fixture = await createTripFixture();
     const rows = await fixture.getSyncedRows();

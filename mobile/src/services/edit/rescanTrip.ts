@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit';
+
 import { splitIntoBatches } from '../../database/batches';
 import { type AssetSelection, dismissAssets } from '../../database/inspectedAssets';
 import { getStoredLinks, savePhotoLinks } from '../../database/photos';
@@ -88,19 +90,20 @@ async function saveNewAssets(
   return newPhotos;
 }
 
+/** Without `newDates` the trip record is not written, so an edit from another phone stays. */
 async function saveRescan(
   transaction: Database,
-  { tripId, dates }: DatesChange,
+  { tripId, newDates }: { tripId: string; newDates?: DateRange },
   scan: LibraryScan,
   signal?: AbortSignal,
 ): Promise<RescanResult> {
   const trip = await requireTrip(transaction, tripId);
-  // Unchanged dates are not written, so that a rescan cannot override a title typed elsewhere.
-  if (trip.startDate !== dates.startDate || trip.endDate !== dates.endDate) {
-    await updateRecords(transaction, 'trip', [tripId], dates);
+  if (newDates) {
+    await updateRecords(transaction, 'trip', [tripId], newDates);
   }
   const newPhotos = await saveNewAssets(transaction, tripId, scan, signal);
-  await refreshTripAndAwards(transaction, tripId, getChangedRange(trip, dates, newPhotos));
+  const changedRange = getChangedRange(trip, newDates ?? trip, newPhotos);
+  await refreshTripAndAwards(transaction, tripId, changedRange);
   if (signal?.aborted) {
     throw new CancelledError();
   }
@@ -113,19 +116,27 @@ async function saveRescan(
  */
 export async function rescanTrip(
   context: LibraryContext,
-  { tripId, dates }: DatesChange,
+  change: DatesChange,
   options: TaskOptions<CountProgress> = {},
 ): Promise<RescanResult> {
-  const change = { tripId, dates: parseInput(tripDatesSchema, dates) };
-  const scan = await scanUnlinkedAssets(context, change, options);
+  const { tripId } = change;
+  const dates = parseInput(tripDatesSchema, change.dates);
+  const { startDate, endDate } = await requireTrip(context.database, tripId);
+  const newDates = isEqual(dates, { startDate, endDate }) ? undefined : dates;
+  const scan = await scanUnlinkedAssets(context, { tripId, dates }, options);
   return context.database
     .transaction()
-    .execute(transaction => saveRescan(transaction, change, scan, options.signal));
+    .execute(transaction => saveRescan(transaction, { tripId, newDates }, scan, options.signal));
 }
 
 /** Undoes a change of dates. The links that it added stay, and the dates filter them out. */
-export async function restoreTripDates(database: Database, change: DatesChange): Promise<void> {
-  await database.transaction().execute(transaction => saveRescan(transaction, change, EMPTY_SCAN));
+export async function restoreTripDates(
+  database: Database,
+  { tripId, dates }: DatesChange,
+): Promise<void> {
+  await database
+    .transaction()
+    .execute(transaction => saveRescan(transaction, { tripId, newDates: dates }, EMPTY_SCAN));
 }
 
 /** Adds the photos that `checkTripLibrary` offered. Any that cannot be added is not offered again. */
@@ -141,11 +152,6 @@ export async function addNewPhotos(
   );
   return context.database.transaction().execute(async transaction => {
     await dismissAssets(transaction, { tripId, assetIds: scan.assets.map(asset => asset.id) });
-    return saveRescan(
-      transaction,
-      { tripId, dates: await requireTrip(transaction, tripId) },
-      scan,
-      options.signal,
-    );
+    return saveRescan(transaction, { tripId }, scan, options.signal);
   });
 }

@@ -2,6 +2,8 @@ import { existsSync, readdirSync } from 'node:fs';
 
 import { createPhotoTrip, startTestShow, waitUntil } from '../../../../dev/testing/testShow';
 import { getVisiblePhotos } from '../../database/photos';
+import { saveRecords } from '../../database/records';
+import { getStops } from '../../database/stops';
 import { DEFAULT_SETTINGS } from '../../domain/settings';
 import { setPhotosHidden } from '../photos/editPhotos';
 import { runSlideshow } from './runSlideshow';
@@ -195,4 +197,16 @@ describe('the leftovers of a crash', () => {
 
     expect(existsSync(leftoverPath)).toBe(false);
   });
+});
+
+it('starts while a pulled stop has no totals yet', async () => {
+  const trip = await createPhotoTrip();
+  const [stop] = await getStops(trip.database, trip.tripId);
+  await saveRecords(trip.database, 'stop', [
+    { ...stop, id: 'pulled', arrivedAt: trip.assets[2].takenAt },
+  ]);
+
+  const show = await startTestShow(trip);
+
+  expect(show.contents.readyCount).toBe(2);
 });
