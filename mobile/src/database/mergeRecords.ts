@@ -6,6 +6,7 @@ import type { RecordKind } from '../domain/records';
 import type { MergeRule } from '../domain/sync/mergeRules';
 import { findTripId } from '../domain/sync/recordVersion';
 import type { TimeRange } from '../domain/time';
+import { deleteRows } from './deleteRows';
 import { getLocalVersions } from './localVersions';
 import { ALL_TIME } from './photos';
 import type { StoredRecord } from './recordPages';
@@ -113,15 +114,13 @@ async function writeTombstones(
   kind: RecordKind,
   tombstones: StoredRecord[],
 ): Promise<void> {
-  const deletedRows: { id: string; tripId?: string | null }[] = await database
-    .deleteFrom(TABLE_BY_KIND[kind])
-    .where('id', 'in', getIds(tombstones))
-    .returningAll()
-    .execute();
-  await database
-    .replaceInto('tombstones')
-    .values(tombstones.map(({ data, ...columns }) => columns))
-    .execute();
+  const deletedRows = await deleteRows(database, kind, getIds(tombstones));
+  const tripIdsByRowId = new Map(deletedRows.map(row => [row.id, row.tripId]));
+  const rows = tombstones.map(({ data, ...columns }) => ({
+    ...columns,
+    tripId: tripIdsByRowId.get(columns.id) ?? null,
+  }));
+  await database.replaceInto('tombstones').values(rows).execute();
   const deletedTripIds = getTripIds(tombstones);
   for (const tripId of deletedTripIds) {
     await deleteTripChildren(database, tripId);

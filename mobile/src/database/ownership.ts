@@ -1,13 +1,21 @@
 import { SYNCED_TABLES } from './recordTables';
 import type { Database } from './schema';
 
-export async function assignGuestRecords(database: Database, ownerId: string): Promise<void> {
-  // A guest can restore and delete a copy of the account's trip, which must not delete the original.
+/**
+ * A guest can hold and delete a copy of the account's trip or pin, which must not delete the
+ * original or any part of it. The tombstones within a trip that remains, such as a merge's, stay.
+ */
+async function discardGuestDeletions(database: Database): Promise<void> {
+  const tripIds = database.selectFrom('trips').select('id');
   await database
     .deleteFrom('tombstones')
     .where('ownerId', 'is', null)
-    .where('kind', 'in', ['trip', 'pin'])
+    .where(builder => builder('tripId', 'is', null).or('tripId', 'not in', tripIds))
     .execute();
+}
+
+export async function assignGuestRecords(database: Database, ownerId: string): Promise<void> {
+  await discardGuestDeletions(database);
   for (const table of SYNCED_TABLES) {
     await database.updateTable(table).set({ ownerId }).where('ownerId', 'is', null).execute();
   }

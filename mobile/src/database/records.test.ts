@@ -58,7 +58,7 @@ it('replaces a deleted record with a dirty tombstone', async () => {
 
   expect(await getPinRow(database)).toBeUndefined();
   expect(await database.selectFrom('tombstones').selectAll().execute()).toEqual([
-    { kind: 'pin', id: PIN.id, ownerId: null, updatedAt: 5001, isDirty: true },
+    { kind: 'pin', id: PIN.id, tripId: null, ownerId: null, updatedAt: 5001, isDirty: true },
   ]);
 });
 

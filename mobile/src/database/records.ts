@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { RecordKind, RecordsByKind } from '../domain/records';
 import type { Timestamp } from '../domain/time';
 import { splitIntoBatches } from './batches';
+import { deleteRows } from './deleteRows';
 import { getCorrectedTime, getDeviceState } from './deviceState';
 import { getLocalVersions } from './localVersions';
 import { DATA_FIELDS_BY_KIND, type RecordTable, TABLE_BY_KIND } from './recordTables';
@@ -42,10 +43,11 @@ async function upsertRecords<Kind extends RecordKind>(
       .deleteFrom('tombstones')
       .where('kind', '=', kind)
       .where('id', 'in', ids)
-      .returning('updatedAt')
+      .returning(['ownerId', 'updatedAt'])
       .execute();
     const syncColumns = {
-      ownerId: await getOwnerId(database, batch[0]),
+      // A record that is restored after a sign-out is still its account's.
+      ownerId: tombstones.at(0)?.ownerId ?? (await getOwnerId(database, batch[0])),
       updatedAt: Math.max(minStamp, ...tombstones.map(tombstone => tombstone.updatedAt + 1)),
       isDirty: true,
     };
@@ -113,15 +115,13 @@ export async function deleteRecords(
 ): Promise<void> {
   const now = await getCorrectedTime(database);
   for (const batch of splitIntoBatches(ids)) {
-    const deletedRows = await database
-      .deleteFrom(TABLE_BY_KIND[kind])
-      .where('id', 'in', batch)
-      .returning(['id', 'ownerId', 'updatedAt'])
-      .execute();
-    const tombstones = deletedRows.map(row => ({
-      ...row,
+    const deletedRows = await deleteRows(database, kind, batch);
+    const tombstones = deletedRows.map(({ id, tripId = null, ownerId, updatedAt }) => ({
       kind,
-      updatedAt: Math.max(now, row.updatedAt + 1),
+      id,
+      tripId,
+      ownerId,
+      updatedAt: Math.max(now, updatedAt + 1),
       isDirty: true,
     }));
     if (tombstones.length > 0) {

@@ -1,4 +1,4 @@
-import type { TimeRange, Timestamp } from '../domain/time';
+import type { TimeRange } from '../domain/time';
 import { splitIntoBatches } from './batches';
 import type { Database, ScannedAssetRow } from './schema';
 
@@ -12,17 +12,6 @@ export function getScannedAssets(
     .where('takenAt', '>=', startTime)
     .where('takenAt', '<=', endTime)
     .execute();
-}
-
-/** Undefined until the traveller first searches the library. */
-export async function getLatestScannedTime(database: Database): Promise<Timestamp | undefined> {
-  const row = await database
-    .selectFrom('scannedAssets')
-    .select('takenAt')
-    .orderBy('takenAt', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return row?.takenAt;
 }
 
 export async function saveScannedAssets(

@@ -20,6 +20,8 @@ export type RecordRow<Kind extends RecordKind> = RecordsByKind[Kind] & SyncColum
 export interface TombstoneRow extends SyncColumns {
   kind: RecordKind;
   id: string;
+  /** The trip that the deleted row belonged to, if this phone held that row. It does not sync. */
+  tripId: string | null;
 }
 
 /** The asset on this phone that a photo link has resolved to. */
@@ -53,6 +55,8 @@ export interface DeviceStateRow {
   isOwnerSwitchPending: boolean;
   /** The server's clock minus this phone's. */
   clockOffsetMs: number;
+  /** A photo taken after this starts a new search for trips. Null until the first search. */
+  searchedUntil: Timestamp | null;
 }
 
 /** An account that has signed in on this phone. */

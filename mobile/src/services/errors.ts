@@ -10,6 +10,19 @@ export class UserError extends Error {
   }
 }
 
+export class StorageError extends UserError {
+  constructor(
+    message = 'The file couldn’t be saved. Free up some space on your phone and try again.',
+  ) {
+    super('storage_failed', message);
+  }
+}
+
+/** The file system reports a full disk with a different error on each platform. */
+export function throwStorageError(): never {
+  throw new StorageError();
+}
+
 export class CancelledError extends Error {
   constructor() {
     super('The abort signal cancelled the task');

@@ -1,5 +1,4 @@
-import type { TripShare } from '../domain/share/tripShare';
-import { type ShareProgress, shareTrip } from '../services/share/shareTrip';
+import { shareTrip } from '../services/share/shareTrip';
 import { createTaskHook } from './createTaskHook';
 
-export const useShareTripTask = createTaskHook<TripShare, void, ShareProgress>(shareTrip);
+export const useShareTripTask = createTaskHook(shareTrip);

@@ -37,7 +37,7 @@ const RECORD_TABLES = [
     ${SYNC_COLUMNS}
   )`,
   `create table tombstones (
-    kind text not null, id text not null, ${SYNC_COLUMNS}, primary key (id, kind)
+    kind text not null, id text not null, tripId text, ${SYNC_COLUMNS}, primary key (id, kind)
   )`,
   'create index dirtyTombstones on tombstones (ownerId) where isDirty = 1',
 ];
@@ -45,7 +45,8 @@ const RECORD_TABLES = [
 const LOCAL_TABLES = [
   `create table deviceState (
     deviceId text not null, signedInUserId text, visibleOwnerId text,
-    isOwnerSwitchPending integer not null default 0, clockOffsetMs integer not null default 0
+    isOwnerSwitchPending integer not null default 0, clockOffsetMs integer not null default 0,
+    searchedUntil integer
   )`,
   'insert into deviceState (deviceId) values (lower(hex(randomblob(16))))',
   `create table accounts (

@@ -1,13 +1,31 @@
+import { range } from 'es-toolkit';
 import { v5 as createUuidV5 } from 'uuid';
 
+import type { TripPhoto } from '../records';
 import type { RecordVersion } from '../sync/recordVersion';
-import { createBookId, createPhotoId, createStopId, getPhotoFingerprint } from '../trips/recordIds';
+import {
+  createBookId,
+  createPhotoId,
+  createStopId,
+  getPhotoFingerprint,
+  getTimeFingerprint,
+} from '../trips/recordIds';
 
 const RECOVERED_TRIP_NAMESPACE = '5d1c7a52-3e0b-4c8f-b6a4-91f27d0e8c35';
+const MAX_PHOTOS_PER_SECOND = 60;
 
 /** It is derived, so that restoring a backup twice, or on two phones, brings the trip back once. */
 export function createRecoveredTripId(deletedTripId: string): string {
   return createUuidV5(deletedTripId, RECOVERED_TRIP_NAMESPACE);
+}
+
+/** A GPS outlier's link is the one whose id does not derive from its stored coordinates. */
+function getLinkFingerprint(linkId: string, link: Omit<TripPhoto, 'id'>): string {
+  const fingerprint = getPhotoFingerprint(link.takenAt, link);
+  const hasOwnCoordinates = range(MAX_PHOTOS_PER_SECOND).some(
+    duplicateIndex => createPhotoId(link.tripId, fingerprint, duplicateIndex) === linkId,
+  );
+  return hasOwnCoordinates ? fingerprint : getTimeFingerprint(link.takenAt);
 }
 
 /**
@@ -24,7 +42,7 @@ export function createIdReassigner(tripId: string): (record: RecordVersion) => R
 
   return record => {
     if (record.kind === 'tripPhoto' && record.data) {
-      const fingerprint = getPhotoFingerprint(record.data.takenAt, record.data);
+      const fingerprint = getLinkFingerprint(record.id, record.data);
       const duplicateIndex = countByFingerprint.get(fingerprint) ?? 0;
       countByFingerprint.set(fingerprint, duplicateIndex + 1);
       newPhotoIds.set(record.id, createPhotoId(tripId, fingerprint, duplicateIndex));

@@ -1,11 +1,16 @@
-import { groupBy, range } from 'es-toolkit';
+import { groupBy, partition, range } from 'es-toolkit';
 
 import type { AssetReference } from '../assets';
 import type { Coordinates } from '../geo/coordinates';
 import type { TripPhoto } from '../records';
 import type { Timestamp } from '../time';
 import { MAX_OUTLIER_RUN_LENGTH } from '../trips/outliers';
-import { createPhotoId, getPhotoFingerprint } from '../trips/recordIds';
+import {
+  createPhotoId,
+  getCaptureSecond,
+  getPhotoFingerprint,
+  getTimeFingerprint,
+} from '../trips/recordIds';
 
 /** Some libraries, and some ways of copying a photo, keep whole seconds only. */
 export const CAPTURE_TIME_TOLERANCE_MS = 999;
@@ -40,10 +45,6 @@ export interface FingerprintMatches<Asset> {
   ambiguousLinks: StoredLink[];
   /** The assets that no link can stand for, in their original order. */
   newAssets: Asset[];
-}
-
-export function getCaptureSecond({ takenAt }: { takenAt: Timestamp }): number {
-  return Math.floor(takenAt / 1000);
 }
 
 /** An id alone is not enough: Android's are small integers that collide between phones. */
@@ -117,6 +118,10 @@ function matchBurst<Asset extends LocatedAsset>(
   return { matches, ambiguousLinks, newAssets: ambiguousLinks.length > 0 ? [] : unmatchedAssets };
 }
 
+function listOutlierIds(tripId: string, fingerprint: string): string[] {
+  return range(MAX_OUTLIER_RUN_LENGTH).map(index => createPhotoId(tripId, fingerprint, index));
+}
+
 /**
  * The link of a GPS outlier holds corrected coordinates, and only its id reflects the asset's own.
  * This maps each id that such a link could have to the fingerprint of its asset.
@@ -129,14 +134,20 @@ function getOutlierFingerprints(
   const linksBySecond = groupBy(links, getCaptureSecond);
   const fingerprintsByLinkId = new Map<string, string>();
   for (const asset of assets) {
-    const { lat, lon } = asset.location;
-    const linksOfSecond = linksBySecond[getCaptureSecond(asset)] ?? [];
-    if (linksOfSecond.some(link => link.lat !== lat || link.lon !== lon)) {
-      const fingerprint = getPhotoFingerprint(asset.takenAt, asset.location);
-      for (const duplicateIndex of range(MAX_OUTLIER_RUN_LENGTH)) {
-        fingerprintsByLinkId.set(createPhotoId(tripId, fingerprint, duplicateIndex), fingerprint);
-      }
+    const fingerprint = getPhotoFingerprint(asset.takenAt, asset.location);
+    const [equalLinks, otherLinks] = partition(
+      linksBySecond[getCaptureSecond(asset)] ?? [],
+      link => getPhotoFingerprint(link.takenAt, link) === fingerprint,
+    );
+    if (otherLinks.length === 0) {
+      continue;
     }
+    const linkIds = listOutlierIds(tripId, fingerprint);
+    // The time alone must not claim an asset that has a link at its own coordinates.
+    if (equalLinks.length === 0) {
+      linkIds.push(...listOutlierIds(tripId, getTimeFingerprint(asset.takenAt)));
+    }
+    linkIds.forEach(linkId => fingerprintsByLinkId.set(linkId, fingerprint));
   }
   return fingerprintsByLinkId;
 }

@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+
 import { type FakeApi, startFakeApi } from '../../../../dev/fakeApi/fakeApi';
 import {
   FIRST_ACCOUNT,
@@ -16,6 +18,7 @@ import { countCopyableRecords } from '../../database/archive';
 import { getAwards } from '../../database/awards';
 import type { Credentials } from '../../domain/account/credentials';
 import { CancelledError } from '../errors';
+import { deletePin, savePin } from '../pins/editPins';
 import { deleteTrip } from '../trips/deleteTrip';
 import { signIn, signOut, signUp } from './authentication';
 import { copyArchivedTrips } from './copyArchivedTrips';
@@ -103,6 +106,18 @@ describe('a second account', () => {
     expect(getServerRecords(SECOND_ACCOUNT)).toEqual([]);
   });
 
+  it('does not get a pin of the first that was deleted and restored while signed out', async () => {
+    const pin = { lat: 1, lon: 2, name: 'Bakery', note: '' };
+    const id = await savePin(phone.database, pin);
+    await signOut(phone);
+    await deletePin(phone.database, id);
+    await savePin(phone.database, { ...pin, id });
+
+    await switchAccount(SECOND_ACCOUNT);
+
+    expect(getServerRecords(SECOND_ACCOUNT)).toEqual([]);
+  });
+
   it('sees neither trips nor awards of the first, even before a sync', async () => {
     await signIn(phone, SECOND_ACCOUNT);
     expect([await getTripTitles(phone), await getAwards(phone.database)]).toEqual([[], []]);
@@ -162,6 +177,18 @@ describe('a trip that was copied to a second account', () => {
     await switchAccount(FIRST_ACCOUNT);
     expect(await getTripTitles(phone)).toEqual(['Original']);
   });
+
+  it('deletes no part of the original after it and its account were deleted', async () => {
+    const originalData = await getLiveData(phone);
+    await syncPhones(phone);
+    await deleteTrip(phone.database, tripId);
+    await syncPhones(phone);
+    await deleteAccount(phone);
+
+    await switchAccount(FIRST_ACCOUNT);
+
+    expect(await getLiveData(phone)).toEqual(originalData);
+  });
 });
 
 describe('deleting the account', () => {
@@ -171,6 +198,15 @@ describe('deleting the account', () => {
     await signIn(phone, SECOND_ACCOUNT);
     await syncPhones(phone);
     expect(getServerTitles(SECOND_ACCOUNT)).toEqual(['Original']);
+  });
+
+  it('removes the downloaded copy of its data', async () => {
+    const shareFiles = jest.spyOn(phone.device.shareSheet, 'shareFiles');
+    await shareAccountData(phone);
+
+    await deleteAccount(phone);
+
+    expect(existsSync(shareFiles.mock.calls[0][0].paths[0])).toBe(false);
   });
 
   it('keeps the session when the server refuses', async () => {

@@ -4,6 +4,7 @@ import { updateDeviceState } from '../../database/deviceState';
 import { releaseRecords } from '../../database/ownership';
 import type { Session } from '../../domain/account/session';
 import type { ServiceContext } from '../context';
+import { removeExports } from '../exports/exportDirectory';
 import { completeOwnerSwitch } from './completeOwnerSwitch';
 import { runAuthorized } from './runAuthorized';
 import { getSession } from './session';
@@ -20,6 +21,7 @@ export function deleteAccount(context: ServiceContext): Promise<Session> {
       await updateDeviceState(transaction, { signedInUserId: null, visibleOwnerId: null });
     });
     await device.keychain.clearToken();
+    await removeExports(device.fileSystem, 'accountData');
     return getSession(database);
   });
 }

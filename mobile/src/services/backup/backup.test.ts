@@ -9,6 +9,7 @@ import {
   setTripTitle,
   syncPhones,
 } from '../../../../dev/testing/testAccounts';
+import { createBackup, restoreText } from '../../../../dev/testing/testBackup';
 import {
   createTestContext,
   createTestTrip,
@@ -22,30 +23,15 @@ import { MAX_BACKUP_BYTES } from '../../domain/backup/backupFormat';
 import type { BookPage } from '../../domain/records';
 import { createBookId } from '../../domain/trips/recordIds';
 import { signIn, signUp } from '../account/authentication';
+import { mergeStops } from '../edit/editStops';
 import { CancelledError } from '../errors';
 import { deleteTrip } from '../trips/deleteTrip';
-import { restoreBackup } from './restoreBackup';
-import { shareBackup } from './shareBackup';
 
 let server: Awaited<ReturnType<typeof startFakeApi>>;
 let phone: TestContext;
 let newPhone: TestContext;
 let tripId: string;
 let backup: string;
-
-async function createBackup(context: TestContext) {
-  await shareBackup(context, {});
-  return Buffer.from(context.device.shareSheet.shares.at(-1)!.files[0].bytes).toString();
-}
-
-function restoreText(
-  context: TestContext,
-  text: string,
-  options: Parameters<typeof restoreBackup>[1] = {},
-) {
-  context.device.documentPicker.setPickedContent(text);
-  return restoreBackup(context, options);
-}
 
 beforeEach(async () => {
   server = await startFakeApi();
@@ -126,6 +112,36 @@ it('does not delete the account’s trip for a guest’s deleted copy', async ()
   await syncPhones(phone, newPhone, phone);
 
   expect(await getTripTitles(phone)).toHaveLength(1);
+});
+
+describe('a guest’s merge of stops in a copy of the account’s trip', () => {
+  beforeEach(async () => {
+    await signUp(phone, FIRST_ACCOUNT);
+    await restoreText(newPhone, backup);
+    const [, earlierStop, laterStop] = await getStops(newPhone.database, tripId);
+    await mergeStops(newPhone.database, {
+      earlierStopId: earlierStop.id,
+      laterStopId: laterStop.id,
+    });
+  });
+
+  it('reaches the account at sign-in', async () => {
+    await signIn(newPhone, FIRST_ACCOUNT);
+    await syncPhones(phone, newPhone, phone);
+    expect(await getStops(phone.database, tripId)).toHaveLength(2);
+  });
+
+  it('is discarded with the copy', async () => {
+    await deleteTrip(newPhone.database, tripId);
+    await signIn(newPhone, FIRST_ACCOUNT);
+    await syncPhones(phone, newPhone, phone);
+    expect(await getStops(phone.database, tripId)).toHaveLength(3);
+  });
+});
+
+it('names a full disk as the cause of a failed backup', async () => {
+  jest.spyOn(phone.device.fileSystem, 'appendText').mockRejectedValue(new Error('ENOSPC'));
+  await expect(createBackup(phone)).rejects.toMatchObject({ code: 'storage_failed' });
 });
 
 it('leaves another account’s records out of the file', async () => {

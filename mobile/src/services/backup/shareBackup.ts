@@ -12,7 +12,8 @@ import type { CountProgress } from '../../domain/sync/syncState';
 import { toDeviceDate } from '../../domain/time';
 import { completeOwnerSwitch } from '../account/completeOwnerSwitch';
 import type { ServiceContext } from '../context';
-import { UserError } from '../errors';
+import { throwStorageError, UserError } from '../errors';
+import { createExportDirectory } from '../exports/exportDirectory';
 import { createCheckpoint, type TaskOptions } from '../scheduling';
 
 /** Writes one page at a time, so that the file is never in memory as a whole. */
@@ -41,27 +42,36 @@ async function writeBackup(
   await appendText('\n]}\n');
 }
 
-/** Writes the visible records to a file and opens the share sheet with it. */
-export async function shareBackup(
-  { database, device: { fileSystem, shareSheet } }: ServiceContext,
+async function writeBackupFile(
+  { database, device: { fileSystem } }: ServiceContext,
+  directory: string,
   options: TaskOptions<CountProgress>,
-): Promise<void> {
-  const directory = `${fileSystem.cacheDirectory}/backup`;
+): Promise<string> {
   const path = `${directory}/wayprint-backup-${toDeviceDate(Date.now())}.json`;
-  await completeOwnerSwitch(database);
+  const appendText = (text: string): Promise<void> =>
+    fileSystem.appendText(path, text).catch(throwStorageError);
   // The transaction keeps a sync from changing the records between two pages.
-  await database.transaction().execute(async transaction => {
-    await fileSystem.removePath(directory);
-    await fileSystem.createDirectory(directory);
-    await writeBackup(transaction, text => fileSystem.appendText(path, text), options);
-  });
-
+  await database
+    .transaction()
+    .execute(transaction => writeBackup(transaction, appendText, options));
   if ((await fileSystem.getSizeBytes(path)) > MAX_BACKUP_BYTES) {
-    await fileSystem.removePath(directory);
     throw new UserError(
       'backup_too_large',
       `Your trips need more than the ${MAX_BACKUP_MEGABYTES} MB that a backup can hold.`,
     );
   }
+  return path;
+}
+
+/** Writes the visible records to a file and opens the share sheet with it. */
+export async function shareBackup(
+  context: ServiceContext,
+  options: TaskOptions<CountProgress>,
+): Promise<void> {
+  const { fileSystem, shareSheet } = context.device;
+  await completeOwnerSwitch(context.database);
+  const path = await createExportDirectory(fileSystem, 'backup', directory =>
+    writeBackupFile(context, directory, options),
+  );
   await shareSheet.shareFiles({ paths: [path], mimeType: 'application/json' });
 }

@@ -4,7 +4,6 @@ import { findTrip } from '../../database/trips';
 import type { AssetReference } from '../../domain/assets';
 import {
   CAPTURE_TIME_TOLERANCE_MS,
-  getCaptureSecond,
   type Match,
   matchByFingerprint,
   matchById,
@@ -12,6 +11,7 @@ import {
 } from '../../domain/library/matchAssets';
 import type { Trip } from '../../domain/records';
 import type { DateRange, TimeRange } from '../../domain/time';
+import { getCaptureSecond } from '../../domain/trips/recordIds';
 import { getScanRange } from '../../domain/trips/tripDates';
 import type { PhotoPermission } from '../../platform/photoLibrary';
 import { changePhotos } from '../trips/refreshTrip';

@@ -98,7 +98,7 @@ export async function exportBook(
   options: TaskOptions<BookExportProgress> = {},
 ): Promise<ExportedBook> {
   parseInput(bookPagesSchema, request.pages);
-  return writePdfFile(device, request.source.trip.title, writer =>
+  return writePdfFile(device, { kind: 'book', title: request.source.trip.title }, writer =>
     addBookSheets(writer, device.graphics, request, options),
   );
 }

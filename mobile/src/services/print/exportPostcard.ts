@@ -22,7 +22,8 @@ export async function exportPostcard(
   const checkpoint = createCheckpoint(signal);
   const cards = layOutPostcard(postcard);
 
-  return writePdfFile(device, `Postcard ${postcard.photo.stopName}`, async writer => {
+  const title = `Postcard ${postcard.photo.stopName}`;
+  return writePdfFile(device, { kind: 'postcard', title }, async writer => {
     for (const card of cards) {
       const { images, failedPhotos } = await renderPageImages(device.graphics, card, checkpoint);
       if (failedPhotos.length > 0) {

@@ -2,7 +2,8 @@ import { TRAVEL_CARD_PIXEL_SIZE } from '../../domain/print/travelCardLayout';
 import type { DeviceAdapters } from '../../platform/adapters';
 import type { ViewCapture } from '../../platform/viewCapture';
 import { UserError } from '../errors';
-import { createExportFile } from './exportFile';
+import type { ExportKind } from '../exports/exportDirectory';
+import { createExportFile } from '../exports/exportFile';
 
 export interface TravelCardRequest {
   /** The mounted card. */
@@ -13,8 +14,9 @@ export interface TravelCardRequest {
 function captureTravelCard(
   { fileSystem, viewCapture }: DeviceAdapters,
   { view, title }: TravelCardRequest,
+  kind: ExportKind,
 ): Promise<string> {
-  return createExportFile(fileSystem, { title, extension: 'png' }, async path => {
+  return createExportFile(fileSystem, { kind, title, extension: 'png' }, async path => {
     await fileSystem.moveFile(await viewCapture.captureView(view, TRAVEL_CARD_PIXEL_SIZE), path);
     return path;
   });
@@ -24,7 +26,7 @@ export async function shareTravelCard(
   device: DeviceAdapters,
   request: TravelCardRequest,
 ): Promise<void> {
-  const path = await captureTravelCard(device, request);
+  const path = await captureTravelCard(device, request, 'sharedTravelCard');
   await device.shareSheet.shareFiles({ paths: [path], mimeType: 'image/png' });
 }
 
@@ -32,7 +34,7 @@ export async function saveTravelCard(
   device: DeviceAdapters,
   request: TravelCardRequest,
 ): Promise<void> {
-  const path = await captureTravelCard(device, request);
+  const path = await captureTravelCard(device, request, 'savedTravelCard');
   await device.photoLibrary.saveImage(path).catch(() => {
     throw new UserError(
       'save_failed',

@@ -1,5 +1,7 @@
 import type { DeviceAdapters } from '../../platform/adapters';
-import { createExportFile, throwStorageError } from './exportFile';
+import { throwStorageError } from '../errors';
+import type { ExportKind } from '../exports/exportDirectory';
+import { createExportFile } from '../exports/exportFile';
 import type { PdfWriter } from './pdf/pdfWriter';
 
 export type PrintDevice = Pick<DeviceAdapters, 'fileSystem' | 'graphics' | 'wakeLock'>;
@@ -12,13 +14,13 @@ export interface PdfFile {
 /** Streams the sheets that `addSheets` adds to a new file, and keeps the screen on meanwhile. */
 export async function writePdfFile<Details extends object>(
   { fileSystem, graphics, wakeLock }: PrintDevice,
-  title: string,
+  { kind, title }: { kind: ExportKind; title: string },
   addSheets: (writer: PdfWriter) => Promise<Details>,
 ): Promise<PdfFile & Details> {
   const releaseWakeLock = wakeLock.acquire();
   try {
     const { createPdfWriter } = await import('./pdf/pdfWriter');
-    return await createExportFile(fileSystem, { title, extension: 'pdf' }, async path => {
+    return await createExportFile(fileSystem, { kind, title, extension: 'pdf' }, async path => {
       const writer = await createPdfWriter({
         graphics,
         title,

@@ -1,5 +1,3 @@
-import { v4 as createUuid } from 'uuid';
-
 import { describePhoto, type PrintPhoto } from '../../domain/print/printPhoto';
 import {
   buildShareText,
@@ -7,21 +5,17 @@ import {
   SHARE_LIMIT_MESSAGE,
   type TripShare,
 } from '../../domain/share/tripShare';
+import type { CountProgress } from '../../domain/sync/syncState';
 import type { Graphics } from '../../platform/graphics';
 import type { ServiceContext } from '../context';
-import { UserError } from '../errors';
+import { throwStorageError, UserError } from '../errors';
+import { createExportDirectory } from '../exports/exportDirectory';
 import type { EncodedImage } from '../images/renderImage';
 import { renderPhoto } from '../images/renderPhoto';
-import { throwStorageError } from '../print/exportFile';
 import { createCheckpoint, type TaskOptions } from '../scheduling';
 import { renderRouteCard } from './renderRouteCard';
 
 const MAX_SIDE_PIXELS = 2048;
-
-export interface ShareProgress {
-  completedCount: number;
-  totalCount: number;
-}
 
 function throwUnreadableError(photo: PrintPhoto): never {
   throw new UserError(
@@ -36,21 +30,13 @@ function renderSharedPhoto(graphics: Graphics, photo: PrintPhoto): Promise<Encod
   return renderPhoto(graphics, source, box).catch(() => throwUnreadableError(photo));
 }
 
-/** The files stay until the next share, because an app can read them after the sheet closes. */
-export async function shareTrip(
-  { config: { storeUrl }, device: { fileSystem, graphics, shareSheet } }: ServiceContext,
+/** Resolves with the paths of the photos, followed by that of the route card. */
+async function writeImages(
+  { config: { storeUrl }, device: { fileSystem, graphics } }: ServiceContext,
   share: TripShare,
-  { signal, onProgress }: TaskOptions<ShareProgress>,
-): Promise<void> {
-  if (share.photos.length > MAX_SHARE_PHOTO_COUNT) {
-    throw new UserError('too_many_photos', SHARE_LIMIT_MESSAGE);
-  }
-  const rootDirectory = `${fileSystem.cacheDirectory}/shared-trip`;
-  // A cancelled share can still be writing when the next one starts.
-  const directory = `${rootDirectory}/${createUuid()}`;
-  await fileSystem.removePath(rootDirectory);
-  await fileSystem.createDirectory(directory).catch(throwStorageError);
-
+  directory: string,
+  { signal, onProgress }: TaskOptions<CountProgress>,
+): Promise<string[]> {
   const checkpoint = createCheckpoint(signal);
   const paths: string[] = [];
 
@@ -66,6 +52,21 @@ export async function shareTrip(
     await addImage(await renderSharedPhoto(graphics, photo));
   }
   await addImage(await renderRouteCard(graphics, share, storeUrl));
-  const message = buildShareText(share, storeUrl);
+  return paths;
+}
+
+export async function shareTrip(
+  context: ServiceContext,
+  share: TripShare,
+  options: TaskOptions<CountProgress>,
+): Promise<void> {
+  if (share.photos.length > MAX_SHARE_PHOTO_COUNT) {
+    throw new UserError('too_many_photos', SHARE_LIMIT_MESSAGE);
+  }
+  const { fileSystem, shareSheet } = context.device;
+  const paths = await createExportDirectory(fileSystem, 'sharedTrip', directory =>
+    writeImages(context, share, directory, options),
+  );
+  const message = buildShareText(share, context.config.storeUrl);
   await shareSheet.shareFiles({ paths, mimeType: 'image/jpeg', message });
 }

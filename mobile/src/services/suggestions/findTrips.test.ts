@@ -133,6 +133,18 @@ describe('findRecentTrips', () => {
     expect(await getSuggestedTitles(context)).toEqual(['Paris', 'Rome']);
   });
 
+  it('finds the trip that a cancelled run had read but not stored', async () => {
+    const context = await createScannedContext();
+    context.device.photoLibrary.setAssets([...LIBRARY, ...PARIS_PHOTOS]);
+    const controller = new AbortController();
+    const options = { signal: controller.signal, onProgress: () => controller.abort() };
+    await expect(findTrips(context, options)).rejects.toThrow(CancelledError);
+
+    await findRecentTrips(context);
+
+    expect(await getSuggestedTitles(context)).toEqual(['Paris', 'Rome']);
+  });
+
   it('opens no file before the first search by the traveller', async () => {
     const context = await createTestContext({ assets: LIBRARY });
 

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import sortedIndexBy from 'es-toolkit/compat/sortedIndexBy';
 
-import { getLatestScannedTime } from '../../database/scannedAssets';
+import { getDeviceState, updateDeviceState } from '../../database/deviceState';
 import { replaceSuggestions } from '../../database/suggestedTrips';
 import type { AssetReference } from '../../domain/assets';
 import { loadPlaceData } from '../../domain/places/placeData';
@@ -45,6 +45,7 @@ export async function findTrips(
   context: ServiceContext,
   { signal, onProgress }: TaskOptions<FindTripsProgress> = {},
 ): Promise<void> {
+  const { database } = context;
   const { photoLibrary } = context.device;
   if (isScanBlocked(await photoLibrary.getPermission())) {
     throw new UserError('photo_access_required', 'Wayprint needs your photos and their locations.');
@@ -54,6 +55,11 @@ export async function findTrips(
     startTime: 0,
     endTime: Date.now() + millisecondsInDay,
   });
+  const searchedUntil = Math.min(references.at(-1)?.takenAt ?? 0, Date.now());
+  // Even a cancelled first search enables `findRecentTrips`, for photos taken after it.
+  if ((await getDeviceState(database)).searchedUntil === null) {
+    await updateDeviceState(database, { searchedUntil });
+  }
   const sightingsByWindow: Sighting[][] = [];
   const progress = { scannedCount: 0, totalCount: references.length, resultRevision: 0 };
 
@@ -66,7 +72,7 @@ export async function findTrips(
     const sinceDate = isPartial ? suggestions.at(0)?.startDate : EARLIEST_DATE;
     if (sinceDate !== undefined) {
       const trips = suggestions.map(suggestion => toSuggestedTrip(suggestion, references));
-      await replaceSuggestions(context.database, trips, sinceDate);
+      await replaceSuggestions(database, trips, sinceDate);
       progress.resultRevision++;
     }
   }
@@ -88,6 +94,7 @@ export async function findTrips(
     await checkpoint();
   }
   await storeSuggestions({ isPartial: false });
+  await updateDeviceState(database, { searchedUntil });
 }
 
 /** Scans again if the traveller has searched the library before and has taken photos since. */
@@ -96,12 +103,12 @@ export async function findRecentTrips(
   signal?: AbortSignal,
 ): Promise<void> {
   const { photoLibrary } = context.device;
-  const latestScannedTime = await getLatestScannedTime(context.database);
-  if (latestScannedTime === undefined || isScanBlocked(await photoLibrary.getPermission())) {
+  const { searchedUntil } = await getDeviceState(context.database);
+  if (searchedUntil === null || isScanBlocked(await photoLibrary.getPermission())) {
     return;
   }
   const newAssets = await photoLibrary.listAssets({
-    startTime: latestScannedTime + 1,
+    startTime: searchedUntil + 1,
     endTime: Date.now(),
   });
   if (newAssets.length > 0) {

@@ -1,6 +1,8 @@
 import { gpx } from '@tmcw/togeojson';
 import { DOMParser } from '@xmldom/xmldom';
+import { existsSync } from 'node:fs';
 
+import { createTestPage, createTestSource } from '../../../../dev/testing/printFixtures';
 import {
   createTestContext,
   createTestTrip,
@@ -8,6 +10,7 @@ import {
 } from '../../../../dev/testing/testContext';
 import { getVisiblePhotos } from '../../database/photos';
 import { setPhotosHidden } from '../photos/editPhotos';
+import { exportBook } from '../print/exportBook';
 import { shareRoute } from './shareRoute';
 
 async function exportAndParse(context: TestContext, tripId: string) {
@@ -67,4 +70,19 @@ it.each([
   const { track } = await exportAndParse(context, await createTestTrip(context, { title }));
 
   expect(track.properties?.name).toBe(expectedName);
+});
+
+it('keeps an exported PDF, which another app can still be reading', async () => {
+  const context = await createTestContext();
+  const request = {
+    source: createTestSource([]),
+    pages: [createTestPage('map', [])],
+    distanceUnit: 'km' as const,
+    isForPrintShop: false,
+  };
+  const { path } = await exportBook(context.device, request);
+
+  await shareRoute(context, await createTestTrip(context));
+
+  expect(existsSync(path)).toBe(true);
 });

@@ -1,6 +1,7 @@
 import { buildGpx } from '../../domain/trips/gpx';
 import type { ServiceContext } from '../context';
-import { createExportFile, throwStorageError } from '../print/exportFile';
+import { throwStorageError } from '../errors';
+import { createExportFile } from '../exports/exportFile';
 import { getTripDetail } from './getTripDetail';
 
 export async function shareRoute(
@@ -8,7 +9,8 @@ export async function shareRoute(
   tripId: string,
 ): Promise<void> {
   const { trip, stops } = await getTripDetail(database, tripId);
-  await createExportFile(device.fileSystem, { title: trip.title, extension: 'gpx' }, async path => {
+  const file = { kind: 'route', title: trip.title, extension: 'gpx' } as const;
+  await createExportFile(device.fileSystem, file, async path => {
     await device.fileSystem.writeText(path, buildGpx(trip.title, stops)).catch(throwStorageError);
     await device.shareSheet.shareFiles({ paths: [path], mimeType: 'application/gpx+xml' });
   });

@@ -2,21 +2,11 @@ import { Mutex } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 
 import type { FileSystem } from '../../platform/fileSystem';
-import { UserError } from '../errors';
+import { StorageError } from '../errors';
 import { runExclusively } from '../runExclusively';
 
-export class StorageError extends UserError {
-  constructor() {
-    super(
-      'storage_failed',
-      'The show needs room for its slides. Free up some space and try again.',
-    );
-  }
-}
-
-/** The file system reports a full disk with a different error on each platform. */
-function throwStorageError(): never {
-  throw new StorageError();
+function throwShowStorageError(): never {
+  throw new StorageError('The show needs room for its slides. Free up some space and try again.');
 }
 
 export function getShowsPath(fileSystem: FileSystem): string {
@@ -42,7 +32,7 @@ export class ShowDirectory {
   }
 
   createDirectory(): Promise<void> {
-    return this.fileSystem.createDirectory(this.publicPath).catch(throwStorageError);
+    return this.fileSystem.createDirectory(this.publicPath).catch(throwShowStorageError);
   }
 
   removeDirectory(): Promise<void> {
@@ -64,7 +54,7 @@ export class ShowDirectory {
     } catch {
       // Frees room for the state file, which tells viewers where a shortened show ends.
       await this.fileSystem.removePath(path);
-      throwStorageError();
+      throwShowStorageError();
     }
     await this.publishStagedFile(fileName);
   }
@@ -72,7 +62,7 @@ export class ShowDirectory {
   publishStagedFile(fileName: string): Promise<void> {
     return runExclusively(this.mutex, () =>
       this.fileSystem.moveFile(this.getStagingPath(fileName), `${this.publicPath}/${fileName}`),
-    ).catch(throwStorageError);
+    ).catch(throwShowStorageError);
   }
 
   removeFile(fileName: string): Promise<void> {

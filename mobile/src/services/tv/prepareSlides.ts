@@ -3,9 +3,8 @@ import { delay } from 'es-toolkit';
 import { MIN_SECONDS_PER_SLIDE } from '../../domain/tv/limits';
 import type { ShowPlan } from '../../domain/tv/planShow';
 import type { ShowContents } from '../../domain/tv/showContents';
-import { UserError } from '../errors';
+import { StorageError, UserError } from '../errors';
 import type { MediaPublisher } from './MediaPublisher';
-import { StorageError } from './ShowDirectory';
 
 /** How many slides are ready beyond the furthest one that any viewer can have reached. */
 export const LOOKAHEAD_SLIDE_COUNT = 100;
