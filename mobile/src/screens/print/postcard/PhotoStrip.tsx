@@ -28,7 +28,9 @@ export function PhotoStrip({ photos, selectedPhotoId, onSelect }: PhotoStripProp
         horizontal
         data={photos}
         keyExtractor={photo => photo.id}
-        initialScrollIndex={Math.max(0, initialIndex - LEADING_PHOTO_COUNT)}
+        initialScrollIndex={
+          initialIndex > LEADING_PHOTO_COUNT ? initialIndex - LEADING_PHOTO_COUNT : undefined
+        }
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}

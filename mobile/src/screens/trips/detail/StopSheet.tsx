@@ -1,7 +1,7 @@
 import BottomSheet, { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -12,6 +12,7 @@ import type { RouteStop, TripDetail } from '../../../domain/trips/tripSummary';
 import { spacing } from '../../../theme';
 import { SheetBackground, SheetHandle, SNAP_INDEX } from './SheetChrome';
 import { StopRow } from './StopRow';
+import { useSheetScrollHandlers } from './useSheetScrollHandlers';
 
 const COLLAPSED_HEIGHT = 90;
 
@@ -37,24 +38,28 @@ export function StopSheet({
   const maxHeight = useWindowDimensions().height - topInset;
   const sheetRef = useRef<BottomSheet>(null);
   const listRef = useRef<FlashListRef<StopListItem<RouteStop>>>(null);
-  const SheetScrollView = useBottomSheetScrollableCreator();
+  const SheetScrollView = useBottomSheetScrollableCreator({
+    scrollEventsHandlersHook: useSheetScrollHandlers,
+  });
   const items = useMemo(() => getStopListItems(stops, trip.startDate), [stops, trip.startDate]);
   const snapPoints = useMemo(
     () => [COLLAPSED_HEIGHT + bottomClearance, restingHeight, '100%'],
     [bottomClearance, restingHeight],
   );
-  const selectedIndex = stops.findIndex(stop => stop.id === selectedStopId);
+  const revealStop = useCallback((index: number) => {
+    sheetRef.current?.snapToIndex(SNAP_INDEX.resting);
+    void listRef.current?.scrollToIndex({ index, animated: true });
+  }, []);
 
+  const selectedIndex = stops.findIndex(stop => stop.id === selectedStopId);
   useEffect(() => {
     if (selectedIndex >= 0) {
-      sheetRef.current?.snapToIndex(SNAP_INDEX.resting);
-      void listRef.current?.scrollToIndex({
-        index: selectedIndex,
-        viewPosition: 0.2,
-        animated: true,
-      });
+      revealStop(selectedIndex);
     }
-  }, [selectedIndex]);
+  }, [selectedIndex, revealStop]);
+
+  // At rest, the end of the list is below the screen. This lets a selected last stop scroll into view.
+  const paddingBottom = bottomClearance + (selectedIndex >= 0 ? maxHeight - restingHeight : 0);
 
   return (
     <BottomSheet
@@ -77,7 +82,7 @@ export function StopSheet({
           keyExtractor={item => item.stop.id}
           renderScrollComponent={SheetScrollView}
           maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingBottom: bottomClearance }}
+          contentContainerStyle={{ paddingBottom }}
           ListHeaderComponent={header}
           ListEmptyComponent={
             <View style={styles.empty}>
@@ -89,7 +94,7 @@ export function StopSheet({
               />
             </View>
           }
-          renderItem={({ item: { stop, heading } }) => (
+          renderItem={({ item: { stop, heading }, index }) => (
             <>
               {heading !== null && (
                 <AppText role="heading" variant="mono" color="accentText" style={styles.dayHeading}>
@@ -98,8 +103,10 @@ export function StopSheet({
               )}
               <StopRow
                 stop={stop}
-                isSelected={stop.id === selectedStopId}
-                onPress={() => onSelectStop(stop.id)}
+                isSelected={index === selectedIndex}
+                onPress={() =>
+                  index === selectedIndex ? revealStop(index) : onSelectStop(stop.id)
+                }
               />
             </>
           )}

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { IconTile } from '../../../components/IconTile';
 import { Touchable } from '../../../components/Touchable';
+import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
 import { useRootNavigation } from '../../../navigation/routes';
 import { spacing } from '../../../theme';
 
@@ -22,13 +23,14 @@ const ACTIONS = [
 
 export function TripActions({ tripId }: { tripId: string }): ReactElement {
   const navigation = useRootNavigation();
+  const isCompactWidth = useIsCompactWidth();
   return (
     <View style={styles.row}>
       {ACTIONS.map(({ screen, label, icon, tone }) => (
         <Touchable
           key={screen}
           onPress={() => navigation.navigate(screen, { tripId })}
-          style={styles.action}>
+          style={[styles.action, isCompactWidth ? styles.fittedColumn : styles.equalColumn]}>
           <IconTile icon={icon} tone={tone} size={50} />
           <AppText variant="smallLabel" align="center" maxFontSizeMultiplier={1.2}>
             {label}
@@ -41,6 +43,8 @@ export function TripActions({ tripId }: { tripId: string }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginHorizontal: -spacing.sm, paddingTop: spacing.xs },
-  // A longer label gets a wider column, so that none wraps on a narrow phone.
-  action: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 6 },
+  action: { alignItems: 'center', gap: 6 },
+  equalColumn: { flex: 1 },
+  // A longer label gets a wider column, so that none wraps.
+  fittedColumn: { flexGrow: 1, flexShrink: 1 },
 });

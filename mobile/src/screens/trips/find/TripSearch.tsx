@@ -97,6 +97,13 @@ export function TripSearch({ header }: { header: ReactNode }): ReactElement {
             <SearchStatus search={search} tripCount={suggestions.length} />
           </View>
         }
+        ListEmptyComponent={
+          <EmptyState
+            icon={Search}
+            title="Your trips will appear here"
+            message="We look for days spent well away from home."
+          />
+        }
         renderItem={({ item }) => (
           <SuggestionRow
             suggestion={item}

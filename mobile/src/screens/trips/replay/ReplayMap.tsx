@@ -63,7 +63,8 @@ export function ReplayMap(props: ReplayMapProps): ReactElement {
   }, [stops, stopIndex, legProgress, legLayers]);
 
   const lastStop = reachedStops[reachedCount - 1];
-  const markers = groupMarkers(reachedStops.slice(-MAX_MARKER_COUNT), {
+  // Of two markers that overlap, the later stop keeps its own.
+  const markers = groupMarkers(reachedStops.slice(-MAX_MARKER_COUNT).reverse(), {
     zoom: viewport.zoom,
     minDistance: MIN_MARKER_DISTANCE,
     pinnedItem: lastStop,
