@@ -1,9 +1,10 @@
 import gc
+import logging
 import os
 import resource
 from typing import Any
 
-# Nothing from `wayprint` is imported here: gevent must patch the standard library first.
+# `wayprint` is imported only inside a hook: gevent must patch the standard library first.
 RESERVED_HTTP_CONNECTIONS = 1_000
 RESERVED_FILE_DESCRIPTORS = 256
 
@@ -32,9 +33,12 @@ def on_starting(server: Any) -> None:
 
 
 def post_worker_init(worker: Any) -> None:
-    # Without this, a query blocks every greenlet of the worker.
     from psycogreen.gevent import patch_psycopg
 
+    from wayprint.log_redaction import redact_logger
+
+    redact_logger(logging.getLogger("gunicorn.error"))
+    # Without this, a query blocks every greenlet of the worker.
     patch_psycopg()
     # A sync page allocates enough to trigger full collections, which need not scan the modules.
     gc.freeze()

@@ -70,3 +70,15 @@ def run_gunicorn(directory, worker_count=1, **variables):
     with run_process(arguments, server.log_path, cwd=BACKEND_DIRECTORY, env=environment):
         wait_until(lambda: len(server.get_worker_pids()) == worker_count)
         yield server
+
+
+@contextmanager
+def run_celery_worker(directory, **variables):
+    """Yield the path of the worker's log."""
+    log_path = directory / "celery.log"
+    command = "celery --app wayprint.jobs.worker worker --pool solo --loglevel info"
+    arguments = [sys.executable, "-m", *command.split()]
+    environment = os.environ | {"SECRET_KEY": SECRET_KEY} | variables
+    with run_process(arguments, log_path, cwd=BACKEND_DIRECTORY, env=environment):
+        wait_until(lambda: " ready." in log_path.read_text())
+        yield log_path

@@ -1,3 +1,4 @@
+import logging
 from uuid import UUID
 
 from flask import Flask, request
@@ -51,6 +52,9 @@ def disconnect_sockets(socket_ids: list[str]) -> None:
 
 
 def init_sockets(app: Flask, settings: Settings) -> None:
+    # A child of the app's logger is redacted. Below ERROR, the libraries log whole packets.
+    library_logger = app.logger.getChild("socketio")
+    library_logger.setLevel(logging.ERROR)
     # Without long polling, a client needs no sticky session to one worker.
     socketio.init_app(  # type: ignore[call-arg]  # The type stubs lack `transports`.
         app,
@@ -58,6 +62,8 @@ def init_sockets(app: Flask, settings: Settings) -> None:
         transports=["websocket"],
         message_queue=settings.redis_url,
         max_http_buffer_size=MAX_CLIENT_MESSAGE_BYTES,
+        logger=library_logger,
+        engineio_logger=library_logger,
     )
     app.wsgi_app = SocketCapacityMiddleware(  # type: ignore[method-assign]
         app.wsgi_app, settings.max_sockets_per_worker
