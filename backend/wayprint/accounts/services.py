@@ -40,7 +40,8 @@ def verify_credentials(username: str, password: str) -> Account:
     is_valid = verify_password(password, account.password_hash if account else None)
     if account is None or not is_valid:
         raise ApiError(401, ErrorCode.INVALID_CREDENTIALS, "Wrong username or password")
-    return account
+    # Another device can delete the account while the password is verified.
+    return lock_account(account.id)
 
 
 def lock_account(account_id: UUID) -> Account:
