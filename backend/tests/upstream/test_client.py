@@ -74,6 +74,11 @@ def test_retry_after_can_be_a_date():
     assert round(parse_retry_delay(header) / timedelta(hours=1)) == 2
 
 
+@pytest.mark.parametrize("header", ["9" * 30, "Tue, 01 Jan 2999 00:00:00 GMT"])
+def test_retry_delay_is_at_most_one_day(header):
+    assert parse_retry_delay(header) == timedelta(days=1)
+
+
 def test_first_request_has_no_delay():
     assert reserve_request("key", timedelta(seconds=1)) == timedelta()
 

@@ -17,7 +17,7 @@ from wayprint.upstream.throttle import MAX_QUEUE_DELAY, reserve_request, suspend
 
 MAX_CONCURRENT_REQUESTS = 3
 DEFAULT_RETRY_DELAY = timedelta(minutes=1)
-MAX_RETRY_DELAY_SECONDS = 24 * 60 * 60
+MAX_RETRY_DELAY = timedelta(days=1)
 
 Reply = TypeVar("Reply", bound=BaseModel)
 Parameters = Mapping[str, str | float]
@@ -36,9 +36,9 @@ class UpstreamError(Exception):
 
 def parse_retry_delay(header: str) -> timedelta:
     if header.isdecimal():
-        return timedelta(seconds=min(int(header), MAX_RETRY_DELAY_SECONDS))
+        return timedelta(seconds=min(int(header), MAX_RETRY_DELAY.total_seconds()))
     retry_at = parse_date(header)
-    return retry_at - datetime.now(UTC) if retry_at else DEFAULT_RETRY_DELAY
+    return min(retry_at - datetime.now(UTC), MAX_RETRY_DELAY) if retry_at else DEFAULT_RETRY_DELAY
 
 
 @contextmanager
