@@ -151,17 +151,20 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_sync_records_trip_id"),
+        op.f("ix_sync_records_account_id_trip_id"),
         "sync_records",
-        ["trip_id"],
+        ["account_id", "trip_id"],
         unique=False,
         postgresql_where="trip_id IS NOT NULL",
     )
+    # With statistics on this column, the planner takes an account that is newer than they are to
+    # be empty, and scans all of it to find one record. Without them, it assumes a large account.
+    op.execute("ALTER TABLE sync_records ALTER account_id SET STATISTICS 0")
 
 
 def downgrade() -> None:
     op.drop_index(
-        op.f("ix_sync_records_trip_id"),
+        op.f("ix_sync_records_account_id_trip_id"),
         table_name="sync_records",
         postgresql_where="trip_id IS NOT NULL",
     )

@@ -60,9 +60,9 @@ def stream_records(account_id: UUID) -> Iterator[str]:
         # A slow download must not occupy a database connection.
         release_connection()
         if page.records:
-            yield separator + ",".join(record.json for record in page.records)
-            cursor, separator = page.records[-1].sequence, ","
-        has_more = page.has_more
+            yield separator + page.join_records()
+            separator = ","
+        cursor, has_more = page.cursor, page.has_more
 
 
 def stream_account_export(account: Account) -> Iterator[str]:

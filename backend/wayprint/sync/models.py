@@ -18,7 +18,7 @@ class StoredRecord(Base):
     __tablename__ = "sync_records"
     __table_args__ = (
         Index(None, "account_id", "sequence"),
-        Index(None, "trip_id", postgresql_where="trip_id IS NOT NULL"),
+        Index(None, "account_id", "trip_id", postgresql_where="trip_id IS NOT NULL"),
     )
 
     account_id: Mapped[UUID] = mapped_column(
@@ -29,7 +29,7 @@ class StoredRecord(Base):
     sequence: Mapped[int] = mapped_column(BigInteger)
     updated_at: Mapped[datetime]
     device_id: Mapped[str] = mapped_column(ByteOrderedText)
-    # The trip whose deletion deletes this record. An award has none: another trip may earn it.
+    # The trip whose deletion deletes this record.
     trip_id: Mapped[str | None] = mapped_column(ByteOrderedText)
     # JSON rather than JSONB: a pull returns the stored text without converting it.
     data: Mapped[dict[str, Any] | None] = mapped_column(JSON(none_as_null=True))

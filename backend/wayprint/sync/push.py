@@ -9,17 +9,21 @@ from wayprint.config import get_settings
 from wayprint.database import db
 from wayprint.errors import ApiError, ErrorCode
 from wayprint.schemas import format_instant
-from wayprint.sync.records import RecordKey, SyncRecord
+from wayprint.sync.records import RecordKey, SyncRecord, get_parent_trip_id
 
-# One JSON parameter costs far less to send and parse than a VALUES list of 1,000 rows.
+# One JSON array per column costs less to send and parse than a VALUES list or an array of objects.
 UPSERT_RECORDS = text("""
     INSERT INTO sync_records AS stored
         (account_id, id, kind, sequence, updated_at, device_id, trip_id, data)
-    SELECT :account_id, id, kind, :last_sequence + ordinality, least("updatedAt", :now),
-        :device_id, CASE WHEN kind <> 'award' THEN data ->> 'tripId' END, data
+    SELECT :account_id, id, kind, :last_sequence + ordinality, least(updated_at::timestamptz, :now),
+        :device_id, trip_id, CASE WHEN json_typeof(data) <> 'null' THEN data END
     FROM ROWS FROM (
-        json_to_recordset(:records) AS (id text, kind text, "updatedAt" timestamptz, data json)
-    ) WITH ORDINALITY
+        json_array_elements_text(:ids),
+        json_array_elements_text(:kinds),
+        json_array_elements_text(:timestamps),
+        json_array_elements_text(:trip_ids),
+        json_array_elements(:data)
+    ) WITH ORDINALITY AS pushed (id, kind, updated_at, trip_id, data, ordinality)
     ON CONFLICT (account_id, id, kind) DO UPDATE
     SET sequence = excluded.sequence, updated_at = excluded.updated_at,
         device_id = excluded.device_id, trip_id = excluded.trip_id, data = excluded.data
@@ -40,7 +44,7 @@ UPSERT_RECORDS = text("""
 @dataclass(frozen=True)
 class PushResult:
     sequences: range
-    """The sequence numbers that were given to the pushed records."""
+    """The sequence numbers that were given to the pushed records; empty if none was stored."""
     overridden_keys: set[RecordKey]
     """The pushed records that lost to the stored version or whose timestamp was clamped."""
 
@@ -51,6 +55,28 @@ def add_to_record_count(account: Account, inserted_count: int) -> None:
         message = f"An account holds at most {max_count:,} records"
         raise ApiError(409, ErrorCode.RECORD_LIMIT_EXCEEDED, message)
     account.record_count += inserted_count
+
+
+def serialize_columns(records: list[SyncRecord]) -> dict[str, str]:
+    columns = {
+        "ids": [record.id for record in records],
+        "kinds": [record.kind for record in records],
+        "timestamps": [record.updated_at for record in records],
+        "trip_ids": [get_parent_trip_id(record) for record in records],
+        "data": [record.data for record in records],
+    }
+    return {name: to_json(values).decode() for name, values in columns.items()}
+
+
+def find_overridden_keys(
+    records: list[SyncRecord], written_keys: set[RecordKey], now: datetime
+) -> set[RecordKey]:
+    now_text = format_instant(now)
+    return {
+        (record.kind, record.id)
+        for record in records
+        if (record.kind, record.id) not in written_keys or record.updated_at > now_text
+    }
 
 
 def upsert_records(
@@ -69,21 +95,16 @@ def upsert_records(
         "device_id": device_id,
         "last_sequence": account.last_sequence,
         "now": now,
-        "records": to_json(records).decode(),
+        **serialize_columns(records),
     }
     rows = db.session.execute(UPSERT_RECORDS, parameters).all()
+    written_keys = {(kind, record_id) for kind, record_id, _ in rows}
     add_to_record_count(account, sum(is_inserted for _, _, is_inserted in rows))
 
     first_sequence = account.last_sequence + 1
-    if rows:
+    if written_keys:
         account.last_sequence += len(records)
-    written_keys = {(kind, record_id) for kind, record_id, _ in rows}
-    now_text = format_instant(now)
     return PushResult(
         sequences=range(first_sequence, account.last_sequence + 1),
-        overridden_keys={
-            (record.kind, record.id)
-            for record in records
-            if (record.kind, record.id) not in written_keys or record.updated_at > now_text
-        },
+        overridden_keys=find_overridden_keys(records, written_keys, now),
     )

@@ -107,3 +107,10 @@ SyncRecord = TypeAliasType(
         ),
     ],
 )
+
+
+def get_parent_trip_id(record: SyncRecord) -> str | None:
+    """Return the trip whose deletion deletes `record`. An award has none: others may earn it."""
+    if record.deleted or record.kind == "trip" or record.kind == "pin" or record.kind == "award":
+        return None
+    return record.data.trip_id

@@ -4,7 +4,7 @@ from sqlalchemy import text
 
 from wayprint.accounts.models import Account
 from wayprint.database import db
-from wayprint.sync.records import SyncRecord
+from wayprint.sync.records import SyncRecord, get_parent_trip_id
 
 SELECT_DELETED_TRIP_IDS = text("""
     SELECT id FROM sync_records
@@ -26,19 +26,14 @@ DELETE_TRIP_CHILDREN = text("""
 """)
 
 
-def collect_trip_ids(records: list[SyncRecord]) -> set[str]:
-    trip_ids = set()
-    for record in records:
-        if record.kind == "trip":
-            trip_ids.add(record.id)
-        elif record.data is not None and record.kind != "pin" and record.kind != "award":
-            trip_ids.add(record.data.trip_id)
-    return trip_ids
+def collect_trip_ids(records: list[SyncRecord]) -> list[str]:
+    ids = {record.id if record.kind == "trip" else get_parent_trip_id(record) for record in records}
+    return [trip_id for trip_id in ids if trip_id]
 
 
 def find_deleted_trip_ids(account: Account, records: list[SyncRecord]) -> list[str]:
     """Return the trips that `records` delete, and the deleted trips that they refer to."""
-    trip_ids = list(collect_trip_ids(records))
+    trip_ids = collect_trip_ids(records)
     if not trip_ids:
         return []
     stored_ids = db.session.scalars(
