@@ -4,7 +4,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from wayprint.accounts.routes import blueprint as accounts_blueprint
 from wayprint.config import Settings, load_settings
 from wayprint.database import init_database
-from wayprint.errors import init_error_handlers
+from wayprint.error_handlers import init_error_handlers
 from wayprint.feedback.mail import init_mail
 from wayprint.feedback.routes import blueprint as feedback_blueprint
 from wayprint.health.routes import blueprint as health_blueprint

@@ -8,7 +8,8 @@ from wayprint.accounts.authentication import (
     find_current_account,
 )
 from wayprint.config import get_settings
-from wayprint.errors import ApiError, ErrorCode, ErrorResult, format_error
+from wayprint.error_handlers import ErrorResult, format_error
+from wayprint.errors import ApiError, ErrorCode
 from wayprint.feedback.diagnostics import MAX_DIAGNOSTICS_BYTES, read_diagnostics
 from wayprint.feedback.schemas import FeedbackRequest, FeedbackResponse
 from wayprint.feedback.services import store_feedback
