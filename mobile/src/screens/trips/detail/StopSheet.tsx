@@ -7,9 +7,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { useBottomClearance } from '../../../components/Screen';
-import { getStopListItems, type StopListItem } from '../../../domain/trips/groupStopsByDay';
+import { getStopListItems } from '../../../domain/trips/groupStopsByDay';
 import type { RouteStop, TripDetail } from '../../../domain/trips/tripSummary';
 import { spacing } from '../../../theme';
+import { collapseRepeatedStops, type StopListRow } from './collapseRepeatedStops';
 import { SheetBackground, SheetHandle, SNAP_INDEX } from './SheetChrome';
 import { StopRow } from './StopRow';
 import { useSheetScrollHandlers } from './useSheetScrollHandlers';
@@ -37,26 +38,32 @@ export function StopSheet({
   // The sheet has no height until its first layout, and an unbounded list mounts every row.
   const maxHeight = useWindowDimensions().height - topInset;
   const sheetRef = useRef<BottomSheet>(null);
-  const listRef = useRef<FlashListRef<StopListItem<RouteStop>>>(null);
+  const listRef = useRef<FlashListRef<StopListRow<RouteStop>>>(null);
   const SheetScrollView = useBottomSheetScrollableCreator({
     scrollEventsHandlersHook: useSheetScrollHandlers,
   });
   const items = useMemo(() => getStopListItems(stops, trip.startDate), [stops, trip.startDate]);
+  const rows = useMemo(() => collapseRepeatedStops(items, selectedStopId), [items, selectedStopId]);
   const snapPoints = useMemo(
     () => [COLLAPSED_HEIGHT + bottomClearance, restingHeight, '100%'],
     [bottomClearance, restingHeight],
   );
-  const revealStop = useCallback((index: number) => {
+  const revealRow = useCallback(async (index: number) => {
     sheetRef.current?.snapToIndex(SNAP_INDEX.resting);
-    void listRef.current?.scrollToIndex({ index, animated: true });
+    await listRef.current?.scrollToIndex({ index });
+    // `scrollToIndex` measures the rows, but never scrolls into the bottom padding.
+    const rowLayout = listRef.current?.getLayout(index);
+    if (rowLayout) {
+      listRef.current?.scrollToOffset({ offset: rowLayout.y, skipFirstItemOffset: false });
+    }
   }, []);
 
-  const selectedIndex = stops.findIndex(stop => stop.id === selectedStopId);
+  const selectedIndex = rows.findIndex(row => row.stops[0].id === selectedStopId);
   useEffect(() => {
     if (selectedIndex >= 0) {
-      revealStop(selectedIndex);
+      void revealRow(selectedIndex);
     }
-  }, [selectedIndex, revealStop]);
+  }, [selectedIndex, revealRow]);
 
   // At rest, the end of the list is below the screen. This lets a selected last stop scroll into view.
   const paddingBottom = bottomClearance + (selectedIndex >= 0 ? maxHeight - restingHeight : 0);
@@ -78,8 +85,8 @@ export function StopSheet({
       <View style={[styles.list, { maxHeight }]}>
         <FlashList
           ref={listRef}
-          data={items}
-          keyExtractor={item => item.stop.id}
+          data={rows}
+          keyExtractor={row => row.stops[0].id}
           renderScrollComponent={SheetScrollView}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingBottom }}
@@ -94,18 +101,18 @@ export function StopSheet({
               />
             </View>
           }
-          renderItem={({ item: { stop, heading }, index }) => (
+          renderItem={({ item: row, index }) => (
             <>
-              {heading !== null && (
+              {row.heading !== null && (
                 <AppText role="heading" variant="mono" color="accentText" style={styles.dayHeading}>
-                  {heading}
+                  {row.heading}
                 </AppText>
               )}
               <StopRow
-                stop={stop}
+                stops={row.stops}
                 isSelected={index === selectedIndex}
                 onPress={() =>
-                  index === selectedIndex ? revealStop(index) : onSelectStop(stop.id)
+                  index === selectedIndex ? revealRow(index) : onSelectStop(row.stops[0].id)
                 }
               />
             </>
