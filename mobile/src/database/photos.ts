@@ -1,7 +1,8 @@
-import { sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { StoredLink } from '../domain/library/matchAssets';
-import type { TimeRange } from '../domain/time';
+import type { Checkpoint } from '../domain/mapInBatches';
+import type { TimeRange, Timestamp } from '../domain/time';
 import type { PhotoLink } from '../domain/trips/photoLinks';
 import type { Photo } from '../domain/trips/tripSummary';
 import { splitIntoBatches } from './batches';
@@ -13,35 +14,53 @@ export const ALL_TIME: TimeRange = {
   endTime: Number.MAX_SAFE_INTEGER,
 };
 
-function getPhotos(
-  database: Database,
-  view: 'photosInDates' | 'visiblePhotos',
-  tripId: string,
-  { startTime, endTime }: TimeRange,
-): Promise<Photo[]> {
-  return database
-    .selectFrom(view)
-    .selectAll()
-    .where('tripId', '=', tripId)
-    .where('takenAt', '>=', startTime)
-    .where('takenAt', '<=', endTime)
-    .orderBy('takenAt')
-    .orderBy('id')
-    .execute();
+const PHOTOS_PER_PAGE = 500;
+
+type PageKey = Pick<Photo, 'takenAt' | 'id'>;
+
+/**
+ * Reads the rows of `query` from `startTime` on, in time order. Converting the rows of a long trip
+ * at once would block the UI, so it awaits `checkpoint` between pages.
+ */
+async function readInPages<Tables, Table extends keyof Tables, Row extends PageKey>(
+  query: SelectQueryBuilder<Tables, Table, Row>,
+  startTime: Timestamp,
+  checkpoint?: Checkpoint,
+): Promise<Row[]> {
+  const rows: Row[] = [];
+  let page: Row[];
+  do {
+    await checkpoint?.();
+    const { takenAt, id } = rows.at(-1) ?? { takenAt: startTime, id: '' };
+    page = await query
+      .where(sql<boolean>`(takenAt, id) > (${takenAt}, ${id})`)
+      .orderBy(sql`takenAt, id`)
+      .limit(PHOTOS_PER_PAGE)
+      .execute();
+    rows.push(...page);
+  } while (page.length === PHOTOS_PER_PAGE);
+  return rows;
 }
 
 /** In time order, with hidden and missing photos. */
 export function getPhotosInDates(
   database: Database,
   tripId: string,
-  range: TimeRange = ALL_TIME,
+  { startTime, endTime }: TimeRange = ALL_TIME,
+  checkpoint?: Checkpoint,
 ): Promise<Photo[]> {
-  return getPhotos(database, 'photosInDates', tripId, range);
+  const photos = database.selectFrom('photosInDates').selectAll().where('tripId', '=', tripId);
+  return readInPages(photos.where('takenAt', '<=', endTime), startTime, checkpoint);
 }
 
 /** In time order: the photos of the blog, the book, the TV show and shares. */
-export function getVisiblePhotos(database: Database, tripId: string): Promise<Photo[]> {
-  return getPhotos(database, 'visiblePhotos', tripId, ALL_TIME);
+export function getVisiblePhotos(
+  database: Database,
+  tripId: string,
+  checkpoint?: Checkpoint,
+): Promise<Photo[]> {
+  const photos = database.selectFrom('visiblePhotos').selectAll().where('tripId', '=', tripId);
+  return readInPages(photos, ALL_TIME.startTime, checkpoint);
 }
 
 /** The visible photos that have no asset on this phone. */
@@ -69,21 +88,29 @@ export async function findCaptureRange(
 }
 
 /** Every link of the trip in time order, also those outside its dates. */
-export function getStoredLinks(database: Database, tripId: string): Promise<StoredLink[]> {
-  return database
+export function getStoredLinks(
+  database: Database,
+  tripId: string,
+  checkpoint?: Checkpoint,
+): Promise<StoredLink[]> {
+  const links = database
     .selectFrom('tripPhotos')
     .leftJoin('localAssets', 'localAssets.photoId', 'tripPhotos.id')
     .select(['id', 'tripPhotos.assetId', 'takenAt', 'lat', 'lon', 'uri', 'isMissing'])
     .select('localAssets.assetId as localAssetId')
     .where('tripId', '=', tripId)
-    .orderBy('takenAt')
-    .$narrowType<{ isMissing: boolean }>()
-    .execute();
+    .$narrowType<{ isMissing: boolean }>();
+  return readInPages(links, ALL_TIME.startTime, checkpoint);
 }
 
-export async function saveLocalAssets(database: Database, rows: LocalAssetRow[]): Promise<void> {
+export async function saveLocalAssets(
+  database: Database,
+  rows: LocalAssetRow[],
+  checkpoint?: Checkpoint,
+): Promise<void> {
   for (const batch of splitIntoBatches(rows)) {
     await database.replaceInto('localAssets').values(batch).execute();
+    await checkpoint?.();
   }
 }
 

@@ -1,6 +1,7 @@
 import { groupBy } from 'es-toolkit';
 
 import type { EditableStop } from '../domain/edit/editableStop';
+import type { Checkpoint } from '../domain/mapInBatches';
 import type { Stop } from '../domain/records';
 import type { TimeRange } from '../domain/time';
 import type { RouteStop, StopWithPhotos } from '../domain/trips/tripSummary';
@@ -57,9 +58,10 @@ export async function getStopsWithPhotos(
   database: Database,
   tripId: string,
   range: TimeRange,
+  checkpoint?: Checkpoint,
 ): Promise<StopWithPhotos[]> {
   const stopsRange = await widenToStops(database, tripId, range);
-  const photos = await getPhotosInDates(database, tripId, stopsRange);
+  const photos = await getPhotosInDates(database, tripId, stopsRange, checkpoint);
   const photosByStopId = groupBy(photos, photo => photo.stopId);
   const stops = await getStops(database, tripId, stopsRange);
   return stops.map(stop => ({ ...stop, photos: photosByStopId[stop.id] ?? [] }));

@@ -1,14 +1,16 @@
+import { delay } from 'es-toolkit';
+
+import type { Checkpoint } from '../domain/mapInBatches';
 import { CancelledError } from './errors';
 
-const MAX_BLOCKING_TIME_MS = 30;
+/** A step that begins just before a yield is due then has 35 ms left of the 50 ms budget. */
+const YIELD_INTERVAL_MS = 15;
 
 /** What a caller passes to a long task. */
 export interface TaskOptions<Progress> {
   signal?: AbortSignal;
   onProgress?: (progress: Progress) => void;
 }
-
-export type Checkpoint = () => Promise<void>;
 
 /**
  * A long task awaits the returned function between steps. It yields to the UI when the task has
@@ -17,8 +19,8 @@ export type Checkpoint = () => Promise<void>;
 export function createCheckpoint(signal?: AbortSignal): Checkpoint {
   let lastYieldTime = Date.now();
   return async () => {
-    if (Date.now() - lastYieldTime >= MAX_BLOCKING_TIME_MS) {
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+    if (Date.now() - lastYieldTime >= YIELD_INTERVAL_MS) {
+      await delay(0);
       lastYieldTime = Date.now();
     }
     if (signal?.aborted) {

@@ -1,8 +1,11 @@
+import { freeze } from '@reduxjs/toolkit';
+
 import { getVisiblePhotos } from '../database/photos';
 import { getTripSummaries } from '../database/trips';
 import type { DateRange } from '../domain/time';
 import type { RouteDraft } from '../domain/trips/routeDraft';
 import type { Photo, TripDetail, TripSummary } from '../domain/trips/tripSummary';
+import { createCheckpoint } from '../services/scheduling';
 import { createTrip, type NewTrip } from '../services/trips/createTrip';
 import { deleteTrip } from '../services/trips/deleteTrip';
 import { getTripDetail } from '../services/trips/getTripDetail';
@@ -31,7 +34,11 @@ export const {
       providesTags: ['Trips'],
     }),
     getTripPhotos: build.query<Photo[], string>({
-      query: tripId => context => getVisiblePhotos(context.database, tripId),
+      query: tripId => (context, signal) =>
+        getVisiblePhotos(context.database, tripId, createCheckpoint(signal)),
+      // Immer would freeze each photo of an unfrozen array, and RTK Query would compare each one.
+      transformResponse: (photos: Photo[]) => freeze(photos),
+      structuralSharing: false,
       providesTags: [CAPTIONS_TAG],
     }),
     getSuggestedDates: build.query<DateRange, void>({

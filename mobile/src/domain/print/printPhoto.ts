@@ -32,9 +32,17 @@ export function createPrintSource(detail: TripDetail, visiblePhotos: Photo[]): P
     if (!stop || photo.isVideo) {
       return [];
     }
+    const { id, uri, width, height, caption, takenAt, utcOffsetMinutes, stopId } = photo;
     return {
-      ...photo,
-      date: toLocalDate(photo.takenAt, photo.utcOffsetMinutes),
+      id,
+      uri,
+      width,
+      height,
+      caption,
+      takenAt,
+      utcOffsetMinutes,
+      stopId,
+      date: toLocalDate(takenAt, utcOffsetMinutes),
       stopName: stop.name,
       city: stop.isInCity ? stop.city : null,
       countryCode: stop.countryCode,

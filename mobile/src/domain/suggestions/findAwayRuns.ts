@@ -1,9 +1,9 @@
 import { groupBy, mapValues, uniq } from 'es-toolkit';
 
 import { getDistanceMeters } from '../geo/distance';
+import { type Checkpoint, mapInBatches } from '../mapInBatches';
 import type { AreaLookup } from './areas';
 import { type Home, listHomesOnDay } from './inferHomes';
-import { type Checkpoint, mapInBatches } from './mapInBatches';
 import { getMinSpan, getWeek, type Sighting, splitIntoRuns } from './sightings';
 
 /** Between these two distances, a photo neither ends a trip nor begins one. */

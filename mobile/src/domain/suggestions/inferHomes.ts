@@ -1,9 +1,9 @@
 import { medianBy, partition, uniq, uniqBy } from 'es-toolkit';
 
 import type { Coordinates } from '../geo/coordinates';
+import { type Checkpoint, mapInBatches } from '../mapInBatches';
 import type { AreaLookup } from './areas';
 import { assessHome } from './assessHome';
-import { type Checkpoint, mapInBatches } from './mapInBatches';
 import { countPhotos, getWeek, type Sighting, splitIntoRuns } from './sightings';
 
 /** A move must explain 8 weeks with photos, and a stay that ends back at home twice that. */

@@ -1,11 +1,11 @@
 import { asyncNoop } from 'es-toolkit';
 
+import { type Checkpoint, mapInBatches } from '../mapInBatches';
 import type { PlaceData } from '../places/placeData';
 import { createAreaLookup } from './areas';
 import { describeTrips, nameSighting, type TripSuggestion } from './describeTrips';
 import { findAwayRuns } from './findAwayRuns';
 import { type Home, inferHomes, listHomesOnDay } from './inferHomes';
-import { type Checkpoint, mapInBatches } from './mapInBatches';
 import { dropUnreachableSightings, trimStraySightings } from './receivedPhotos';
 import { countPhotoDays, countPhotos, type Sighting } from './sightings';
 

@@ -54,7 +54,8 @@ async function scanUnlinkedAssets(
     return EMPTY_SCAN;
   }
   const listing = await photoLibrary.listAssets(getScanRange(dates));
-  const { unmatchedAssets } = matchById(await getStoredLinks(database, tripId), listing);
+  const links = await getStoredLinks(database, tripId, createCheckpoint(options.signal));
+  const { unmatchedAssets } = matchById(links, listing);
   const selection = unmatchedAssets.filter(isSelected);
   const assets = await readSelectedAssets(photoLibrary, { listing, selection }, options);
   return { listing, assets: assets.filter(isTagged) };
@@ -70,8 +71,9 @@ async function saveNewAssets(
   if (scan.assets.length === 0) {
     return [];
   }
+  const checkpoint = createCheckpoint(signal);
   // The links are matched again, because a pull can add some while the library is read.
-  const links = await getStoredLinks(transaction, tripId);
+  const links = await getStoredLinks(transaction, tripId, checkpoint);
   const { unmatchedLinks, unmatchedAssets } = matchById(links, scan.listing);
   const unmatchedIds = new Set(unmatchedAssets.map(asset => asset.id));
   const candidates = scan.assets.filter(asset => unmatchedIds.has(asset.id));
@@ -81,7 +83,6 @@ async function saveNewAssets(
   const route = { trip, stops: await getStops(transaction, tripId), links };
   const { newPhotos, newStops } = planRescan(route, newAssets, await loadPlaceData());
   const linkPhoto = createPhotoLinker(tripId, new Set(links.map(link => link.id)));
-  const checkpoint = createCheckpoint(signal);
   await saveScannedRecords(transaction, 'stop', newStops);
   for (const photos of splitIntoBatches(newPhotos)) {
     await savePhotoLinks(transaction, photos.map(linkPhoto));

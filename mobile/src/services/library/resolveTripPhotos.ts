@@ -14,6 +14,7 @@ import type { DateRange, TimeRange } from '../../domain/time';
 import { getCaptureSecond } from '../../domain/trips/recordIds';
 import { getScanRange } from '../../domain/trips/tripDates';
 import type { PhotoPermission } from '../../platform/photoLibrary';
+import { createCheckpoint } from '../scheduling';
 import { changePhotos } from '../trips/refreshTrip';
 import { type LibraryContext, locateAssets } from './locateAssets';
 
@@ -70,7 +71,8 @@ function getUnresolvedRows(
 export async function resolveLinks(context: LibraryContext, trip: Trip): Promise<Resolution> {
   const { database, device } = context;
   const permission = await device.photoLibrary.getPermission();
-  const links = await getStoredLinks(database, trip.id);
+  const checkpoint = createCheckpoint();
+  const links = await getStoredLinks(database, trip.id, checkpoint);
   const listing = canListPhotos(permission)
     ? await device.photoLibrary.listAssets(getListingRange(trip, links))
     : [];
@@ -107,7 +109,7 @@ export async function resolveLinks(context: LibraryContext, trip: Trip): Promise
     await changePhotos(database, { tripId: trip.id, photoIds }, async transaction => {
       // The trip can be deleted while the library is queried.
       if (await findTrip(transaction, trip.id)) {
-        await saveLocalAssets(transaction, rows);
+        await saveLocalAssets(transaction, rows, checkpoint);
       }
     });
   }

@@ -1,9 +1,9 @@
+import type { Checkpoint } from '../../domain/mapInBatches';
 import { getPrintPixelSize } from '../../domain/print/paper';
 import { getPhotoElements, type PhotoElement, type PrintPage } from '../../domain/print/printPage';
 import type { PrintPhoto } from '../../domain/print/printPhoto';
 import type { Graphics } from '../../platform/graphics';
 import { renderPhoto } from '../images/renderPhoto';
-import type { Checkpoint } from '../scheduling';
 
 const PRINT_JPEG_QUALITY = 90;
 

@@ -1,4 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { throttle } from 'es-toolkit';
 import sortedIndexBy from 'es-toolkit/compat/sortedIndexBy';
 
 import { getDeviceState, updateDeviceState } from '../../database/deviceState';
@@ -17,6 +18,8 @@ import { createCheckpoint, type TaskOptions } from '../scheduling';
 import { readLocations } from './readLocations';
 
 const PARTIAL_RESULT_INTERVAL_MS = 1000;
+/** A cached window takes about a millisecond, and each report renders the screen. */
+const PROGRESS_INTERVAL_MS = 100;
 const EARLIEST_DATE = '0001-01-01';
 
 export interface FindTripsProgress {
@@ -77,6 +80,9 @@ export async function findTrips(
     }
   }
 
+  const reportProgress = throttle(() => onProgress?.({ ...progress }), PROGRESS_INTERVAL_MS, {
+    edges: ['leading'],
+  });
   let lastResultTime = Date.now();
   for (const { assetCount } of splitIntoWindows(references).reverse()) {
     const endIndex = references.length - progress.scannedCount;
@@ -90,7 +96,7 @@ export async function findTrips(
       await storeSuggestions({ isPartial: true });
       lastResultTime = Date.now();
     }
-    onProgress?.({ ...progress });
+    reportProgress();
     await checkpoint();
   }
   await storeSuggestions({ isPartial: false });

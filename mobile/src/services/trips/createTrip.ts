@@ -4,11 +4,11 @@ import { splitIntoBatches } from '../../database/batches';
 import { savePhotoLinks } from '../../database/photos';
 import { saveRecords } from '../../database/records';
 import type { Database } from '../../database/schema';
-import type { Trip } from '../../domain/records';
+import type { Stop, Trip } from '../../domain/records';
 import type { DateRange } from '../../domain/time';
 import { createPhotoLinker } from '../../domain/trips/photoLinks';
 import { createStopId } from '../../domain/trips/recordIds';
-import type { RouteDraft } from '../../domain/trips/routeDraft';
+import type { RouteDraft, StopDraft } from '../../domain/trips/routeDraft';
 import { tripDatesSchema, tripTitleSchema } from '../../domain/trips/tripForm';
 import { parseInput } from '../parseInput';
 import { createCheckpoint } from '../scheduling';
@@ -33,18 +33,21 @@ export async function createTrip(
     coverPhotoId: null,
     createdAt: Date.now(),
   };
-  const stops = route.stops.map(stop => ({
-    ...stop,
-    id: createStopId(trip.id, stop.arrivedAt),
+  const toStop = (draft: StopDraft): Stop => ({
+    ...draft,
+    id: createStopId(trip.id, draft.arrivedAt),
     tripId: trip.id,
-  }));
+  });
   const linkPhoto = createPhotoLinker(trip.id);
   const checkpoint = createCheckpoint(signal);
 
   await changeTrip(database, trip.id, async transaction => {
     await saveRecords(transaction, 'trip', [trip]);
-    await saveRecords(transaction, 'stop', stops);
-    for (const photos of splitIntoBatches(stops.flatMap(stop => stop.photos))) {
+    for (const stops of splitIntoBatches(route.stops)) {
+      await saveRecords(transaction, 'stop', stops.map(toStop));
+      await checkpoint();
+    }
+    for (const photos of splitIntoBatches(route.stops.flatMap(stop => stop.photos))) {
       await savePhotoLinks(transaction, photos.map(linkPhoto));
       await checkpoint();
     }

@@ -11,6 +11,7 @@ import {
 } from '../../database/stopTotals';
 import { findTrip, replaceTripTotals } from '../../database/trips';
 import { findVisits } from '../../domain/awards/findVisits';
+import { mapInBatches } from '../../domain/mapInBatches';
 import { loadLandmarks } from '../../domain/places/landmarks';
 import type { Trip } from '../../domain/records';
 import type { TimeRange } from '../../domain/time';
@@ -23,18 +24,28 @@ import {
   selectStopsOnRoute,
 } from '../../domain/trips/tripSummary';
 import { refreshAwards } from '../awards/refreshAwards';
+import { createCheckpoint } from '../scheduling';
+
+const STOP_BATCH_SIZE = 50;
 
 async function refreshStops(database: Database, tripId: string, range: TimeRange): Promise<void> {
   const landmarks = await loadLandmarks();
-  const stops = selectStopsOnRoute(await getStopsWithPhotos(database, tripId, range));
+  const checkpoint = createCheckpoint();
+  const stops = selectStopsOnRoute(await getStopsWithPhotos(database, tripId, range, checkpoint));
+  const visitsByStop = await mapInBatches(stops, stop => findVisits([stop], landmarks), {
+    batchSize: STOP_BATCH_SIZE,
+    checkpoint,
+  });
   const rows = stops.map((stop, index) => ({
     tripId,
     stopId: stop.id,
     ...getStopTotals(stop, index),
     coverCandidateCount: stop.inTransit ? 0 : stop.photos.filter(isCoverCandidate).length,
-    visitsJson: JSON.stringify(findVisits([stop], landmarks)),
+    visitsJson: JSON.stringify(visitsByStop[index]),
   }));
+  await checkpoint();
   await replaceStopTotals(database, tripId, await widenToStops(database, tripId, range), rows);
+  await checkpoint();
 }
 
 async function findAutomaticCover(database: Database, tripId: string): Promise<Photo | undefined> {

@@ -4,7 +4,7 @@ import type { DistanceUnit, Settings } from '../../domain/settings';
 import { planShow, type ShowPlan } from '../../domain/tv/planShow';
 import type { ServiceContext } from '../context';
 import { UserError } from '../errors';
-import type { TaskOptions } from '../scheduling';
+import { createCheckpoint, type TaskOptions } from '../scheduling';
 import { getTripDetail } from '../trips/getTripDetail';
 import { throwNoPhotosError } from './prepareSlides';
 import { type EndReason, serveShow, type SlideshowProgress } from './serveShow';
@@ -20,7 +20,7 @@ function loadPlan(database: Database, tripId: string, unit: DistanceUnit): Promi
   // One transaction keeps a sync from moving a photo to a stop that was not read.
   return database.transaction().execute(async transaction => {
     const detail = await getTripDetail(transaction, tripId);
-    const photos = await getVisiblePhotos(transaction, tripId);
+    const photos = await getVisiblePhotos(transaction, tripId, createCheckpoint());
     if (photos.length === 0) {
       throw new UserError('no_photos', 'Every photo of this trip is hidden or was deleted.');
     }
