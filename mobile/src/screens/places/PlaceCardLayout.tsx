@@ -101,7 +101,6 @@ const useStyles = createThemedStyles(colors => ({
     alignSelf: 'center',
     overflow: 'hidden',
     borderRadius: radii.sheet,
-    // In dark mode, the water of a map has nearly the color of the screen.
     boxShadow: `0 0 0 1px ${colors.border}`,
     backgroundColor: colors.background,
   },

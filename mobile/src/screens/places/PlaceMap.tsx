@@ -1,14 +1,16 @@
 import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { BaseMap } from '../../components/map/BaseMap';
 import { useMapViewport } from '../../components/map/useMapViewport';
 import type { Coordinates } from '../../domain/geo/coordinates';
 import type { Size } from '../../domain/map/plane';
 import type { MapSource } from '../../platform/mapView';
+import { useTheme } from '../../theme';
 import { createPinMarker } from '../world/PinMarker';
 
-/** About 300 km across, so that the bundled map has a coast or towns to show. */
-const ZOOM = 6;
+/** About 600 km across, so that the bundled map has a coast or towns to show. */
+const ZOOM = 5;
 const PADDING = { top: 56, right: 0, bottom: 0, left: 0 };
 const NO_COUNTRY_CODES: string[] = [];
 const NO_SOURCES: MapSource[] = [];
@@ -19,6 +21,7 @@ interface PlaceMapProps {
 }
 
 export function PlaceMap({ place: { lat, lon, name }, size }: PlaceMapProps): ReactElement {
+  const { colors, scheme } = useTheme();
   const camera = useMemo(() => ({ center: { lat, lon }, zoom: ZOOM }), [lat, lon]);
   const { viewport, onRegionChange } = useMapViewport(camera, size);
   const markers = useMemo(() => {
@@ -26,15 +29,25 @@ export function PlaceMap({ place: { lat, lon, name }, size }: PlaceMapProps): Re
     return [{ ...createPinMarker({ anchor: pin, items: [pin] }), label: undefined }];
   }, [camera, name]);
   return (
-    <BaseMap
-      camera={camera}
-      viewport={viewport}
-      padding={PADDING}
-      countryCodes={NO_COUNTRY_CODES}
-      sources={NO_SOURCES}
-      markers={markers}
-      isInteractive={false}
-      onRegionChange={onRegionChange}
-    />
+    <>
+      <BaseMap
+        camera={camera}
+        viewport={viewport}
+        padding={PADDING}
+        countryCodes={NO_COUNTRY_CODES}
+        sources={NO_SOURCES}
+        markers={markers}
+        isInteractive={false}
+        onRegionChange={onRegionChange}
+      />
+      {/* Dark water has nearly the color of the screen, so a place at sea would show no map. */}
+      {scheme === 'dark' && (
+        <View style={[StyleSheet.absoluteFill, styles.tint, { backgroundColor: colors.accent }]} />
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  tint: { opacity: 0.1, pointerEvents: 'none' },
+});

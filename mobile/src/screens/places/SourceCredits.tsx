@@ -28,7 +28,8 @@ export function SourceCredits({ attributions }: { attributions: Attribution[] })
 const styles = StyleSheet.create({
   credits: { flexDirection: 'row', flexWrap: 'wrap' },
   credit: {
-    width: '50%',
+    flexGrow: 1,
+    flexBasis: '50%',
     minHeight: MIN_TOUCH_TARGET,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,

@@ -8,6 +8,7 @@ import { Chip } from '../../components/Chip';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Title } from '../../components/Title';
+import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { useIsPro } from '../../hooks/useIsPro';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useRootNavigation } from '../../navigation/routes';
@@ -29,6 +30,7 @@ interface ProLockProps {
 function ProLock({ title, headline, message, illustration }: ProLockProps): ReactElement {
   const styles = useStyles();
   const navigation = useRootNavigation();
+  const titleVariant = useIsCompactWidth() ? 'title' : 'largeTitle';
   const { size, onLayout } = useLayoutSize();
   const [isRedeeming, setIsRedeeming] = useState(false);
   const scale = size ? Math.min(size.width, size.height) / CANVAS_SIZE : 1;
@@ -51,7 +53,7 @@ function ProLock({ title, headline, message, illustration }: ProLockProps): Reac
       </View>
       <View style={styles.text}>
         <Chip label="Pro" icon={Lock} />
-        <Title variant="largeTitle">{headline}</Title>
+        <Title variant={titleVariant}>{headline}</Title>
         <AppText color="textSecondary">{message}</AppText>
       </View>
       {isRedeeming && <RedeemDialog onClose={() => setIsRedeeming(false)} />}
