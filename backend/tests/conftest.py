@@ -1,21 +1,14 @@
-import os
-from uuid import uuid4
-
 import flask_migrate
 import pytest
 import responses
-from sqlalchemy import NullPool, create_engine, make_url, text
 
 from tests.support.api import sign_up
+from tests.support.database import create_temporary_database, open_connection
 from tests.support.settings import TEST_SETTINGS
 from wayprint.accounts.passwords import password_context
 from wayprint.app import create_app
 from wayprint.config import Settings
 from wayprint.database import Base, db
-
-SERVER_URL = make_url(os.environ.get("DATABASE_URL") or "postgresql://postgres@127.0.0.1:5432").set(
-    drivername="postgresql+psycopg2", database="postgres"
-)
 
 
 @pytest.fixture(scope="session", autouse=True)
@@ -33,25 +26,17 @@ def _reduce_password_hash_cost():
 
 @pytest.fixture(scope="session")
 def database_url(_isolate_environment):
-    name = f"wayprint_test_{uuid4().hex}"
-    url = SERVER_URL.set(database=name).render_as_string(hide_password=False)
-    engine = create_engine(SERVER_URL, isolation_level="AUTOCOMMIT", poolclass=NullPool)
-    with engine.connect() as connection:
-        connection.execute(text(f"CREATE DATABASE {name}"))
-        try:
-            with create_app(Settings(database_url=url, **TEST_SETTINGS)).app_context():
-                flask_migrate.upgrade()
-                db.engine.dispose()
-            yield url
-        finally:
-            connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
+    with create_temporary_database() as url:
+        with create_app(Settings(database_url=url, **TEST_SETTINGS)).app_context():
+            flask_migrate.upgrade()
+            db.engine.dispose()
+        yield url
 
 
 @pytest.fixture(scope="session")
 def database(database_url):
     """A connection for arranging and inspecting rows outside the app."""
-    engine = create_engine(database_url, isolation_level="AUTOCOMMIT", poolclass=NullPool)
-    with engine.connect() as connection:
+    with open_connection(database_url) as connection:
         yield connection
 
 

@@ -1,5 +1,6 @@
 import { Client, escapeIdentifier, type QueryResultRow } from 'pg';
 
+import { describeDatabaseError } from './describeDatabaseError';
 import { PrerequisiteError } from './prerequisiteError';
 
 const CONNECT_TIMEOUT_MS = 5000;
@@ -28,12 +29,10 @@ export async function runQuery<Row extends QueryResultRow>(
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   });
-  await client.connect().catch((error: NodeJS.ErrnoException) => {
-    throw new PrerequisiteError(
-      `Cannot connect to PostgreSQL (${error.message || error.code}): start it, or set DATABASE_URL in .env.`,
-    );
-  });
   try {
+    await client.connect().catch((error: NodeJS.ErrnoException) => {
+      throw new PrerequisiteError(describeDatabaseError(error, databaseUrl), { cause: error });
+    });
     return (await client.query<Row>(sql, values)).rows;
   } finally {
     await client.end();
@@ -46,7 +45,11 @@ export async function createDatabase(databaseUrl: string): Promise<void> {
   const serverUrl = replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE_NAME);
   const rows = await runQuery(serverUrl, 'SELECT 1 FROM pg_database WHERE datname = $1', [name]);
   if (rows.length === 0) {
-    await runQuery(serverUrl, `CREATE DATABASE ${escapeIdentifier(name)}`);
+    await runQuery(serverUrl, `CREATE DATABASE ${escapeIdentifier(name)}`).catch(
+      (error: NodeJS.ErrnoException) => {
+        throw new PrerequisiteError(describeDatabaseError(error, databaseUrl), { cause: error });
+      },
+    );
   }
 }
 
