@@ -37,11 +37,20 @@ def test_accounts_on_one_address_have_separate_limits(user, other_user, settings
     assert other_user.post("/pro/redeem", json={"code": "UNKNOWN1"}).status_code == 404
 
 
-def test_failed_logins_block_only_that_username(client, user, other_user):
+def exhaust_login_attempts(client, username):
     for _ in range(10):
-        send_credentials(client, "/auth/login", "Traveller", "wrong")
+        send_credentials(client, "/auth/login", username, "wrong")
+
+
+def test_failed_logins_block_the_username_in_any_case(client, user):
+    exhaust_login_attempts(client, "Traveller")
 
     assert send_credentials(client, "/auth/login", "traveller").status_code == 429
+
+
+def test_failed_logins_do_not_block_another_username(client, user, other_user):
+    exhaust_login_attempts(client, "traveller")
+
     assert send_credentials(client, "/auth/login", "other-traveller").status_code == 200
 
 

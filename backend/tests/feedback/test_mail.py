@@ -11,6 +11,7 @@ import trustme
 from aiosmtpd.controller import Controller
 from sqlalchemy import insert, select
 
+from tests.support.concurrency import WAIT_TIMEOUT_SECONDS
 from tests.support.servers import find_free_port
 from wayprint.feedback.models import FeedbackMessage
 from wayprint.feedback.tasks import mail_feedback, resend_unsent_feedback
@@ -41,7 +42,12 @@ def inbox(app, settings, tmp_path, monkeypatch):
     settings.mail_server, settings.mail_port = "127.0.0.1", find_free_port()
     app.extensions["celery"].conf.task_always_eager = True
     controller = Controller(
-        Inbox(), "127.0.0.1", settings.mail_port, tls_context=context, require_starttls=True
+        Inbox(),
+        "127.0.0.1",
+        settings.mail_port,
+        ready_timeout=WAIT_TIMEOUT_SECONDS,
+        tls_context=context,
+        require_starttls=True,
     )
     controller.start()
     yield controller.handler

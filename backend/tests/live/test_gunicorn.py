@@ -6,6 +6,7 @@ from contextlib import ExitStack, closing, contextmanager, suppress
 import pytest
 import requests
 import websocket
+from redis import Redis
 
 from tests.support.concurrency import wait_until
 from tests.support.records import build_pin, get_ids
@@ -16,15 +17,19 @@ from tests.support.socket_client import SocketClient
 RECORDS_CHANGED_PACKET = '42["recordsChanged",{"deviceId":"device-a"}]'
 DISCONNECT_PACKET = "41"
 MAX_SOCKETS = 40
+WORKER_COUNT = 3
 
 
 @pytest.fixture(scope="module")
-def cluster(database_url, tmp_path_factory):
-    directory = tmp_path_factory.mktemp("cluster")
-    with (
-        run_redis(directory) as redis_url,
-        run_gunicorn(directory, 3, DATABASE_URL=database_url, REDIS_URL=redis_url) as server,
-    ):
+def redis_url(tmp_path_factory):
+    with run_redis(tmp_path_factory.mktemp("redis")) as url:
+        yield url
+
+
+@pytest.fixture(scope="module")
+def cluster(database_url, redis_url, tmp_path_factory):
+    variables = {"DATABASE_URL": database_url, "REDIS_URL": redis_url}
+    with run_gunicorn(tmp_path_factory.mktemp("cluster"), WORKER_COUNT, **variables) as server:
         yield server
 
 
@@ -56,35 +61,39 @@ def route_to_worker(server, worker_pid):
             os.kill(pid, signal.SIGCONT)
 
 
-def connect_to_each_worker(server, token, connect_socket):
+@pytest.fixture
+def token(cluster):
+    return create_token(cluster)
+
+
+@pytest.fixture
+def sockets(cluster, redis_url, token, connect_socket):
+    """Four sockets on each worker."""
     sockets = []
-    for pid in server.get_worker_pids():
-        with route_to_worker(server, pid):
-            sockets += [connect_socket(server, token) for _ in range(4)]
+    for pid in cluster.get_worker_pids():
+        with route_to_worker(cluster, pid):
+            sockets += [connect_socket(cluster, token) for _ in range(4)]
+    # A worker subscribes to the message queue in the background, after its first connection.
+    with Redis.from_url(redis_url) as redis:
+        wait_until(lambda: redis.pubsub_numsub("flask-socketio")[0][1] == WORKER_COUNT)
     return sockets
 
 
-def test_three_workers_deliver_an_update_to_every_client(cluster, connect_socket):
-    token = create_token(cluster)
-    sockets = connect_to_each_worker(cluster, token, connect_socket)
-
+def test_three_workers_deliver_an_update_to_every_client(cluster, token, sockets):
     sync_records(cluster, token, [build_pin()])
 
     assert [socket.receive_packet() for socket in sockets] == [RECORDS_CHANGED_PACKET] * 12
 
 
-def test_logout_disconnects_sockets_on_every_worker(cluster, connect_socket):
-    token = create_token(cluster)
-    sockets = connect_to_each_worker(cluster, token, connect_socket)
-
+def test_logout_disconnects_sockets_on_every_worker(cluster, token, sockets):
     send_post(cluster, "/auth/logout", token)
 
     assert [socket.receive_packet() for socket in sockets] == [DISCONNECT_PACKET] * 12
 
 
-def test_socket_from_another_origin_is_refused(cluster, connect_socket):
+def test_socket_from_another_origin_is_refused(cluster, token, connect_socket):
     with pytest.raises(websocket.WebSocketBadStatusException, match="400"):
-        connect_socket(cluster, create_token(cluster), origin="https://other.test")
+        connect_socket(cluster, token, origin="https://other.test")
 
 
 def test_chunked_body_above_the_limit_is_refused(cluster):
@@ -93,8 +102,7 @@ def test_chunked_body_above_the_limit_is_refused(cluster):
     assert (response.status_code, response.json()["code"]) == (413, "payload_too_large")
 
 
-def test_killed_worker_loses_no_acknowledged_record(cluster):
-    token = create_token(cluster)
+def test_killed_worker_loses_no_acknowledged_record(cluster, token):
     acknowledged_ids = []
 
     def push_batch():
