@@ -1,8 +1,8 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { type ReactElement, useMemo } from 'react';
-import { StatusBar } from 'react-native';
+import { type ReactElement, useEffect, useMemo } from 'react';
 
 import { SnackbarProvider } from '../components/Snackbar';
+import { usePlatform } from '../hooks/usePlatform';
 import { useSettings } from '../hooks/useSettings';
 import { useSystemColorScheme } from '../hooks/useSystemColorScheme';
 import { type ColorScheme, ThemeProvider, themes } from '../theme';
@@ -16,13 +16,16 @@ function createNavigationTheme(scheme: ColorScheme): Theme {
 }
 
 export function AppNavigation(): ReactElement {
+  const { setAppearance } = usePlatform();
   const { appearance } = useSettings();
   const systemScheme = useSystemColorScheme();
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const navigationTheme = useMemo(() => createNavigationTheme(scheme), [scheme]);
+
+  useEffect(() => setAppearance(appearance), [appearance, setAppearance]);
+
   return (
     <ThemeProvider scheme={scheme}>
-      <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
       <SnackbarProvider>
         <NavigationContainer
           linking={linking}

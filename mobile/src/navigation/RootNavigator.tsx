@@ -31,11 +31,18 @@ import { NewTripScreen } from '../screens/trips/new/NewTripScreen';
 import { RouteReplayScreen } from '../screens/trips/replay/RouteReplayScreen';
 import { ShowOnTvScreen } from '../screens/tv/ShowOnTvScreen';
 import { PinLockScreen } from '../screens/world/PinLockScreen';
+import { useTheme } from '../theme';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// `freezeOnBlur` stays off: a covered screen must render to stop its video and skip its queries.
+const DEFAULT_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // From iOS 26, a drag to the right on a map, a pager or a slider would also start going back.
+  fullScreenGestureEnabled: false,
+};
 // No screen uses a native modal presentation, which would cover the snackbar on iOS.
 const MODAL_OPTIONS: NativeStackNavigationOptions = { animation: 'slide_from_bottom' };
 const FULL_SCREEN_OPTIONS: NativeStackNavigationOptions = {
@@ -45,10 +52,12 @@ const FULL_SCREEN_OPTIONS: NativeStackNavigationOptions = {
 
 export function RootNavigator(): ReactElement {
   const { hasCompletedOnboarding } = useSettings();
+  // React Native's StatusBar calls an API that does nothing on iOS 27.
+  const statusBarStyle = useTheme().scheme === 'dark' ? 'light' : 'dark';
   return (
     <Stack.Navigator
       initialRouteName={hasCompletedOnboarding ? 'Tabs' : 'Onboarding'}
-      screenOptions={{ headerShown: false }}>
+      screenOptions={{ ...DEFAULT_OPTIONS, statusBarStyle }}>
       <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="NewTrip" component={NewTripScreen} options={MODAL_OPTIONS} />
@@ -63,7 +72,11 @@ export function RootNavigator(): ReactElement {
         component={RouteReplayScreen}
         options={FULL_SCREEN_OPTIONS}
       />
-      <Stack.Screen name="Blog" component={BlogScreen} options={FULL_SCREEN_OPTIONS} />
+      <Stack.Screen
+        name="Blog"
+        component={BlogScreen}
+        options={{ ...FULL_SCREEN_OPTIONS, statusBarStyle: 'light' }}
+      />
       <Stack.Screen name="PlaceCard" component={PlaceCardScreen} />
       <Stack.Screen name="PinCard" component={PinCardScreen} />
       <Stack.Screen name="PinLock" component={PinLockScreen} />

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { Appearance } from '../domain/settings';
 import type { Cast } from './cast';
 import type { Clipboard } from './clipboard';
 import type { DatabaseDriver } from './databaseDriver';
@@ -44,5 +45,7 @@ export interface PlatformViews {
 
 /** Everything that the entry point hands to `App`. */
 export interface PlatformAdapters extends DeviceAdapters {
+  /** Themes what the system draws in the app, such as its dialogs and scroll indicators. */
+  setAppearance: (appearance: Appearance) => void;
   views: PlatformViews;
 }

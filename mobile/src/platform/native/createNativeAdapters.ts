@@ -1,5 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import type { PlatformAdapters } from '../adapters';
 import { AndroidDatePicker } from './AndroidDatePicker';
@@ -34,6 +34,8 @@ export function createNativeAdapters(): PlatformAdapters {
     keychain: createNativeKeychain(storage),
     network: createNativeNetwork(),
     photoLibrary: Platform.OS === 'ios' ? iosPhotoLibrary : createAndroidPhotoLibrary(storage),
+    setAppearance: appearance =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     shareSheet: nativeShareSheet,
     staticServer: nativeStaticServer,
     storage,
