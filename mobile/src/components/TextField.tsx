@@ -64,5 +64,5 @@ const useStyles = createThemedStyles(colors => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 112, maxHeight: 220, textAlignVertical: 'top' },
+  multiline: { minHeight: 132, maxHeight: 220, textAlignVertical: 'top' },
 }));

@@ -12,7 +12,7 @@ interface TextInputDialogProps extends Pick<
 > {
   title: string;
   initialValue: string;
-  /** A mutation. Its error shows at the field, and the typed text stays. */
+  /** A mutation, called for a changed value. Its error shows at the field, and the typed text stays. */
   onSave: (value: string) => Promise<{ error?: Partial<ServiceError> }>;
   onClose: () => void;
 }
@@ -29,7 +29,19 @@ export function TextInputDialog({
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isSaving, setIsSaving] = useState(false);
 
+  function changeValue(nextValue: string): void {
+    setValue(nextValue);
+    setErrorMessage(undefined);
+  }
+
   async function saveValue(): Promise<void> {
+    if (isSaving) {
+      return;
+    }
+    if (value === initialValue) {
+      onClose();
+      return;
+    }
     setIsSaving(true);
     const { error } = await onSave(value);
     setIsSaving(false);
@@ -48,7 +60,7 @@ export function TextInputDialog({
         autoFocus
         value={value}
         error={errorMessage}
-        onChangeText={setValue}
+        onChangeText={changeValue}
         onSubmitEditing={fieldProps.multiline ? undefined : saveValue}
         {...fieldProps}
       />
