@@ -15,6 +15,8 @@ interface ScreenHeaderProps {
   /** A tab has a large title, a pushed screen a back button, and a modal task a close button. */
   variant?: 'tab' | 'pushed' | 'modal';
   action?: ReactNode;
+  /** Replaces going back. */
+  onClose?: () => void;
 }
 
 export function ScreenHeader({
@@ -22,16 +24,14 @@ export function ScreenHeader({
   subtitle,
   variant = 'pushed',
   action,
+  onClose,
 }: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
+  const closeScreen = onClose ?? ((): void => navigation.goBack());
   return (
     <View style={styles.header}>
-      {variant === 'pushed' && (
-        <IconButton icon={ArrowLeft} label="Back" onPress={() => navigation.goBack()} />
-      )}
-      {variant === 'modal' && (
-        <IconButton icon={X} label="Close" onPress={() => navigation.goBack()} />
-      )}
+      {variant === 'pushed' && <IconButton icon={ArrowLeft} label="Back" onPress={closeScreen} />}
+      {variant === 'modal' && <IconButton icon={X} label="Close" onPress={closeScreen} />}
       <View style={styles.text}>
         <Title variant={variant === 'tab' ? 'largeTitle' : 'title'} numberOfLines={2}>
           {title}
