@@ -7,6 +7,7 @@ export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle['textAlign'];
+  'aria-live'?: 'polite' | 'assertive';
 }
 
 export function AppText({
@@ -14,13 +15,22 @@ export function AppText({
   color = 'textPrimary',
   align,
   style,
+  'aria-live': liveRegion,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
+  const { lineHeight, ...fontStyle } = textVariants[variant];
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[textVariants[variant], { color: colors[color], textAlign: align }, style]}
+      // Unlike View, Text ignores aria-live.
+      accessibilityLiveRegion={liveRegion}
+      style={[
+        { ...fontStyle, color: colors[color], textAlign: align },
+        // iOS shrinks the text to 4 points when rounding leaves its frame below a fixed line height.
+        !textProps.adjustsFontSizeToFit && { lineHeight },
+        style,
+      ]}
       {...textProps}
     />
   );

@@ -34,6 +34,8 @@ export function AssetImage({
         <Icon glyph={ImageOff} size={placeholderIconSize} color="accentText" />
       ) : (
         <Image
+          // In a recycled row, iOS would show the previous photo until this one has loaded.
+          key={uri}
           source={{ uri }}
           resizeMode="cover"
           resizeMethod="resize"

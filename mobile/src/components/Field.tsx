@@ -1,5 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import {
+  AccessibilityInfo,
+  Platform,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { createThemedStyles, radii, spacing } from '../theme';
 import { AppText } from './AppText';
@@ -32,6 +39,13 @@ export function Field({ label, error, hint, style, children }: FieldProps): Reac
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useEffect(() => {
+    // VoiceOver has no live regions.
+    if (Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
   return (
     <AppText role="alert" aria-live="polite" variant="footnote" color="dangerText">
       {message}

@@ -32,6 +32,7 @@ export function Skeleton({
 
   return (
     <Animated.View
+      accessible
       role="progressbar"
       aria-label="Loading"
       style={[{ width, height, borderRadius: radius, backgroundColor: colors.border }, pulseStyle]}

@@ -6,7 +6,7 @@ import {
   useEffect,
   useState,
 } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -47,9 +47,8 @@ interface SnackbarProps {
 
 function Snackbar({ message: { text, action }, onHide }: SnackbarProps): ReactElement {
   const styles = useStyles();
-  const bottom = Math.max(useSafeAreaInsets().bottom, spacing.lg) + BOTTOM_OFFSET;
   return (
-    <View role="status" style={[styles.snackbar, { bottom }]}>
+    <View role="status" style={styles.snackbar}>
       <AppText style={styles.text}>{text}</AppText>
       {action && (
         <Touchable
@@ -68,6 +67,8 @@ function Snackbar({ message: { text, action }, onHide }: SnackbarProps): ReactEl
 }
 
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const bottom = Math.max(useSafeAreaInsets().bottom, spacing.lg) + BOTTOM_OFFSET;
   const [message, setMessage] = useState<SnackbarMessage | null>(null);
 
   useEffect(() => {
@@ -83,23 +84,34 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
   return (
     <SnackbarContext value={setMessage}>
       {children}
-      {message && (
-        <ThemeProvider scheme="dark">
-          <Snackbar message={message} onHide={() => setMessage(null)} />
-        </ThemeProvider>
-      )}
+      {/* It stays mounted, because it misses a keyboard that opened before it. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={spacing.sm}
+        style={[styles.container, { bottom }]}>
+        {message && (
+          <ThemeProvider scheme="dark">
+            <Snackbar message={message} onHide={() => setMessage(null)} />
+          </ThemeProvider>
+        )}
+      </KeyboardAvoidingView>
     </SnackbarContext>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  snackbar: {
+  container: {
     position: 'absolute',
     left: spacing.gutter,
     right: spacing.gutter,
+    pointerEvents: 'box-none',
+  },
+  snackbar: {
     flexDirection: 'row',
     alignItems: 'center',
+    borderWidth: 1,
     borderRadius: radii.input,
+    borderColor: colors.disabled,
     backgroundColor: colors.surfaceMuted,
     boxShadow: shadows.floating,
   },

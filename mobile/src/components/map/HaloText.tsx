@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Text } from 'react-native-svg';
 
 import type { Label } from '../../domain/map/labelLayout';
 import { type FontFamily, useTheme } from '../../theme';
+import { SvgText } from '../SvgText';
 
 interface HaloTextProps {
   label: Label;
@@ -18,7 +18,7 @@ export function HaloText({ label, color, fontFamily }: HaloTextProps): ReactElem
   const haloColor = scheme === 'dark' ? colors.water : colors.land;
   return (
     <>
-      <Text
+      <SvgText
         {...textProps}
         fill="none"
         stroke={haloColor}
@@ -26,10 +26,10 @@ export function HaloText({ label, color, fontFamily }: HaloTextProps): ReactElem
         strokeWidth={fontSize / 4}
         strokeLinejoin="round">
         {text}
-      </Text>
-      <Text {...textProps} fill={color}>
+      </SvgText>
+      <SvgText {...textProps} fill={color}>
         {text}
-      </Text>
+      </SvgText>
     </>
   );
 }

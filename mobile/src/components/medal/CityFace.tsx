@@ -1,10 +1,11 @@
 import { deburr } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { Path, Text } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
 import { parseCityKey } from '../../domain/awards/awardKeys';
 import { fonts, useTheme } from '../../theme';
 import { facePalettes, lockedFacePalettes } from '../../theme/medalColors';
+import { SvgText } from '../SvgText';
 import { FaceScene } from './FaceScene';
 import { FACE_SIZE, HORIZON_Y } from './pathShapes';
 import { createSkyline } from './skyline';
@@ -32,7 +33,7 @@ export function CityFace({ cityKey, size, isLocked }: CityFaceProps): ReactEleme
       <Path d={skyline.backPath} fill={palette.dark} fillOpacity={0.35} />
       <Path d={skyline.frontPath} fill={palette.dark} />
       <Path d={skyline.windowPath} fill={palette.light} />
-      <Text
+      <SvgText
         x={FACE_SIZE / 2}
         y={HORIZON_Y + 9.5}
         textAnchor="middle"
@@ -40,7 +41,7 @@ export function CityFace({ cityKey, size, isLocked }: CityFaceProps): ReactEleme
         fontSize={10}
         fill={palette.light}>
         {abbreviateCity(parseCityKey(cityKey).city)}
-      </Text>
+      </SvgText>
     </FaceScene>
   );
 }
