@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { getCountryName } from '../domain/places/countries';
+import { useFlagXml } from '../hooks/useFlagXml';
 import { createThemedStyles, radii } from '../theme';
-import { useBundledData } from './map/useBundledData';
 
 interface FlagProps {
   /** ISO 3166-1 alpha-2. */
@@ -12,13 +12,9 @@ interface FlagProps {
   size: number;
 }
 
-export async function loadFlags(): Promise<Record<string, string | undefined>> {
-  return (await import('../generated/flags.json')).default;
-}
-
 export const Flag = memo(function Flag({ countryCode, size }: FlagProps): ReactElement {
   const styles = useStyles();
-  const xml = useBundledData(loadFlags)?.[countryCode];
+  const xml = useFlagXml(countryCode);
   return (
     <View
       accessible

@@ -12,7 +12,7 @@ export const shadows = {
   floating: '0 10px 30px rgba(6, 12, 9, 0.13)',
 } as const;
 
-export const durationsMs = { press: 120, fade: 220, tabIndicator: 280 } as const;
+export const durationsMs = { press: 120, tabIndicator: 280 } as const;
 
 export const MIN_TOUCH_TARGET = 44;
 export const ICON_STROKE_WIDTH = 1.9;

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { SvgXml } from 'react-native-svg';
 
-import { loadFlags } from '../Flag';
-import { useBundledData } from '../map/useBundledData';
+import { useFlagXml } from '../../hooks/useFlagXml';
 
 const HEX_COLOR = /#([\da-f]{6}|[\da-f]{3})\b/g;
 
@@ -22,7 +21,7 @@ interface GrayFlagProps {
 
 /** Rewrites the colors, since iOS has no grayscale style and an SVG filter is too slow for a list. */
 export function GrayFlag({ countryCode, size }: GrayFlagProps): ReactElement | null {
-  const xml = useBundledData(loadFlags)?.[countryCode];
+  const xml = useFlagXml(countryCode);
   if (xml === undefined) {
     return null;
   }
