@@ -1,13 +1,9 @@
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { AppText } from '../../components/AppText';
-import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { Title } from '../../components/Title';
-import { spacing } from '../../theme';
+import { ScreenHeader } from '../../components/ScreenHeader';
 
 interface FullScreenModalProps {
   title: string;
@@ -21,15 +17,7 @@ interface FullScreenModalProps {
 export function FullScreenModal(props: FullScreenModalProps): ReactElement {
   const { title, subtitle, footer, onClose, children } = props;
   const header = (
-    <View style={styles.header}>
-      <IconButton icon={X} label="Close" onPress={onClose} />
-      <View style={styles.text}>
-        <Title>{title}</Title>
-        <AppText variant="mono" color="textMuted" numberOfLines={1}>
-          {subtitle}
-        </AppText>
-      </View>
-    </View>
+    <ScreenHeader variant="modal" title={title} subtitle={subtitle} onClose={onClose} />
   );
   return (
     <Modal
@@ -47,14 +35,3 @@ export function FullScreenModal(props: FullScreenModalProps): ReactElement {
     </Modal>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-    paddingHorizontal: spacing.gutter,
-  },
-  text: { flex: 1 },
-});

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
@@ -67,8 +68,9 @@ export function ExportDialog({ editor, onClose }: ExportDialogProps): ReactEleme
 
   if (state.status === 'running') {
     const { completedPageCount = 0, totalPageCount = visiblePages.length } = state.progress ?? {};
+    // Only Cancel ends an export, which can take minutes. A stray tap outside does nothing.
     return (
-      <Dialog isVisible title="Making your book" onClose={cancel}>
+      <Dialog isVisible title="Making your book" onClose={noop}>
         <ProgressBar
           label="Export progress"
           completedCount={completedPageCount}

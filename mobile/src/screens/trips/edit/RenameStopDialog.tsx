@@ -17,10 +17,6 @@ export function RenameStopDialog({ stop, onClose }: RenameStopDialogProps): Reac
   const [undoEdit] = useUndoStopEditMutation();
 
   async function saveName(name: string): Promise<{ error?: Partial<ServiceError> }> {
-    // Saving the automatic name as it is would turn it into a custom one.
-    if (name === stop.name) {
-      return {};
-    }
     const result = await renameStop({ stopId: stop.id, name });
     if (!result.error) {
       showEditResult(result, { text: 'Stop renamed', undoEdit });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { LabelledProgress } from '../../../components/LabelledProgress';
-import type { CountProgress } from '../../../domain/sync/syncState';
+import type { CountProgress } from '../../../domain/progress';
 
 /** `progress` is null until the first photos are read. */
 export function ScanProgress({ progress }: { progress: CountProgress | null }): ReactElement {
