@@ -1,17 +1,14 @@
 import { useCallback, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-interface LayoutSize {
-  width: number;
-  height: number;
-}
+import type { Size } from '../domain/map/plane';
 
 /** Pass `onLayout` to a view. `size` is null until the view is measured. */
 export function useLayoutSize(): {
-  size: LayoutSize | null;
+  size: Size | null;
   onLayout: (event: LayoutChangeEvent) => void;
 } {
-  const [size, setSize] = useState<LayoutSize | null>(null);
+  const [size, setSize] = useState<Size | null>(null);
   const onLayout = useCallback((event: LayoutChangeEvent) => {
     const { width, height } = event.nativeEvent.layout;
     // A screen that another one covers can report an empty frame.

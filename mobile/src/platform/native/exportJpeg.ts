@@ -3,15 +3,11 @@ import ImageEditor from '@react-native-community/image-editor';
 import { Platform } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
+import type { Size } from '../../domain/map/plane';
 import type { ImageSource } from '../graphics';
 
 /** High, because the caller encodes the pixels a second time. */
 const JPEG_QUALITY = 0.95;
-
-interface Size {
-  width: number;
-  height: number;
-}
 
 /**
  * Writes a downscaled JPEG of a library photo to a temporary file, and resolves with its path.
