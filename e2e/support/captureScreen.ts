@@ -33,6 +33,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await page.emulateMedia({ colorScheme });
     for (const sizeName of ['small', 'medium'] as const) {
       await setScreenSize(page, sizeName);
+      await waitForMapFrames(page);
       const fileName = `${name}-${colorScheme}-${SCREEN_SIZES[sizeName].width}.png`;
       const path = join(SCREENSHOT_DIRECTORY, fileName);
       await mkdir(dirname(path), { recursive: true });
@@ -41,6 +42,16 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     const violations = await findAccessibilityViolations(page);
     expect.soft(violations, `accessibility of ${name} (${colorScheme})`).toEqual([]);
   }
+}
+
+/**
+ * A map under another screen queues frames faster than a CPU draws them, and that backlog would
+ * stall a later click. Reading a canvas waits for its queued frames.
+ */
+function waitForMapFrames(page: Page): Promise<void> {
+  return page.evaluate(() =>
+    document.querySelectorAll('canvas').forEach(canvas => canvas.toDataURL()),
+  );
 }
 
 async function takeSettledScreenshot(page: Page): Promise<Buffer> {
