@@ -3,11 +3,9 @@ import { fireEvent } from '@testing-library/react-native';
 import { findByName, getStringsOutsideText, renderApp, unmountApp } from '../dev/testing/renderApp';
 import { COLOSSEUM } from '../dev/testing/testAssets';
 import { createTripFixture, type TripFixture } from '../dev/testing/testTrip';
-import { DEFAULT_SETTINGS } from './src/domain/settings';
 import type { RootStackParamList, TabParamList } from './src/navigation/routes';
 import { startSession } from './src/services/account/session';
 import { savePin } from './src/services/pins/editPins';
-import { saveSettings } from './src/services/settings';
 
 // Metro bundles the package's source. The worklets of its CommonJS build cannot run.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
