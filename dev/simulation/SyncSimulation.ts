@@ -18,7 +18,7 @@ import { getLiveData, getLiveRecords, syncPhones } from '../testing/testAccounts
 import { COLOSSEUM, createTestAsset, EIFFEL_TOWER, TREVI_FOUNTAIN } from '../testing/testAssets';
 import { createTestContext, type TestContext } from '../testing/testContext';
 import { makeRandomEdit } from './edits';
-import { ExpectedState } from './expectedState';
+import { type ClockState, ExpectedState } from './expectedState';
 
 const PHONE_COUNT = 3;
 const STEP_COUNT = 80;
@@ -40,6 +40,13 @@ const ASSETS_BY_STOP: LibraryAsset[][] = range(10).map(stopIndex => {
 interface SimulatedPhone extends TestContext {
   clockErrorMs: number;
   isOffline: boolean;
+}
+
+function getClockState(stampErrorMs: number): ClockState {
+  if (Math.abs(stampErrorMs) <= millisecondsInMinute) {
+    return 'correct';
+  }
+  return stampErrorMs > 0 ? 'ahead' : 'behind';
 }
 
 /** Three phones with the app's real services and databases, on one account and a virtual clock. */
@@ -127,7 +134,8 @@ export class SyncSimulation {
     });
     this.expectedState.addChange(before, await getLiveRecords(phone), {
       isRescan,
-      isClockUnknown: Math.abs(stampErrorMs) > millisecondsInMinute,
+      phoneIndex: this.phones.indexOf(phone),
+      clock: getClockState(stampErrorMs),
     });
   }
 
