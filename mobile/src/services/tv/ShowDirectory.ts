@@ -22,6 +22,7 @@ export class ShowDirectory {
   private readonly publicPath: string;
   /** Keeps a write from adding a file while the directory is being removed. */
   private readonly mutex = new Mutex();
+  private isRemoved = false;
 
   constructor(fileSystem: FileSystem, token: string) {
     this.fileSystem = fileSystem;
@@ -36,6 +37,7 @@ export class ShowDirectory {
   }
 
   removeDirectory(): Promise<void> {
+    this.isRemoved = true;
     return runExclusively(this.mutex, () => this.fileSystem.removePath(this.stagingPath));
   }
 
@@ -46,7 +48,7 @@ export class ShowDirectory {
   async publishFile(fileName: string, content: string | Uint8Array): Promise<void> {
     const path = this.getStagingPath(fileName);
     try {
-      await runExclusively(this.mutex, () =>
+      await this.runUnlessRemoved(() =>
         typeof content === 'string'
           ? this.fileSystem.writeText(path, content)
           : this.fileSystem.writeBytes(path, content),
@@ -60,14 +62,23 @@ export class ShowDirectory {
   }
 
   publishStagedFile(fileName: string): Promise<void> {
-    return runExclusively(this.mutex, () =>
+    return this.runUnlessRemoved(() =>
       this.fileSystem.moveFile(this.getStagingPath(fileName), `${this.publicPath}/${fileName}`),
     ).catch(throwShowStorageError);
   }
 
   removeFile(fileName: string): Promise<void> {
-    return runExclusively(this.mutex, () =>
+    return this.runUnlessRemoved(() =>
       this.fileSystem.removePath(`${this.publicPath}/${fileName}`),
     );
+  }
+
+  /** A show ends at once, so the slide that was being prepared can arrive after the removal. */
+  private runUnlessRemoved(changeFiles: () => Promise<void>): Promise<void> {
+    return runExclusively(this.mutex, async () => {
+      if (!this.isRemoved) {
+        await changeFiles();
+      }
+    });
   }
 }
