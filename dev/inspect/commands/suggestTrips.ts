@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 
 import { loadPlaceData } from '../../../mobile/src/domain/places/placeData';
-import { toSightings } from '../../../mobile/src/domain/suggestions/sightings';
+import { toStayPoints } from '../../../mobile/src/domain/suggestions/stayPoints';
 import { suggestTrips } from '../../../mobile/src/domain/suggestions/suggestTrips';
 import { isTagged } from '../../../mobile/src/domain/trips/photoDraft';
 import { isAirborne } from '../../../mobile/src/domain/trips/transit';
@@ -15,7 +15,7 @@ async function printSuggestions(sourcePath: string): Promise<void> {
     .filter(isTagged)
     .map(({ takenAt, location }) => ({ ...location, takenAt, isAirborne: isAirborne(location) }))
     .sort((a, b) => a.takenAt - b.takenAt);
-  const suggestions = await suggestTrips(toSightings(photos), await loadPlaceData());
+  const suggestions = await suggestTrips(toStayPoints(photos), await loadPlaceData());
   printJson(
     suggestions.map(({ title, startDate, endDate, photoCount }) => ({
       title,

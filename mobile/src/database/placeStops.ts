@@ -35,13 +35,3 @@ export function getCandidateStops(database: Database, stop: Stop): Promise<Candi
     .orderBy('arrivedAt')
     .execute();
 }
-
-export async function isAwardEarned(database: Database, awardId: string): Promise<boolean> {
-  const award = await database
-    .selectFrom('awards')
-    .select('id')
-    .where('id', '=', awardId)
-    .where('earnedAt', 'is not', null)
-    .executeTakeFirst();
-  return award !== undefined;
-}

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { RouteStop } from '../domain/trips/tripSummary';
 import type { Extent } from '../domain/world/clusterArea';
-import type { StopGroup } from '../domain/world/clusterCells';
+import type { StopAggregate } from '../domain/world/clusterCells';
 import type { Database } from './schema';
 
 const WORLD_COPY_OFFSETS = [0, -360, 360];
@@ -17,7 +17,7 @@ export async function getStopCells(
   database: Database,
   { west, south, east, north }: Extent,
   cellDegrees: number,
-): Promise<StopGroup[]> {
+): Promise<StopAggregate[]> {
   const rows = await database
     .selectFrom('stops')
     .innerJoin('stopTotals', 'stopTotals.stopId', 'stops.id')

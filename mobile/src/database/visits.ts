@@ -1,16 +1,25 @@
-import { sql } from 'kysely';
+import { uniqBy } from 'es-toolkit';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Coordinates } from '../domain/geo/coordinates';
 import type { AwardKind } from '../domain/records';
-import type { Database, VisitRow } from './schema';
+import { getAwardId } from '../domain/trips/recordIds';
+import { splitIntoBatches } from './batches';
+import type { Database, Schema, VisitRow } from './schema';
 
 const RECENT_TRIP_COUNT = 20;
 const MAX_RECENT_AREA_COUNT = 60;
 
-export async function getVisitedKeys(database: Database, kind: AwardKind): Promise<string[]> {
-  const rows = await database
+function selectVisibleVisits(
+  database: Database,
+): SelectQueryBuilder<Schema, 'visits' | 'visibleTrips', object> {
+  return database
     .selectFrom('visits')
-    .innerJoin('visibleTrips', 'visibleTrips.id', 'visits.tripId')
+    .innerJoin('visibleTrips', 'visibleTrips.id', 'visits.tripId');
+}
+
+export async function getVisitedKeys(database: Database, kind: AwardKind): Promise<string[]> {
+  const rows = await selectVisibleVisits(database)
     .select('key')
     .distinct()
     .where('kind', '=', kind)
@@ -21,9 +30,7 @@ export async function getVisitedKeys(database: Database, kind: AwardKind): Promi
 
 /** The trip's visits to places that no other visible trip has been to, in time order. */
 export function getExclusiveVisits(database: Database, tripId: string): Promise<VisitRow[]> {
-  const otherVisits = database
-    .selectFrom('visits')
-    .innerJoin('visibleTrips', 'visibleTrips.id', 'visits.tripId')
+  const otherVisits = selectVisibleVisits(database)
     .select(['kind', 'key'])
     .where('tripId', '!=', tripId)
     .$asTuple('kind', 'key');
@@ -53,4 +60,32 @@ export function getRecentAreas(database: Database): Promise<Coordinates[]> {
     .orderBy(({ fn }) => fn.max('arrivedAt'), 'desc')
     .limit(MAX_RECENT_AREA_COUNT)
     .execute();
+}
+
+/**
+ * The earliest visit to each country, city and landmark across the visible trips. When two trips
+ * share that visit, it is credited to the trip that was created first.
+ */
+export async function getFirstVisits(database: Database): Promise<VisitRow[]> {
+  const visits = await selectVisibleVisits(database)
+    .selectAll('visits')
+    .orderBy('visitedAt')
+    .orderBy('createdAt')
+    .orderBy('tripId')
+    .execute();
+  return uniqBy(visits, getAwardId);
+}
+
+export async function replaceVisits(
+  database: Database,
+  tripId: string,
+  visits: Omit<VisitRow, 'tripId'>[],
+): Promise<void> {
+  await database.deleteFrom('visits').where('tripId', '=', tripId).execute();
+  for (const batch of splitIntoBatches(visits)) {
+    await database
+      .insertInto('visits')
+      .values(batch.map(visit => ({ ...visit, tripId })))
+      .execute();
+  }
 }

@@ -1,5 +1,5 @@
 import type { ImportSummary } from '../domain/backup/importSummary';
-import type { CountProgress } from '../domain/sync/syncState';
+import type { CountProgress } from '../domain/progress';
 import { restoreBackup, type RestoreProgress } from '../services/backup/restoreBackup';
 import { shareBackup } from '../services/backup/shareBackup';
 import { RECORD_TAGS } from './baseApi';

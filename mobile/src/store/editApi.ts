@@ -1,6 +1,6 @@
 import { getEditableStops } from '../database/stops';
 import type { EditableStop } from '../domain/edit/editableStop';
-import type { CountProgress } from '../domain/sync/syncState';
+import type { CountProgress } from '../domain/progress';
 import type { StopWithPhotos } from '../domain/trips/tripSummary';
 import {
   mergeStops,
@@ -15,13 +15,13 @@ import {
   undoStopEdit,
 } from '../services/edit/editStops';
 import { renameTrip, type TripRename } from '../services/edit/renameTrip';
-import { requireStopWithPhotos } from '../services/edit/requireRecords';
 import {
   type DatesChange,
   type RescanResult,
   rescanTrip,
   restoreTripDates,
 } from '../services/edit/rescanTrip';
+import { requireStopWithPhotos } from '../services/trips/requireRecords';
 import { baseApi } from './baseApi';
 import { createTaskHook } from './createTaskHook';
 

@@ -1,5 +1,5 @@
 import { type AssetSelection, dismissAssets } from '../database/inspectedAssets';
-import type { CountProgress } from '../domain/sync/syncState';
+import type { CountProgress } from '../domain/progress';
 import { addNewPhotos, type RescanResult } from '../services/edit/rescanTrip';
 import {
   checkTripLibrary,

@@ -1,5 +1,6 @@
 import type { Coordinates } from '../geo/coordinates';
 import { getDistanceMeters } from '../geo/distance';
+import { groupConsecutive } from '../groupConsecutive';
 
 const MIN_FLIGHT_DISTANCE_METERS = 1_000_000;
 
@@ -8,13 +9,8 @@ const MIN_FLIGHT_DISTANCE_METERS = 1_000_000;
  * would all share one dot.
  */
 export function splitAtFlights<Point extends Coordinates>(stops: Point[]): Point[][] {
-  const segments: Point[][] = [];
-  stops.forEach((stop, index) => {
-    if (index > 0 && getDistanceMeters(stops[index - 1], stop) < MIN_FLIGHT_DISTANCE_METERS) {
-      segments[segments.length - 1].push(stop);
-    } else {
-      segments.push([stop]);
-    }
-  });
-  return segments;
+  return groupConsecutive(
+    stops,
+    (previous, next) => getDistanceMeters(previous, next) < MIN_FLIGHT_DISTANCE_METERS,
+  );
 }

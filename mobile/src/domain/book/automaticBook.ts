@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit';
 
+import { getCityOrStopName } from '../map/labelStops';
 import { findCoverPhoto, type PrintPhoto, type PrintSource } from '../print/printPhoto';
 import {
   type BookPage,
@@ -41,9 +42,7 @@ function suggestCaption(photos: PrintPhoto[]): string {
 
 /** "Rome to Venice", or "From Rome and back" for a round trip. */
 function suggestRouteCaption(stops: Stop[]): string {
-  const names = stops
-    .filter(stop => !stop.inTransit)
-    .map(stop => (stop.isInCity && stop.city ? stop.city : stop.name));
+  const names = stops.filter(stop => !stop.inTransit).map(getCityOrStopName);
   if (uniq(names).length <= 1) {
     return names.at(0) ?? '';
   }

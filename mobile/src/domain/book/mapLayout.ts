@@ -5,6 +5,7 @@ import type { Label } from '../map/labelLayout';
 import { labelStops } from '../map/labelStops';
 import { layOutSketch, type SketchRoute } from '../map/sketchLayout';
 import { projectToScreen } from '../map/viewport';
+import { buildLandShapes } from '../print/landShapes';
 import type { Frame, PageElement, Shape, TextElement } from '../print/printPage';
 import { buildRouteShapes } from '../print/routeShapes';
 import { buildCirclePath, buildRectanglePath } from '../print/shapes';
@@ -69,9 +70,7 @@ export function layOutMap(
   const highlightedStop = stops.find(stop => stop.id === highlightedStopId);
   const shapes = [
     { path: buildRectanglePath({ ...size, x: 0, y: 0 }), color: palette.water },
-    { path: sketch.landPath, color: palette.land },
-    { path: sketch.visitedLandPath, color: palette.visitedLand },
-    { path: sketch.borderPath + sketch.gridPath, color: palette.coastline, strokeWidth: 0.7 },
+    ...buildLandShapes(sketch, palette, 0.7),
     ...buildRouteShapes({ ...sketch, routeWidth: ROUTE_WIDTH }, palette.accent, printColors.paper),
     ...(highlightedStop ? buildHighlightShapes(sketch, highlightedStop, palette.accent) : []),
   ];

@@ -1,7 +1,9 @@
 import { chunk, groupBy } from 'es-toolkit';
 
+import { groupConsecutive } from '../groupConsecutive';
 import { getAspectRatio, isPortrait, type PrintPhoto } from '../print/printPhoto';
-import { groupByDay, groupConsecutive, samplePhotos } from './selectPhotos';
+import { samplePhotos } from '../trips/samplePhotos';
+import { groupByDay } from './selectPhotos';
 
 type Orientation = 'portrait' | 'landscape' | 'panorama';
 type PagePhotos = PrintPhoto[];

@@ -11,8 +11,8 @@ describe('formatStopNumbers', () => {
     [[4], '4'],
     [[1, 2, 3], '1–3'],
     [[1, 2, 3, 19], '1–3, 19'],
-    [[1, 2, 3, 19, 27], '1–3…'],
-    [[4001, 4002], '4001…'],
+    [[1, 2, 3, 19, 27], '1–3+'],
+    [[4001, 4002], '4001+'],
   ])('formats %j as %s', (numbers, expected) => {
     expect(formatStopNumbers(numbers)).toBe(expected);
   });

@@ -1,5 +1,6 @@
 import { maxBy } from 'es-toolkit';
 
+import { groupConsecutive } from '../groupConsecutive';
 import type { MarkerGroup } from './markerGroups';
 import type { RouteStop } from './routeStop';
 
@@ -7,25 +8,16 @@ const MAX_BADGE_LENGTH = 7;
 const MAX_SPOKEN_RANGE_COUNT = 3;
 
 function formatRanges(numbers: readonly number[], separator: string): string[] {
-  const ranges: { first: number; last: number }[] = [];
-  for (const number of numbers) {
-    const range = ranges[ranges.length - 1];
-    if (range?.last === number - 1) {
-      range.last = number;
-    } else {
-      ranges.push({ first: number, last: number });
-    }
-  }
-  return ranges.map(({ first, last }) =>
-    first === last ? `${first}` : `${first}${separator}${last}`,
+  return groupConsecutive(numbers, (previous, next) => next === previous + 1).map(range =>
+    range.length === 1 ? `${range[0]}` : `${range[0]}${separator}${range.at(-1)}`,
   );
 }
 
-/** Formats ascending stop numbers as "4", "1–5", "1–3, 9" or, if that is too long, "1–3…". */
+/** Formats ascending stop numbers as "4", "1–5", "1–3, 9" or, if that is too long, "1–3+". */
 export function formatStopNumbers(numbers: readonly number[]): string {
   const ranges = formatRanges(numbers, '–');
-  const candidates = [ranges.join(', '), `${ranges[0]}…`];
-  return candidates.find(text => text.length <= MAX_BADGE_LENGTH) ?? `${numbers[0]}…`;
+  const candidates = [ranges.join(', '), `${ranges[0]}+`];
+  return candidates.find(text => text.length <= MAX_BADGE_LENGTH) ?? `${numbers[0]}+`;
 }
 
 /** The same numbers for a screen reader: "Stop 4", "Stops 1 to 3, 9" or "12 stops from stop 2". */

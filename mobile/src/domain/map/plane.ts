@@ -21,7 +21,7 @@ export type Segment = [start: Point, end: Point];
 /** The distance from each edge of a frame. */
 export type Padding = Rect;
 
-export const NO_PADDING: Padding = { left: 0, top: 0, right: 0, bottom: 0 };
+const NO_PADDING: Padding = { left: 0, top: 0, right: 0, bottom: 0 };
 
 export function addPadding(a: Padding, b: Padding): Padding {
   return {

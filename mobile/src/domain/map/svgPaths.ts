@@ -25,7 +25,7 @@ function clipLines(lines: readonly Point[][], { left, top, right, bottom }: Rect
 }
 
 /** Hermes formats two integers faster than one fraction. `value` must not be negative. */
-function formatNumber(value: number): string {
+function formatCoordinate(value: number): string {
   const tenths = Math.round(value * 10);
   return `${Math.floor(tenths / 10)}.${tenths % 10}`;
 }
@@ -33,7 +33,7 @@ function formatNumber(value: number): string {
 function formatLine({ bounds, worldSize }: Viewport, worldPoints: readonly Point[]): string {
   const vertices = worldPoints.map(
     ({ x, y }) =>
-      `${formatNumber((x - bounds.left) * worldSize)} ${formatNumber((y - bounds.top) * worldSize)}`,
+      `${formatCoordinate((x - bounds.left) * worldSize)} ${formatCoordinate((y - bounds.top) * worldSize)}`,
   );
   return `M${vertices.join('L')}`;
 }

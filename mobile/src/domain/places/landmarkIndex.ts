@@ -36,7 +36,7 @@ export const LANDMARK_KINDS = [
 ] as const;
 
 /** Measured from the edge of a landmark's extent. */
-export const MAX_LANDMARK_DISTANCE_METERS = 200;
+const MAX_LANDMARK_DISTANCE_METERS = 200;
 
 export type LandmarkKind = (typeof LANDMARK_KINDS)[number];
 

@@ -18,7 +18,7 @@ import { buildVerticalPath } from './shapes';
 import { fitText, layOutLine, positionText, type TextStyle } from './textBlock';
 
 /** 9:16, the format of a phone's screen and of stories. */
-export const TRAVEL_CARD_SIZE = { width: 360, height: 640 };
+const TRAVEL_CARD_SIZE = { width: 360, height: 640 };
 export const TRAVEL_CARD_PIXEL_SIZE = { width: 1080, height: 1920 };
 export const TRAVEL_CARD_MARGIN = 22;
 

@@ -1,16 +1,19 @@
 import { groupBy } from 'es-toolkit';
 
 import { getCellId, listCellIds } from '../places/grid';
-import { countPhotoDays, type Sighting } from './sightings';
+import { countPhotoDays, type StayPoint } from './stayPoints';
 
 const AREA_RADIUS_METERS = 30_000;
 
-export type AreaLookup = (sighting: Sighting) => number;
+export type AreaLookup = (stayPoint: StayPoint) => number;
 
-/** Partitions the sightings into areas the size of a metropolis, around the most visited cells. */
-export function createAreaLookup(sightings: readonly Sighting[]): AreaLookup {
-  const cells = Object.values(groupBy(sightings, getCellId))
-    .map(cellSightings => ({ center: cellSightings[0], dayCount: countPhotoDays(cellSightings) }))
+/** Partitions the stay points into areas the size of a metropolis, around the most visited cells. */
+export function createAreaLookup(stayPoints: readonly StayPoint[]): AreaLookup {
+  const cells = Object.values(groupBy(stayPoints, getCellId))
+    .map(cellStayPoints => ({
+      center: cellStayPoints[0],
+      dayCount: countPhotoDays(cellStayPoints),
+    }))
     .sort((a, b) => b.dayCount - a.dayCount);
   const areaIdsByCellId = new Map<number, number>();
   for (const { center } of cells) {
@@ -21,8 +24,8 @@ export function createAreaLookup(sightings: readonly Sighting[]): AreaLookup {
         .forEach(cellId => areaIdsByCellId.set(cellId, areaId));
     }
   }
-  return sighting => {
-    const cellId = getCellId(sighting);
+  return stayPoint => {
+    const cellId = getCellId(stayPoint);
     return areaIdsByCellId.get(cellId) ?? cellId;
   };
 }

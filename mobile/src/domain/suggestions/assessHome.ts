@@ -1,6 +1,7 @@
 import { groupBy, medianBy } from 'es-toolkit';
 
-import { countPhotoDays, countPhotos, getMinSpan, type Sighting, splitIntoRuns } from './sightings';
+import { groupConsecutive } from '../groupConsecutive';
+import { countPhotoDays, countPhotos, getMinSpan, type StayPoint } from './stayPoints';
 
 const OCCASION_SPACING_DAYS = 7;
 const RECURRENCE_WINDOW_DAYS = 300;
@@ -15,7 +16,7 @@ export interface HomeAssessment {
 }
 
 interface VisitSummary {
-  visits: Sighting[][];
+  visits: StayPoint[][];
   occasionDays: number[];
   photoDayCount: number;
   spanDays: number;
@@ -23,9 +24,9 @@ interface VisitSummary {
 }
 
 /** The days with photos, thinned out to at least a week apart. */
-function listOccasionDays(sightings: Sighting[]): number[] {
-  const days = [sightings[0].day];
-  for (const { day } of sightings) {
+function listOccasionDays(stayPoints: StayPoint[]): number[] {
+  const days = [stayPoints[0].day];
+  for (const { day } of stayPoints) {
     if (day - days[days.length - 1] >= OCCASION_SPACING_DAYS) {
       days.push(day);
     }
@@ -33,14 +34,14 @@ function listOccasionDays(sightings: Sighting[]): number[] {
   return days;
 }
 
-function summarizeVisits(visits: Sighting[][]): VisitSummary {
-  const sightings = visits.flat();
-  const days = Object.values(groupBy(sightings, ({ day }) => day));
+function summarizeVisits(visits: StayPoint[][]): VisitSummary {
+  const stayPoints = visits.flat();
+  const days = Object.values(groupBy(stayPoints, ({ day }) => day));
   return {
     visits,
-    occasionDays: listOccasionDays(sightings),
+    occasionDays: listOccasionDays(stayPoints),
     photoDayCount: days.length,
-    spanDays: sightings[sightings.length - 1].day - sightings[0].day,
+    spanDays: stayPoints[stayPoints.length - 1].day - stayPoints[0].day,
     hasFewPhotosPerDay: medianBy(days, countPhotos) <= MAX_EVERYDAY_PHOTOS_PER_DAY,
   };
 }
@@ -58,13 +59,16 @@ function isRecurringHome({ visits, occasionDays, hasFewPhotosPerDay }: VisitSumm
 /** Most journeys end at home, whereas few happen to end at a favorite destination. */
 function isBaseOfJourneys(
   { visits, hasFewPhotosPerDay }: VisitSummary,
-  absences: Sighting[][],
+  absences: StayPoint[][],
 ): boolean {
   const startDay = visits[0][0].day - RECURRENCE_WINDOW_DAYS;
   const endDay = visits[visits.length - 1][0].day + RECURRENCE_WINDOW_DAYS;
   const journeys = absences
     .flatMap(absence =>
-      splitIntoRuns(absence, (previous, next) => next.day - previous.day > OCCASION_SPACING_DAYS),
+      groupConsecutive(
+        absence,
+        (previous, next) => next.day - previous.day <= OCCASION_SPACING_DAYS,
+      ),
     )
     .filter(
       journey =>
@@ -87,8 +91,8 @@ function hasHolidayPattern(summary: VisitSummary): boolean {
   );
 }
 
-/** `visits` and `absences` are the runs of sightings inside and outside one area. */
-export function assessHome(visits: Sighting[][], absences: Sighting[][]): HomeAssessment {
+/** `visits` and `absences` are the runs of stay points inside and outside one area. */
+export function assessHome(visits: StayPoint[][], absences: StayPoint[][]): HomeAssessment {
   const summary = summarizeVisits(visits);
   return {
     isPlausible: isRecurringHome(summary) && !hasHolidayPattern(summary),

@@ -13,7 +13,7 @@ import {
 import { describeStop, type StopDescription } from '../trips/describeStop';
 import { suggestTripTitle } from '../trips/suggestTripTitle';
 import { findOverflownStops } from '../trips/transit';
-import { countPhotos, type Sighting } from './sightings';
+import { countPhotos, type StayPoint } from './stayPoints';
 
 /** Its times are those of the first and the last photo, and its dates are local to them. */
 export interface TripSuggestion extends DateRange, TimeRange {
@@ -26,41 +26,41 @@ export interface TripSuggestion extends DateRange, TimeRange {
   route: Coordinates[];
 }
 
-interface NamedSighting extends Sighting, StopDescription, DateRange {
+interface NamedStayPoint extends StayPoint, StopDescription, DateRange {
   arrivedAt: Timestamp;
   leftAt: Timestamp;
 }
 
 interface RunContext {
   homeCountryCode: string | null;
-  /** The sightings next to the run, which give the speed of its first and last leg. */
-  previous?: NamedSighting;
-  next?: NamedSighting;
+  /** The stay points next to the run, which give the speed of its first and last leg. */
+  previous?: NamedStayPoint;
+  next?: NamedStayPoint;
 }
 
-/** A scan reruns the detection on mostly the same sightings, and geocoding is its main cost. */
-const namedSightings = new WeakMap<Sighting, NamedSighting>();
+/** A scan reruns the detection on mostly the same stay points, and geocoding is its main cost. */
+const namedStayPoints = new WeakMap<StayPoint, NamedStayPoint>();
 
-export function nameSighting(sighting: Sighting, placeData: PlaceData): NamedSighting {
-  let namedSighting = namedSightings.get(sighting);
-  if (!namedSighting) {
-    const { lat, lon, startTime: arrivedAt, endTime: leftAt } = sighting;
+export function nameStayPoint(stayPoint: StayPoint, placeData: PlaceData): NamedStayPoint {
+  let namedStayPoint = namedStayPoints.get(stayPoint);
+  if (!namedStayPoint) {
+    const { lat, lon, startTime: arrivedAt, endTime: leftAt } = stayPoint;
     const description = describeStop(
       { lat, lon, arrivedAt, inTransit: false, photos: [] },
       placeData,
     );
     const startDate = toLocalDate(arrivedAt, description.utcOffsetMinutes);
     const endDate = toLocalDate(leftAt, description.utcOffsetMinutes);
-    namedSighting = { ...sighting, ...description, arrivedAt, leftAt, startDate, endDate };
-    namedSightings.set(sighting, namedSighting);
+    namedStayPoint = { ...stayPoint, ...description, arrivedAt, leftAt, startDate, endDate };
+    namedStayPoints.set(stayPoint, namedStayPoint);
   }
-  return namedSighting;
+  return namedStayPoint;
 }
 
-function findTransitSightings(
-  run: readonly NamedSighting[],
+function findTransitStayPoints(
+  run: readonly NamedStayPoint[],
   { previous, next }: RunContext,
-): Set<NamedSighting> {
+): Set<NamedStayPoint> {
   return new Set([
     ...run.filter(({ isAirborne }) => isAirborne),
     ...findOverflownStops(compact([previous, ...run, next])),
@@ -68,13 +68,13 @@ function findTransitSightings(
 }
 
 function createSuggestion(
-  sightings: NamedSighting[],
+  stayPoints: NamedStayPoint[],
   dates: DateRange,
-  transitSightings: ReadonlySet<NamedSighting>,
+  transitStayPoints: ReadonlySet<NamedStayPoint>,
   homeCountryCode: string | null,
 ): TripSuggestion {
-  const landSightings = sightings.filter(sighting => !transitSightings.has(sighting));
-  const titleStops = landSightings.map(
+  const landStayPoints = stayPoints.filter(stayPoint => !transitStayPoints.has(stayPoint));
+  const titleStops = landStayPoints.map(
     ({ name, placeId, city, isInCity, countryCode, photoCount }) => ({
       name,
       placeId,
@@ -85,48 +85,48 @@ function createSuggestion(
       photos: { length: photoCount },
     }),
   );
-  const coverSighting = sightings.reduce((best, next) =>
+  const coverStayPoint = stayPoints.reduce((best, next) =>
     next.photoCount > best.photoCount ? next : best,
   );
   return {
     ...dates,
     title: suggestTripTitle(titleStops, homeCountryCode),
-    startTime: sightings[0].startTime,
-    endTime: sightings[sightings.length - 1].endTime,
-    photoCount: countPhotos(sightings),
-    countryCodes: uniq(compact(landSightings.map(({ countryCode }) => countryCode))),
-    coverTakenAt: coverSighting.startTime,
-    route: sightings.map(({ lat, lon }) => ({ lat, lon })),
+    startTime: stayPoints[0].startTime,
+    endTime: stayPoints[stayPoints.length - 1].endTime,
+    photoCount: countPhotos(stayPoints),
+    countryCodes: uniq(compact(landStayPoints.map(({ countryCode }) => countryCode))),
+    coverTakenAt: coverStayPoint.startTime,
+    route: stayPoints.map(({ lat, lon }) => ({ lat, lon })),
   };
 }
 
 /** One suggestion for `run`, or several when it exceeds the longest trip that can be saved. */
 export function describeTrips(
-  run: readonly NamedSighting[],
+  run: readonly NamedStayPoint[],
   context: RunContext,
 ): TripSuggestion[] {
-  const transitSightings = findTransitSightings(run, context);
+  const transitStayPoints = findTransitStayPoints(run, context);
   const suggestions: TripSuggestion[] = [];
-  let remainingSightings = run;
-  while (remainingSightings.length > 0) {
+  let remainingStayPoints = run;
+  while (remainingStayPoints.length > 0) {
     // Local dates can run backward across the date line, so the bounds come from sorting.
-    const [startDate] = remainingSightings.map(sighting => sighting.startDate).sort();
+    const [startDate] = remainingStayPoints.map(stayPoint => stayPoint.startDate).sort();
     const maxEndDate = addCalendarDays(startDate, MAX_TRIP_DAY_COUNT - 1);
-    const sightings = remainingSightings.filter(sighting => sighting.startDate <= maxEndDate);
-    const [lastDate] = sightings
-      .map(sighting => sighting.endDate)
+    const stayPoints = remainingStayPoints.filter(stayPoint => stayPoint.startDate <= maxEndDate);
+    const [lastDate] = stayPoints
+      .map(stayPoint => stayPoint.endDate)
       .sort()
       .reverse();
     const endDate = lastDate < maxEndDate ? lastDate : maxEndDate;
     suggestions.push(
       createSuggestion(
-        sightings,
+        stayPoints,
         { startDate, endDate },
-        transitSightings,
+        transitStayPoints,
         context.homeCountryCode,
       ),
     );
-    remainingSightings = remainingSightings.filter(sighting => sighting.startDate > maxEndDate);
+    remainingStayPoints = remainingStayPoints.filter(stayPoint => stayPoint.startDate > maxEndDate);
   }
   return suggestions;
 }

@@ -1,10 +1,11 @@
 import { groupBy, mapValues, uniq } from 'es-toolkit';
 
 import { getDistanceMeters } from '../geo/distance';
+import { groupConsecutive } from '../groupConsecutive';
 import { type Checkpoint, mapInBatches } from '../mapInBatches';
 import type { AreaLookup } from './areas';
 import { type Home, listHomesOnDay } from './inferHomes';
-import { getMinSpan, getWeek, type Sighting, splitIntoRuns } from './sightings';
+import { getMinSpan, getWeek, type StayPoint } from './stayPoints';
 
 /** Between these two distances, a photo neither ends a trip nor begins one. */
 const MAX_HOME_DISTANCE_METERS = 50_000;
@@ -18,17 +19,20 @@ const SAME_REGION_METERS = 300_000;
 const MAX_GAP_DAYS = { betweenRegions: 7, withinRegion: 14, withoutHomePhoto: 60 };
 const MIN_MISSING_HOME_DAY_COUNT = 2;
 
-function getHomeDistanceMeters(sighting: Sighting, homes: readonly Home[]): number {
+function getHomeDistanceMeters(stayPoint: StayPoint, homes: readonly Home[]): number {
   return Math.min(
-    ...listHomesOnDay(homes, sighting.day).map(home => getDistanceMeters(home, sighting)),
+    ...listHomesOnDay(homes, stayPoint.day).map(home => getDistanceMeters(home, stayPoint)),
   );
 }
 
-/** The sightings far from home, grouped by the absence in which they were made. */
-function listAbsences(sightings: readonly Sighting[], homeDistancesMeters: number[]): Sighting[][] {
-  const absences: Sighting[][] = [];
+/** The stay points far from home, grouped by the absence in which they were made. */
+function listAbsences(
+  stayPoints: readonly StayPoint[],
+  homeDistancesMeters: number[],
+): StayPoint[][] {
+  const absences: StayPoint[][] = [];
   let isAway = false;
-  sightings.forEach((sighting, index) => {
+  stayPoints.forEach((stayPoint, index) => {
     const distanceMeters = homeDistancesMeters[index];
     if (distanceMeters <= MAX_HOME_DISTANCE_METERS) {
       isAway = false;
@@ -36,7 +40,7 @@ function listAbsences(sightings: readonly Sighting[], homeDistancesMeters: numbe
       if (!isAway) {
         absences.push([]);
       }
-      absences[absences.length - 1].push(sighting);
+      absences[absences.length - 1].push(stayPoint);
       isAway = true;
     }
   });
@@ -44,10 +48,10 @@ function listAbsences(sightings: readonly Sighting[], homeDistancesMeters: numbe
 }
 
 /** The weeks of each unbroken series of `arrivals` that is at some time nearly weekly. */
-function listCommuteWeeks(arrivals: Sighting[]): number[] {
-  return splitIntoRuns(
+function listCommuteWeeks(arrivals: StayPoint[]): number[] {
+  return groupConsecutive(
     arrivals,
-    (previous, next) => getWeek(next) - getWeek(previous) > COMMUTE_WINDOW_WEEKS,
+    (previous, next) => getWeek(next) - getWeek(previous) <= COMMUTE_WINDOW_WEEKS,
   )
     .map(series => uniq(series.map(getWeek)))
     .filter(weeks => getMinSpan(weeks, MIN_COMMUTE_WEEK_COUNT) <= COMMUTE_WINDOW_WEEKS)
@@ -55,27 +59,27 @@ function listCommuteWeeks(arrivals: Sighting[]): number[] {
 }
 
 /** An area that is reached from home week after week is a workplace, and acts like home. */
-function removeCommutes(absences: Sighting[][], getAreaId: AreaLookup): Sighting[][] {
+function removeCommutes(absences: StayPoint[][], getAreaId: AreaLookup): StayPoint[][] {
   const arrivals = absences.map(absence => absence[0]);
   const commuteWeeksByAreaId = mapValues(groupBy(arrivals, getAreaId), listCommuteWeeks);
   const commutes = new Set(
     absences
       .flat()
-      .filter(sighting =>
-        commuteWeeksByAreaId[getAreaId(sighting)]?.some(
-          week => Math.abs(week - getWeek(sighting)) <= COMMUTE_WINDOW_WEEKS,
+      .filter(stayPoint =>
+        commuteWeeksByAreaId[getAreaId(stayPoint)]?.some(
+          week => Math.abs(week - getWeek(stayPoint)) <= COMMUTE_WINDOW_WEEKS,
         ),
       ),
   );
   return absences
     .flatMap(absence =>
-      splitIntoRuns(absence, (previous, next) => commutes.has(previous) !== commutes.has(next)),
+      groupConsecutive(absence, (previous, next) => commutes.has(previous) === commutes.has(next)),
     )
     .filter(run => !commutes.has(run[0]));
 }
 
 /** Whether a gap without photos more likely holds an unrecorded return home than more travel. */
-function isGapBetweenTrips(previous: Sighting, next: Sighting, homes: readonly Home[]): boolean {
+function isGapBetweenTrips(previous: StayPoint, next: StayPoint, homes: readonly Home[]): boolean {
   const gapDays = next.day - previous.day;
   const wouldHaveHomePhoto = listHomesOnDay(homes, next.day).some(
     home =>
@@ -91,19 +95,19 @@ function isGapBetweenTrips(previous: Sighting, next: Sighting, homes: readonly H
 }
 
 export async function findAwayRuns(
-  sightings: readonly Sighting[],
+  stayPoints: readonly StayPoint[],
   homes: readonly Home[],
   getAreaId: AreaLookup,
   checkpoint: Checkpoint,
-): Promise<Sighting[][]> {
+): Promise<StayPoint[][]> {
   const homeDistancesMeters = await mapInBatches(
-    sightings,
-    sighting => getHomeDistanceMeters(sighting, homes),
+    stayPoints,
+    stayPoint => getHomeDistanceMeters(stayPoint, homes),
     { batchSize: DISTANCE_BATCH_SIZE, checkpoint },
   );
-  const absences = removeCommutes(listAbsences(sightings, homeDistancesMeters), getAreaId);
+  const absences = removeCommutes(listAbsences(stayPoints, homeDistancesMeters), getAreaId);
   await checkpoint();
   return absences.flatMap(absence =>
-    splitIntoRuns(absence, (previous, next) => isGapBetweenTrips(previous, next, homes)),
+    groupConsecutive(absence, (previous, next) => !isGapBetweenTrips(previous, next, homes)),
   );
 }

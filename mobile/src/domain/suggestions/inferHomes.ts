@@ -1,10 +1,11 @@
 import { medianBy, partition, uniq, uniqBy } from 'es-toolkit';
 
 import type { Coordinates } from '../geo/coordinates';
+import { groupConsecutive } from '../groupConsecutive';
 import { type Checkpoint, mapInBatches } from '../mapInBatches';
 import type { AreaLookup } from './areas';
 import { assessHome } from './assessHome';
-import { countPhotos, getWeek, type Sighting, splitIntoRuns } from './sightings';
+import { countPhotos, getWeek, type StayPoint } from './stayPoints';
 
 /** A move must explain 8 weeks with photos, and a stay that ends back at home twice that. */
 const MOVE_PENALTY_WEEKS = 7.6;
@@ -37,7 +38,7 @@ interface WeekSummary {
   photoCount: number;
 }
 
-function summarizeWeek(week: Sighting[], getAreaId: AreaLookup): WeekSummary {
+function summarizeWeek(week: StayPoint[], getAreaId: AreaLookup): WeekSummary {
   return { areaIds: uniq(week.map(getAreaId)), photoCount: countPhotos(week) };
 }
 
@@ -76,26 +77,29 @@ function findLastResidence(weeks: WeekSummary[]): Residence | undefined {
   return best.residence;
 }
 
-function createHome(sightings: Sighting[]): Home {
-  const firstDay = sightings[0].day;
-  const lastDay = sightings[sightings.length - 1].day;
-  const dailySightings = uniqBy(sightings, ({ day }) => day);
+function createHome(stayPoints: StayPoint[]): Home {
+  const firstDay = stayPoints[0].day;
+  const lastDay = stayPoints[stayPoints.length - 1].day;
+  const dailyStayPoints = uniqBy(stayPoints, ({ day }) => day);
   return {
-    lat: medianBy(dailySightings, ({ lat }) => lat),
-    lon: medianBy(dailySightings, ({ lon }) => lon),
+    lat: medianBy(dailyStayPoints, ({ lat }) => lat),
+    lon: medianBy(dailyStayPoints, ({ lon }) => lon),
     firstDay,
     lastDay,
-    photoDayRate: dailySightings.length / (lastDay - firstDay + 1),
+    photoDayRate: dailyStayPoints.length / (lastDay - firstDay + 1),
   };
 }
 
 /** The traveller's homes in time order. Empty for a library without photos at home. */
 export async function inferHomes(
-  sightings: readonly Sighting[],
+  stayPoints: readonly StayPoint[],
   getAreaId: AreaLookup,
   checkpoint: Checkpoint,
 ): Promise<Home[]> {
-  const weeks = splitIntoRuns(sightings, (previous, next) => getWeek(previous) !== getWeek(next));
+  const weeks = groupConsecutive(
+    stayPoints,
+    (previous, next) => getWeek(previous) === getWeek(next),
+  );
   const weekSummaries = await mapInBatches(weeks, week => summarizeWeek(week, getAreaId), {
     batchSize: WEEK_BATCH_SIZE,
     checkpoint,
@@ -111,10 +115,10 @@ export async function inferHomes(
   ) {
     await checkpoint();
     const { areaId, firstWeekIndex } = residence;
-    const isInArea = (sighting: Sighting): boolean => getAreaId(sighting) === areaId;
-    const runs = splitIntoRuns(
+    const isInArea = (stayPoint: StayPoint): boolean => getAreaId(stayPoint) === areaId;
+    const runs = groupConsecutive(
       weeks.slice(firstWeekIndex, endWeekIndex).flat(),
-      (previous, next) => isInArea(previous) !== isInArea(next),
+      (previous, next) => isInArea(previous) === isInArea(next),
     );
     const [visits, absences] = partition(runs, run => isInArea(run[0]));
     await checkpoint();

@@ -1,7 +1,8 @@
 import type { Coordinates } from '../geo/coordinates';
 import { getDistanceMeters, getPathLengthMeters } from '../geo/distance';
+import { groupConsecutive } from '../groupConsecutive';
 import { measureLeg } from '../trips/leg';
-import { countPhotoDays, countPhotos, type Sighting, splitIntoRuns } from './sightings';
+import { countPhotoDays, countPhotos, type StayPoint } from './stayPoints';
 
 const MIN_JUMP_DISTANCE_KM = 300;
 const MAX_TRAVEL_SPEED_KM_PER_HOUR = 1000;
@@ -16,19 +17,23 @@ interface TripContext {
   isSparse: boolean;
 }
 
-function isImpossibleLeg(origin: Sighting, destination: Sighting): boolean {
+function isImpossibleLeg(origin: StayPoint, destination: StayPoint): boolean {
   const leg = measureLeg(origin, destination, destination.startTime - origin.endTime);
   return leg.speedKmPerHour > MAX_TRAVEL_SPEED_KM_PER_HOUR;
 }
 
-function isJump(origin: Sighting, destination: Sighting): boolean {
+function isJump(origin: StayPoint, destination: StayPoint): boolean {
   return getDistanceMeters(origin, destination) > MIN_JUMP_DISTANCE_KM * 1000;
 }
 
+function splitAtJumps(stayPoints: readonly StayPoint[]): StayPoint[][] {
+  return groupConsecutive(stayPoints, (previous, next) => !isJump(previous, next));
+}
+
 /** Drops excursions of one day that nobody could have made between the photos around them. */
-export function dropUnreachableSightings(sightings: readonly Sighting[]): Sighting[] {
-  const runs = splitIntoRuns(sightings, isJump);
-  const keptRuns: Sighting[][] = [];
+export function dropUnreachableStayPoints(stayPoints: readonly StayPoint[]): StayPoint[] {
+  const runs = splitAtJumps(stayPoints);
+  const keptRuns: StayPoint[][] = [];
   runs.forEach((run, index) => {
     const before = keptRuns.at(-1)?.at(-1);
     const after = runs.at(index + 1)?.[0];
@@ -46,7 +51,11 @@ export function dropUnreachableSightings(sightings: readonly Sighting[]): Sighti
 }
 
 /** Whether `run`, at one end of a trip, is a few photos that the rest of it cannot explain. */
-function isStray(run: Sighting[], neighbor: Sighting, { home, isSparse }: TripContext): boolean {
+function isReceivedRun(
+  run: StayPoint[],
+  neighbor: StayPoint,
+  { home, isSparse }: TripContext,
+): boolean {
   if (countPhotos(run) > MAX_RECEIVED_PHOTO_COUNT || countPhotoDays(run) > 1) {
     return false;
   }
@@ -60,18 +69,21 @@ function isStray(run: Sighting[], neighbor: Sighting, { home, isSparse }: TripCo
   return !isConnection && !(isSparse && distanceKm <= MAX_SPARSE_TRIP_JUMP_KM);
 }
 
-function trimLeadingStrays(trip: readonly Sighting[], context: TripContext): Sighting[] {
-  const runs = splitIntoRuns(trip, isJump);
-  while (runs.length > 1 && isStray(runs[0], runs[1][0], context)) {
+function trimLeadingReceivedPhotos(trip: readonly StayPoint[], context: TripContext): StayPoint[] {
+  const runs = splitAtJumps(trip);
+  while (runs.length > 1 && isReceivedRun(runs[0], runs[1][0], context)) {
     runs.shift();
   }
   return runs.flat();
 }
 
 /** Drops photos that were received just before or after `trip`, with no photo at home between. */
-export function trimStraySightings(trip: readonly Sighting[], home?: Coordinates): Sighting[] {
+export function trimReceivedPhotos(trip: readonly StayPoint[], home?: Coordinates): StayPoint[] {
   const dayCount = countPhotoDays(trip);
   const isSparse = dayCount > 2 && countPhotos(trip) / dayCount <= MAX_RECEIVED_PHOTO_COUNT;
   const context = { home, isSparse };
-  return trimLeadingStrays(trimLeadingStrays(trip, context).reverse(), context).reverse();
+  return trimLeadingReceivedPhotos(
+    trimLeadingReceivedPhotos(trip, context).reverse(),
+    context,
+  ).reverse();
 }

@@ -4,7 +4,7 @@ import type { Coordinates } from '../geo/coordinates';
 import { loadPlaceData } from '../places/placeData';
 import { countDays } from '../time';
 import type { TimedPoint } from '../trips/outliers';
-import { toSightings } from './sightings';
+import { toStayPoints } from './stayPoints';
 import { suggestTrips } from './suggestTrips';
 
 const BERLIN = { lat: 52.52, lon: 13.405 };
@@ -34,7 +34,7 @@ const HOME_PHOTOS = [...createHomePhotos(BERLIN, 0, 100), ...createHomePhotos(BE
 
 async function getSuggestions(...photoGroups: TimedPoint[][]) {
   const photos = photoGroups.flat().sort((a, b) => a.takenAt - b.takenAt);
-  return suggestTrips(toSightings(photos), await loadPlaceData());
+  return suggestTrips(toStayPoints(photos), await loadPlaceData());
 }
 
 it('describes a run of days away from home', async () => {
@@ -127,8 +127,11 @@ it('splits a journey of more than 365 days', async () => {
 });
 
 it('holds back the run that a partial scan has not finished', async () => {
-  const sightings = toSightings([...createPhotos(ROME, [1, 2]), ...createPhotos(KYOTO, [90, 91])]);
-  const suggestions = await suggestTrips(sightings, await loadPlaceData(), { isPartial: true });
+  const stayPoints = toStayPoints([
+    ...createPhotos(ROME, [1, 2]),
+    ...createPhotos(KYOTO, [90, 91]),
+  ]);
+  const suggestions = await suggestTrips(stayPoints, await loadPlaceData(), { isPartial: true });
   expect(suggestions).toMatchObject([{ title: 'Kyoto' }]);
 });
 

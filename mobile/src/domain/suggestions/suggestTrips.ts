@@ -3,11 +3,11 @@ import { asyncNoop } from 'es-toolkit';
 import { type Checkpoint, mapInBatches } from '../mapInBatches';
 import type { PlaceData } from '../places/placeData';
 import { createAreaLookup } from './areas';
-import { describeTrips, nameSighting, type TripSuggestion } from './describeTrips';
+import { describeTrips, nameStayPoint, type TripSuggestion } from './describeTrips';
 import { findAwayRuns } from './findAwayRuns';
 import { type Home, inferHomes, listHomesOnDay } from './inferHomes';
-import { dropUnreachableSightings, trimStraySightings } from './receivedPhotos';
-import { countPhotoDays, countPhotos, type Sighting } from './sightings';
+import { dropUnreachableStayPoints, trimReceivedPhotos } from './receivedPhotos';
+import { countPhotoDays, countPhotos, type StayPoint } from './stayPoints';
 
 const MIN_ONE_DAY_PHOTO_COUNT = 6;
 const MIN_PHOTO_COUNT = 3;
@@ -22,48 +22,51 @@ export interface SuggestTripsOptions {
   checkpoint?: Checkpoint;
 }
 
-function hasEnoughPhotos(run: Sighting[]): boolean {
+function hasEnoughPhotos(run: StayPoint[]): boolean {
   return countPhotos(run) >= (countPhotoDays(run) > 1 ? MIN_PHOTO_COUNT : MIN_ONE_DAY_PHOTO_COUNT);
 }
 
-/** The elements of `sightings` just before and just after `run`. */
-function findAdjacentSightings(run: Sighting[], sightings: Sighting[]): (Sighting | undefined)[] {
-  const firstIndex = sightings.indexOf(run[0]);
-  const lastIndex = sightings.indexOf(run[run.length - 1], firstIndex);
-  return [sightings[firstIndex - 1], sightings[lastIndex + 1]];
+/** The elements of `stayPoints` just before and just after `run`. */
+function findAdjacentStayPoints(
+  run: StayPoint[],
+  stayPoints: StayPoint[],
+): (StayPoint | undefined)[] {
+  const firstIndex = stayPoints.indexOf(run[0]);
+  const lastIndex = stayPoints.indexOf(run[run.length - 1], firstIndex);
+  return [stayPoints[firstIndex - 1], stayPoints[lastIndex + 1]];
 }
 
-/** The trips in `allSightings`. Both are oldest first. */
+/** The trips in `allStayPoints`. Both are oldest first. */
 export async function suggestTrips(
-  allSightings: readonly Sighting[],
+  allStayPoints: readonly StayPoint[],
   placeData: PlaceData,
   { isPartial = false, checkpoint = asyncNoop }: SuggestTripsOptions = {},
 ): Promise<TripSuggestion[]> {
-  const sightings = dropUnreachableSightings(allSightings);
+  const stayPoints = dropUnreachableStayPoints(allStayPoints);
   await checkpoint();
-  const getAreaId = createAreaLookup(sightings);
+  const getAreaId = createAreaLookup(stayPoints);
   await checkpoint();
-  const homes = await inferHomes(sightings, getAreaId, checkpoint);
-  const findHome = (run: Sighting[]): Home | undefined => listHomesOnDay(homes, run[0].day)[0];
-  const awayRuns = await findAwayRuns(sightings, homes, getAreaId, checkpoint);
-  const trimmedRuns = await mapInBatches(awayRuns, run => trimStraySightings(run, findHome(run)), {
+  const homes = await inferHomes(stayPoints, getAreaId, checkpoint);
+  const findHome = (run: StayPoint[]): Home | undefined => listHomesOnDay(homes, run[0].day)[0];
+  const awayRuns = await findAwayRuns(stayPoints, homes, getAreaId, checkpoint);
+  const trimmedRuns = await mapInBatches(awayRuns, run => trimReceivedPhotos(run, findHome(run)), {
     batchSize: TRIMMING_BATCH_SIZE,
     checkpoint,
   });
   const runs = trimmedRuns
     .filter(hasEnoughPhotos)
-    .filter(run => !isPartial || run[0].day - sightings[0].day >= PARTIAL_SCAN_MARGIN_DAYS);
+    .filter(run => !isPartial || run[0].day - stayPoints[0].day >= PARTIAL_SCAN_MARGIN_DAYS);
 
   const suggestions: TripSuggestion[] = [];
   for (const run of runs) {
-    const namedRun = await mapInBatches(run, sighting => nameSighting(sighting, placeData), {
+    const namedRun = await mapInBatches(run, stayPoint => nameStayPoint(stayPoint, placeData), {
       batchSize: NAMING_BATCH_SIZE,
       checkpoint,
     });
     const home = findHome(run);
     const homeCountryCode = home ? placeData.geocoder.geocode(home).countryCode : null;
-    const [previous, next] = findAdjacentSightings(run, sightings).map(
-      sighting => sighting && nameSighting(sighting, placeData),
+    const [previous, next] = findAdjacentStayPoints(run, stayPoints).map(
+      stayPoint => stayPoint && nameStayPoint(stayPoint, placeData),
     );
     suggestions.push(...describeTrips(namedRun, { homeCountryCode, previous, next }));
   }

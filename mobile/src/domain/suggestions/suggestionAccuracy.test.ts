@@ -4,7 +4,7 @@ import { generateLibrary, type LibraryOptions } from '../../../../dev/synthetic/
 import { loadPlaceData } from '../places/placeData';
 import type { DateRange } from '../time';
 import { isTagged, toPhotoDraft } from '../trips/photoDraft';
-import { toSightings } from './sightings';
+import { toStayPoints } from './stayPoints';
 import { suggestTrips } from './suggestTrips';
 
 /** A suggestion is correct only when both of its dates are. */
@@ -14,8 +14,8 @@ async function measureAccuracy(options: Partial<LibraryOptions>) {
   for (const seed of range(8)) {
     const toKey = ({ startDate, endDate }: DateRange) => `${seed} ${startDate} ${endDate}`;
     const { assets, trips } = generateLibrary({ ...options, seed });
-    const sightings = toSightings(assets.filter(isTagged).map(toPhotoDraft));
-    const suggestions = await suggestTrips(sightings, await loadPlaceData());
+    const stayPoints = toStayPoints(assets.filter(isTagged).map(toPhotoDraft));
+    const suggestions = await suggestTrips(stayPoints, await loadPlaceData());
     expectedKeys.push(...trips.map(toKey));
     suggestedKeys.push(...suggestions.map(toKey));
   }

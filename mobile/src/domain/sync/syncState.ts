@@ -1,9 +1,5 @@
 import type { Session } from '../account/session';
-
-export interface CountProgress {
-  completedCount: number;
-  totalCount: number;
-}
+import type { CountProgress } from '../progress';
 
 /** The server does not say how many records a download has. */
 export type SyncProgress =
@@ -38,3 +34,5 @@ export function getSyncStatus(session: Session, state: SyncState, isOnline: bool
   }
   return state.pendingCount > 0 ? 'pending' : 'synced';
 }
+
+export type { CountProgress };

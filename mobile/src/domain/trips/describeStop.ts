@@ -7,7 +7,7 @@ import { getUtcOffsetMinutes } from '../places/utcOffset';
 import type { Stop } from '../records';
 import { findStopLandmark } from './stopLandmark';
 
-export const IN_TRANSIT_NAME = 'On the way';
+const IN_TRANSIT_NAME = 'On the way';
 const OPEN_SEA_NAME = 'At sea';
 
 export interface UnnamedStop extends Pick<Stop, 'lat' | 'lon' | 'arrivedAt' | 'inTransit'> {

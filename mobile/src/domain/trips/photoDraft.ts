@@ -3,7 +3,7 @@ import type { Coordinates } from '../geo/coordinates';
 import type { PhotoDraft, TaggedAsset } from './routeDraft';
 
 /** Rejects NaN, out-of-range values and (0,0), which cameras write when they have no GPS fix. */
-export function isValidLocation({ lat, lon }: Coordinates): boolean {
+function isValidLocation({ lat, lon }: Coordinates): boolean {
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
 }
 

@@ -1,6 +1,6 @@
 import { difference, groupBy } from 'es-toolkit';
 
-import { samplePhotos } from '../book/selectPhotos';
+import { samplePhotos } from './samplePhotos';
 import type { Photo } from './tripSummary';
 
 /**

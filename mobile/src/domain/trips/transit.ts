@@ -10,7 +10,10 @@ const MAX_TRANSIT_DURATION_MS = 20 * millisecondsInMinute;
 const MIN_LEG_SPEED_KM_PER_HOUR = 400;
 const MIN_OUTER_LEG_DISTANCE_KM = 100;
 
-export function isAirborne({ altitudeMeters = 0, speedMetersPerSecond = 0 }: AssetLocation): boolean {
+export function isAirborne({
+  altitudeMeters = 0,
+  speedMetersPerSecond = 0,
+}: AssetLocation): boolean {
   return (
     altitudeMeters > MIN_FLIGHT_ALTITUDE_METERS &&
     speedMetersPerSecond > MIN_FLIGHT_SPEED_METERS_PER_SECOND
@@ -51,8 +54,4 @@ export function findOverflownStops<T extends Omit<Cluster, 'photos'>>(stops: rea
     }
   }
   return runs.flat();
-}
-
-export function findTransitClusters(clusters: readonly Cluster[]): Set<Cluster> {
-  return new Set([...clusters.filter(hasAirbornePhotos), ...findOverflownStops(clusters)]);
 }

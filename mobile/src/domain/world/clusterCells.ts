@@ -6,7 +6,7 @@ import { getWorldSize } from '../map/mercator';
 import type { Extent } from './clusterArea';
 
 /** One or more stops: those of a grid cell, or those of a cluster of cells. */
-export interface StopGroup extends Coordinates, Extent {
+export interface StopAggregate extends Coordinates, Extent {
   /** The stop that gives the group its photo and name. */
   stopId: string;
   stopCount: number;
@@ -22,7 +22,7 @@ export function getCellDegrees(zoom: number): number {
   return (360 * CELL_SIZE) / getWorldSize(zoom);
 }
 
-function addCell(group: StopGroup, cell: StopGroup): void {
+function addCell(group: StopAggregate, cell: StopAggregate): void {
   group.stopCount += cell.stopCount;
   group.photoCount += cell.photoCount;
   group.tripIds = group.tripIds.concat(cell.tripIds);
@@ -32,7 +32,7 @@ function addCell(group: StopGroup, cell: StopGroup): void {
   group.north = Math.max(group.north, cell.north);
 }
 
-function toFeature(cell: StopGroup): PointFeature<StopGroup> {
+function toFeature(cell: StopAggregate): PointFeature<StopAggregate> {
   return {
     type: 'Feature',
     geometry: { type: 'Point', coordinates: [cell.lon, cell.lat] },
@@ -41,9 +41,9 @@ function toFeature(cell: StopGroup): PointFeature<StopGroup> {
 }
 
 /** Merges the cells whose markers would overlap. A cluster has the `stopId` of its first cell. */
-export function clusterCells(cells: readonly StopGroup[], zoom: number): StopGroup[] {
+export function clusterCells(cells: readonly StopAggregate[], zoom: number): StopAggregate[] {
   // One level whose tile is the whole world at `zoom`: the other levels would never be read.
-  const index = new Supercluster<StopGroup, StopGroup>({
+  const index = new Supercluster<StopAggregate, StopAggregate>({
     maxZoom: 0,
     extent: getWorldSize(zoom),
     radius: CLUSTER_RADIUS,

@@ -2,10 +2,10 @@ import { formatCount, formatNumber } from '../format';
 import type { Coordinates } from '../geo/coordinates';
 import { getDistanceMeters } from '../geo/distance';
 import type { Stop } from '../records';
-import type { StopGroup } from './clusterCells';
+import type { StopAggregate } from './clusterCells';
 import type { WorldTrip } from './worldOverview';
 
-export interface StopCluster extends StopGroup {
+export interface StopCluster extends StopAggregate {
   stop: Pick<Stop, 'name' | 'city' | 'isInCity'>;
   photoUri: string | null;
 }
@@ -13,24 +13,24 @@ export interface StopCluster extends StopGroup {
 const MAX_PLACE_DIAGONAL_METERS = 150;
 const MAX_CITY_DIAGONAL_METERS = 25_000;
 
-export function getClusterCorners(cluster: StopGroup): [Coordinates, Coordinates] {
+export function getClusterCorners(cluster: StopAggregate): [Coordinates, Coordinates] {
   return [
     { lat: cluster.south, lon: cluster.west },
     { lat: cluster.north, lon: cluster.east },
   ];
 }
 
-function getDiagonalMeters(cluster: StopGroup): number {
+function getDiagonalMeters(cluster: StopAggregate): number {
   return getDistanceMeters(...getClusterCorners(cluster));
 }
 
 /** True for one stop and for repeated visits to one place, which zooming in would not split. */
-export function isOnePlace(cluster: StopGroup): boolean {
+export function isOnePlace(cluster: StopAggregate): boolean {
   return getDiagonalMeters(cluster) < MAX_PLACE_DIAGONAL_METERS;
 }
 
 /** `trips` are those of the cluster. */
-export function isWholeTrip(cluster: StopGroup, trips: readonly WorldTrip[]): boolean {
+export function isWholeTrip(cluster: StopAggregate, trips: readonly WorldTrip[]): boolean {
   return trips.length === 1 && trips[0].stopCount === cluster.stopCount;
 }
 

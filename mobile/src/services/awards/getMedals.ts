@@ -1,8 +1,7 @@
 import { sortBy } from 'es-toolkit';
 
-import { getFirstVisits } from '../../database/awards';
 import type { Database } from '../../database/schema';
-import { getExclusiveVisits, getRecentAreas } from '../../database/visits';
+import { getExclusiveVisits, getFirstVisits, getRecentAreas } from '../../database/visits';
 import { listLockedMedals } from '../../domain/awards/lockedMedals';
 import { AWARD_KINDS, describeMedal, type MedalSummary } from '../../domain/awards/medal';
 import { loadLandmarks } from '../../domain/places/landmarks';

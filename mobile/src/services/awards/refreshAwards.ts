@@ -1,8 +1,9 @@
 import { differenceBy, groupBy, isEqual, keyBy } from 'es-toolkit';
 
-import { getAwards, getFirstVisits } from '../../database/awards';
+import { getAwards } from '../../database/awards';
 import { deleteRecords, saveRecords } from '../../database/records';
 import type { Database, VisitRow } from '../../database/schema';
+import { getFirstVisits } from '../../database/visits';
 import type { Award } from '../../domain/records';
 import { getAwardId } from '../../domain/trips/recordIds';
 

@@ -6,10 +6,10 @@ import type { StoredRecord } from '../../database/recordPages';
 import type { Database } from '../../database/schema';
 import { isRestorable } from '../../domain/backup/backupFormat';
 import type { ImportSummary } from '../../domain/backup/importSummary';
+import type { CountProgress } from '../../domain/progress';
 import { getMaxPlausibleStamp } from '../../domain/sync/clockOffset';
 import { isLaterVersion } from '../../domain/sync/mergeRules';
 import { findTripId, type RecordVersion } from '../../domain/sync/recordVersion';
-import type { CountProgress } from '../../domain/sync/syncState';
 import { createCheckpoint, type TaskOptions } from '../scheduling';
 
 /**

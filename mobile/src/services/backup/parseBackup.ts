@@ -10,8 +10,8 @@ import {
   backupSchema,
 } from '../../domain/backup/backupFormat';
 import { formatNumber } from '../../domain/format';
+import type { CountProgress } from '../../domain/progress';
 import type { RecordVersion } from '../../domain/sync/recordVersion';
-import type { CountProgress } from '../../domain/sync/syncState';
 import { UserError } from '../errors';
 import { createCheckpoint, type TaskOptions } from '../scheduling';
 

@@ -1,6 +1,6 @@
 import { MAX_BACKUP_BYTES, MAX_BACKUP_MEGABYTES } from '../../domain/backup/backupFormat';
 import type { ImportSummary } from '../../domain/backup/importSummary';
-import type { CountProgress } from '../../domain/sync/syncState';
+import type { CountProgress } from '../../domain/progress';
 import type { FileSystem } from '../../platform/fileSystem';
 import { completeOwnerSwitch } from '../account/completeOwnerSwitch';
 import type { ServiceContext } from '../context';

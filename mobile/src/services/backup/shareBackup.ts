@@ -8,7 +8,7 @@ import {
   MAX_BACKUP_BYTES,
   MAX_BACKUP_MEGABYTES,
 } from '../../domain/backup/backupFormat';
-import type { CountProgress } from '../../domain/sync/syncState';
+import type { CountProgress } from '../../domain/progress';
 import { toDeviceDate } from '../../domain/time';
 import { completeOwnerSwitch } from '../account/completeOwnerSwitch';
 import type { ServiceContext } from '../context';

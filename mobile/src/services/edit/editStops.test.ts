@@ -130,12 +130,19 @@ describe('renameStop', () => {
 });
 
 describe('setStopInTransit', () => {
-  it('takes the stop out of the countries and the medals', async () => {
+  it('takes the stop out of the countries', async () => {
     const fixture = await createTripFixture();
 
     await setFirstStopInTransit(fixture, true);
 
     expect((await fixture.getTrip()).countryCodes).toEqual(['IT']);
+  });
+
+  it('removes the medals of the stop', async () => {
+    const fixture = await createTripFixture();
+
+    await setFirstStopInTransit(fixture, true);
+
     expect((await getAwards(fixture.database)).map(award => award.id)).not.toContain('country:FR');
   });
 

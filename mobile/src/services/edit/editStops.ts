@@ -17,7 +17,7 @@ import type { Photo, StopWithPhotos } from '../../domain/trips/tripSummary';
 import { UserError } from '../errors';
 import { parseInput } from '../parseInput';
 import { refreshTripAndAwards } from '../trips/refreshTrip';
-import { requireStop, requireStopWithPhotos, requireTrip } from './requireRecords';
+import { requireStop, requireStopWithPhotos, requireTrip } from '../trips/requireRecords';
 
 /** The stops that an edit replaced, and those it replaced them with. Both are in time order. */
 export interface StopEdit {

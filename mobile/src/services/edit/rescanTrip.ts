@@ -11,7 +11,7 @@ import { getChangedRange } from '../../domain/edit/getChangedRange';
 import { planRescan } from '../../domain/edit/planRescan';
 import { matchByFingerprint, matchById } from '../../domain/library/matchAssets';
 import { loadPlaceData } from '../../domain/places/placeData';
-import type { CountProgress } from '../../domain/sync/syncState';
+import type { CountProgress } from '../../domain/progress';
 import type { DateRange } from '../../domain/time';
 import { isTagged } from '../../domain/trips/photoDraft';
 import { createPhotoLinker } from '../../domain/trips/photoLinks';
@@ -25,7 +25,7 @@ import { readSelectedAssets } from '../library/readSelectedAssets';
 import { parseInput } from '../parseInput';
 import { createCheckpoint, type TaskOptions } from '../scheduling';
 import { refreshTripAndAwards } from '../trips/refreshTrip';
-import { requireTrip } from './requireRecords';
+import { requireTrip } from '../trips/requireRecords';
 
 export interface DatesChange {
   tripId: string;

@@ -8,6 +8,7 @@ import {
 } from '../../domain/feedback';
 import type { KeyValueStorage } from '../../platform/keyValueStorage';
 import { parseInput } from '../parseInput';
+import { runExclusively } from '../runExclusively';
 
 const MESSAGES_KEY = 'feedback.messages';
 const UNSENT_TEXT_KEY = 'feedback.unsentText';
@@ -24,13 +25,10 @@ async function rewriteMessages(
   storage: KeyValueStorage,
   transformMessages: (messages: FeedbackMessage[]) => FeedbackMessage[],
 ): Promise<void> {
-  await writeMutex.acquire();
-  try {
+  await runExclusively(writeMutex, async () => {
     const messages = transformMessages(await getFeedbackMessages(storage));
     await storage.setItem(MESSAGES_KEY, JSON.stringify(messages));
-  } finally {
-    writeMutex.release();
-  }
+  });
 }
 
 export async function queueFeedback(

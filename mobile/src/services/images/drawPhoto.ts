@@ -1,17 +1,11 @@
 import type { FilterMode, MipmapMode, SkImage } from '@shopify/react-native-skia';
 
+import type { Size } from '../../domain/map/plane';
 import { PHOTO_STYLE_MATRICES } from '../../domain/photoStyles';
 import type { PhotoStyle } from '../../domain/records';
 import type { Graphics, ImageSource } from '../../platform/graphics';
 import { runWithDisposal } from './disposal';
-import {
-  fitInside,
-  getFitScale,
-  type PhotoFit,
-  type Rectangle,
-  roundRectangle,
-  type Size,
-} from './geometry';
+import { fitInside, getFitScale, type PhotoFit, type Rectangle, roundRectangle } from './geometry';
 import type { DrawingContext } from './renderImage';
 
 const LINEAR_FILTER: FilterMode.Linear = 1;

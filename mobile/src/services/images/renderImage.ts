@@ -1,8 +1,8 @@
 import type { ImageFormat, SkCanvas } from '@shopify/react-native-skia';
 
+import type { Size } from '../../domain/map/plane';
 import type { Graphics, SkiaApi } from '../../platform/graphics';
 import { runWithDisposal, type TrackResource } from './disposal';
-import type { Size } from './geometry';
 
 const DEFAULT_JPEG_QUALITY = 88;
 // Importing Skia's enums as values would load its native module.

@@ -1,7 +1,8 @@
+import type { Size } from '../../domain/map/plane';
 import type { Graphics, ImageSource } from '../../platform/graphics';
 import { runWithDisposal } from './disposal';
 import { decodeForBox, drawImage, type PhotoAppearance } from './drawPhoto';
-import { shrinkToFit, type Size } from './geometry';
+import { shrinkToFit } from './geometry';
 import { type EncodedImage, renderImage } from './renderImage';
 
 export interface PhotoOptions extends Size, PhotoAppearance {

@@ -1,9 +1,9 @@
 import type { SkParagraph, TextAlign, TextDirection } from '@shopify/react-native-skia';
 
+import type { Point, Size } from '../../domain/map/plane';
 import type { Graphics } from '../../platform/graphics';
 import type { FontFamily } from '../../theme/fonts';
 import { runWithDisposal, type TrackResource } from './disposal';
-import type { Point, Size } from './geometry';
 import { type DrawingContext, type EncodedImage, renderImage } from './renderImage';
 
 const DEFAULT_LINE_HEIGHT_RATIO = 1.3;

@@ -5,7 +5,7 @@ import { loadGeocoder } from '../../domain/places/geocoder';
 import type { Trip } from '../../domain/records';
 import { createDateFilter } from '../../domain/trips/tripDates';
 import type { PhotoPermission } from '../../platform/photoLibrary';
-import { requireTrip } from '../edit/requireRecords';
+import { requireTrip } from '../trips/requireRecords';
 import { type LibraryContext, locateAssets } from './locateAssets';
 import { type Resolution, resolveLinks } from './resolveTripPhotos';
 

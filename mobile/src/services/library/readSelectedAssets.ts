@@ -1,24 +1,19 @@
 import { sumBy } from 'es-toolkit';
 
 import type { AssetReference, LibraryAsset } from '../../domain/assets';
-import type { CountProgress } from '../../domain/sync/syncState';
+import { groupConsecutive } from '../../domain/groupConsecutive';
+import type { CountProgress } from '../../domain/progress';
 import { createCheckpoint, type TaskOptions } from '../scheduling';
 import { type AssetSource, splitIntoWindows } from './scanLibrary';
 
 /** The runs of `listing` that consist of selected assets only. */
 function findSelectedRuns(listing: AssetReference[], selectedIds: Set<string>): AssetReference[][] {
-  const runs: AssetReference[][] = [];
-  let isRunOpen = false;
-  for (const reference of listing) {
-    const isSelected = selectedIds.has(reference.id);
-    if (isSelected && isRunOpen) {
-      runs[runs.length - 1].push(reference);
-    } else if (isSelected) {
-      runs.push([reference]);
-    }
-    isRunOpen = isSelected;
-  }
-  return runs;
+  const isSelected = (reference: AssetReference): boolean => selectedIds.has(reference.id);
+  const runs = groupConsecutive(
+    listing,
+    (previous, next) => isSelected(previous) === isSelected(next),
+  );
+  return runs.filter(run => isSelected(run[0]));
 }
 
 /**

@@ -54,7 +54,7 @@ describe('resolveTripPhotos', () => {
     expect(await fixture.getTrip()).toMatchObject({ photoCount: 4, stopCount: 3 });
   });
 
-  it('changes no synced record and no medal when the library is emptied', async () => {
+  it('changes no synced record when the library is emptied', async () => {
     const fixture = await createTripFixture();
     const rows = await fixture.getSyncedRows();
     fixture.library.setAssets([]);
@@ -62,6 +62,14 @@ describe('resolveTripPhotos', () => {
     await resolveTripPhotos(fixture, fixture.tripId);
 
     expect(await fixture.getSyncedRows()).toEqual(rows);
+  });
+
+  it('keeps the medals when the library is emptied', async () => {
+    const fixture = await createTripFixture();
+    fixture.library.setAssets([]);
+
+    await resolveTripPhotos(fixture, fixture.tripId);
+
     expect(await getAwards(fixture.database)).toContainEqual(
       expect.objectContaining({ id: 'country:FR' }),
     );

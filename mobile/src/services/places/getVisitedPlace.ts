@@ -1,7 +1,8 @@
 import { sortBy } from 'es-toolkit';
 
+import { isAwardEarned } from '../../database/awards';
 import { getPhotosFromStop } from '../../database/photoRanges';
-import { findVisibleStop, getCandidateStops, isAwardEarned } from '../../database/placeStops';
+import { findVisibleStop, getCandidateStops } from '../../database/placeStops';
 import type { Database } from '../../database/schema';
 import {
   isSamePlace,

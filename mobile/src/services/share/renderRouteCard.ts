@@ -1,20 +1,20 @@
 import { sumBy } from 'es-toolkit';
 
-import type { Label } from '../../domain/map/labelLayout';
 import { labelStops } from '../../domain/map/labelStops';
 import { loadBaseMap } from '../../domain/map/loadBaseMap';
-import { getRectCenter } from '../../domain/map/plane';
 import { layOutSketch } from '../../domain/map/sketchLayout';
+import { buildLandShapes } from '../../domain/print/landShapes';
 import { buildRouteShapes } from '../../domain/print/routeShapes';
-import { buildHorizontalPath, buildRectanglePath } from '../../domain/print/shapes';
+import { buildRectanglePath } from '../../domain/print/shapes';
 import { SHARE_SIGNATURE, type TripShare } from '../../domain/share/tripShare';
 import { formatTripTotals } from '../../domain/trips/formatTripTotals';
 import type { Graphics } from '../../platform/graphics';
 import { lightColors as colors } from '../../theme/colors';
 import { fonts } from '../../theme/fonts';
+import { drawMapLabel } from '../images/drawMapLabel';
+import { drawShapes } from '../images/drawShapes';
 import { type DrawingContext, type EncodedImage, renderImage } from '../images/renderImage';
 import { drawText, measureText, type TextBlockStyle } from '../images/text';
-import { drawShapes } from './drawShapes';
 
 // Lengths are in points.
 const WIDTH = 360;
@@ -35,7 +35,10 @@ const TITLE_STYLE = {
 };
 const SIGNATURE_STYLE = { fontFamily: fonts.bold, fontSize: 15, maxWidth };
 const DETAIL_STYLE = { fontFamily: fonts.mono, fontSize: 11, maxWidth };
-const LABEL_STYLE = { fontFamily: fonts.semiBold, align: 'center', maxWidth } as const;
+const LABEL_COLORS = {
+  textColor: colors.textPrimary,
+  background: { color: colors.surface, opacity: 0.92 },
+};
 
 interface Panel {
   color: string;
@@ -60,17 +63,6 @@ async function drawPanel(context: DrawingContext, panel: Panel, top: number): Pr
   }
 }
 
-/** A stroke with round caps forms the pill that keeps the text legible over the route. */
-async function drawLabel(context: DrawingContext, { text, fontSize, rect }: Label): Promise<void> {
-  const style = { ...LABEL_STYLE, fontSize: fontSize - 1, color: colors.textPrimary };
-  const { width, height } = await measureText(context.graphics, text, style);
-  const { x, y } = getRectCenter(rect);
-  const length = Math.max(1, width - height / 3);
-  const path = buildHorizontalPath({ x: x - length / 2, y }, length);
-  drawShapes(context, [{ path, color: colors.surface, strokeWidth: height, opacity: 0.92 }]);
-  await drawText(context, text, { x: x - maxWidth / 2, y: y - height / 2 }, style);
-}
-
 async function drawMap(context: DrawingContext, share: TripShare, height: number): Promise<void> {
   const sketch = layOutSketch(await loadBaseMap(), {
     points: labelStops(share.stops),
@@ -81,13 +73,11 @@ async function drawMap(context: DrawingContext, share: TripShare, height: number
   });
   context.canvas.clear(context.skia.Color(colors.water));
   drawShapes(context, [
-    { path: sketch.landPath, color: colors.land },
-    { path: sketch.visitedLandPath, color: colors.visitedLand },
-    { path: sketch.borderPath + sketch.gridPath, color: colors.coastline, strokeWidth: 0.5 },
+    ...buildLandShapes(sketch, colors, 0.5),
     ...buildRouteShapes(sketch, colors.accent, colors.surface),
   ]);
   for (const label of sketch.labels) {
-    await drawLabel(context, label);
+    await drawMapLabel(context, { ...label, fontSize: label.fontSize - 1 }, LABEL_COLORS);
   }
 }
 

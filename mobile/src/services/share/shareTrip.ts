@@ -1,11 +1,11 @@
 import { describePhoto, type PrintPhoto } from '../../domain/print/printPhoto';
+import type { CountProgress } from '../../domain/progress';
 import {
   buildShareText,
   MAX_SHARE_PHOTO_COUNT,
   SHARE_LIMIT_MESSAGE,
   type TripShare,
 } from '../../domain/share/tripShare';
-import type { CountProgress } from '../../domain/sync/syncState';
 import type { Graphics } from '../../platform/graphics';
 import type { ServiceContext } from '../context';
 import { throwStorageError, UserError } from '../errors';

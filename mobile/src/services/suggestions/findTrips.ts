@@ -7,7 +7,7 @@ import { replaceSuggestions } from '../../database/suggestedTrips';
 import type { AssetReference } from '../../domain/assets';
 import { loadPlaceData } from '../../domain/places/placeData';
 import type { TripSuggestion } from '../../domain/suggestions/describeTrips';
-import { type Sighting, toSightings } from '../../domain/suggestions/sightings';
+import { type StayPoint, toStayPoints } from '../../domain/suggestions/stayPoints';
 import type { SuggestedTrip } from '../../domain/suggestions/suggestedTrip';
 import { suggestTrips } from '../../domain/suggestions/suggestTrips';
 import { isScanBlocked } from '../../platform/photoLibrary';
@@ -63,11 +63,11 @@ export async function findTrips(
   if ((await getDeviceState(database)).searchedUntil === null) {
     await updateDeviceState(database, { searchedUntil });
   }
-  const sightingsByWindow: Sighting[][] = [];
+  const stayPointsByWindow: StayPoint[][] = [];
   const progress = { scannedCount: 0, totalCount: references.length, resultRevision: 0 };
 
   async function storeSuggestions({ isPartial }: { isPartial: boolean }): Promise<void> {
-    const suggestions = await suggestTrips(sightingsByWindow.flat(), await loadPlaceData(), {
+    const suggestions = await suggestTrips(stayPointsByWindow.flat(), await loadPlaceData(), {
       isPartial,
       checkpoint,
     });
@@ -90,7 +90,7 @@ export async function findTrips(
       context,
       references.slice(endIndex - assetCount, endIndex),
     );
-    sightingsByWindow.unshift(toSightings(locations));
+    stayPointsByWindow.unshift(toStayPoints(locations));
     progress.scannedCount += assetCount;
     if (Date.now() - lastResultTime >= PARTIAL_RESULT_INTERVAL_MS) {
       await storeSuggestions({ isPartial: true });

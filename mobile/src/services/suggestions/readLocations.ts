@@ -3,7 +3,7 @@ import { differenceBy, intersectionBy } from 'es-toolkit';
 import { getScannedAssets, saveScannedAssets } from '../../database/scannedAssets';
 import type { ScannedAssetRow } from '../../database/schema';
 import type { AssetReference, LibraryAsset } from '../../domain/assets';
-import type { PhotoLocation } from '../../domain/suggestions/sightings';
+import type { PhotoLocation } from '../../domain/suggestions/stayPoints';
 import { isTagged } from '../../domain/trips/photoDraft';
 import { isAirborne } from '../../domain/trips/transit';
 import type { ServiceContext } from '../context';

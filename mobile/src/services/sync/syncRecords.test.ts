@@ -207,8 +207,15 @@ it('corrects a clock that is years behind', async () => {
   expect(clockOffsetMs / YEAR_MS).toBeCloseTo(3, 5);
 });
 
-it('keeps a rejected record pending and syncs the others', async () => {
+it('keeps a rejected record pending', async () => {
   await saveRecords(phone.database, 'pin', [createPin('')]);
   await expect(syncPhones(phone)).rejects.toMatchObject({ code: 'records_rejected' });
   expect(await countPendingRecords(phone.database)).toBe(1);
+});
+
+it('syncs the other records when one is rejected', async () => {
+  await saveRecords(phone.database, 'pin', [createPin('')]);
+  await expect(syncPhones(phone)).rejects.toMatchObject({ code: 'records_rejected' });
+  await syncPhones(otherPhone);
+  expect(await getTripTitles(otherPhone)).toEqual(['Original']);
 });

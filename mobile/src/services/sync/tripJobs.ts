@@ -3,7 +3,7 @@ import { differenceBy } from 'es-toolkit';
 import { clearAwardMarks } from '../../database/dirtyMarks';
 import type { Database } from '../../database/schema';
 import { getTripJobs, removeTripJob } from '../../database/tripJobs';
-import type { CountProgress } from '../../domain/sync/syncState';
+import type { CountProgress } from '../../domain/progress';
 import { refreshAwards } from '../awards/refreshAwards';
 import type { ServiceContext } from '../context';
 import { resolveTripPhotos } from '../library/resolveTripPhotos';

@@ -1,4 +1,3 @@
-import { replaceVisits } from '../../database/awards';
 import { findVisiblePhoto } from '../../database/photoRanges';
 import { ALL_TIME, findCaptureRange, getPhotosInDates } from '../../database/photos';
 import type { Database } from '../../database/schema';
@@ -10,6 +9,7 @@ import {
   replaceStopTotals,
 } from '../../database/stopTotals';
 import { findTrip, replaceTripTotals } from '../../database/trips';
+import { replaceVisits } from '../../database/visits';
 import { findVisits } from '../../domain/awards/findVisits';
 import { mapInBatches } from '../../domain/mapInBatches';
 import { loadLandmarks } from '../../domain/places/landmarks';

@@ -1,8 +1,8 @@
+import type { Point } from '../../domain/map/plane';
 import { hasLongHeading, type Slide } from '../../domain/tv/showFormat';
 import type { Graphics } from '../../platform/graphics';
 import { darkColors as colors } from '../../theme/colors';
 import { fonts } from '../../theme/fonts';
-import type { Point } from '../images/geometry';
 import { measureText, type TextBlockMetrics, type TextBlockStyle } from '../images/text';
 
 const BLOCK_GAP = 10;

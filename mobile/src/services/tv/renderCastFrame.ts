@@ -1,16 +1,16 @@
 import type { SkImage, TileMode } from '@shopify/react-native-skia';
 import { invariant } from 'es-toolkit';
 
+import type { Point } from '../../domain/map/plane';
 import { buildCirclePath } from '../../domain/print/shapes';
 import type { PlannedSlide } from '../../domain/tv/planShow';
 import type { SlideKind } from '../../domain/tv/showFormat';
 import type { Graphics } from '../../platform/graphics';
 import { darkColors as colors } from '../../theme/colors';
 import { decodeForBox, drawImage } from '../images/drawPhoto';
-import type { Point } from '../images/geometry';
+import { drawShapes } from '../images/drawShapes';
 import { type DrawingContext, type EncodedImage, renderImage } from '../images/renderImage';
 import { drawText } from '../images/text';
-import { drawShapes } from '../share/drawShapes';
 import { drawSketch } from './drawSketch';
 import { layOutSlideText, type TextArea } from './layOutSlideText';
 import { getPhotoFit, renderBackdrop, SCREEN_FRAME } from './renderSlidePhoto';

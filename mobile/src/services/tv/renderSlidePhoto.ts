@@ -6,9 +6,9 @@ import type { Graphics, ImageSource } from '../../platform/graphics';
 import { darkColors } from '../../theme/colors';
 import { runWithDisposal } from '../images/disposal';
 import { decodeForBox, drawImage } from '../images/drawPhoto';
+import { drawShapes } from '../images/drawShapes';
 import { type PhotoFit, shrinkToFit } from '../images/geometry';
 import { type DrawingContext, renderImage } from '../images/renderImage';
-import { drawShapes } from '../share/drawShapes';
 
 export const SCREEN_FRAME = { x: 0, y: 0, width: 1920, height: 1080 };
 const PHOTO_QUALITY = 82;

@@ -124,12 +124,19 @@ describe('a running show', () => {
 });
 
 describe('the end of a show', () => {
-  it('stops the server and deletes the files', async () => {
+  it('stops the server', async () => {
     const trip = await createPhotoTrip();
 
     await (await startTestShow(trip)).stopShow();
 
     expect(trip.device.staticServer.getRunningServers()).toEqual([]);
+  });
+
+  it('deletes the files', async () => {
+    const trip = await createPhotoTrip();
+
+    await (await startTestShow(trip)).stopShow();
+
     expect(readdirSync(getShowsPath(trip.device.fileSystem))).toEqual([]);
   });
 

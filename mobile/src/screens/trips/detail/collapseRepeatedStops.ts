@@ -1,4 +1,4 @@
-import { groupConsecutive } from '../../../domain/book/selectPhotos';
+import { groupConsecutive } from '../../../domain/groupConsecutive';
 import type { StopListItem } from '../../../domain/trips/groupStopsByDay';
 
 const MIN_COLLAPSED_STOP_COUNT = 3;

@@ -2,7 +2,7 @@ import type { PaintStyle, StrokeCap, StrokeJoin } from '@shopify/react-native-sk
 import { invariant } from 'es-toolkit';
 
 import type { Shape } from '../../domain/print/printPage';
-import type { DrawingContext } from '../images/renderImage';
+import type { DrawingContext } from './renderImage';
 
 const STROKE_STYLE: PaintStyle.Stroke = 1;
 const ROUND_CAP: StrokeCap.Round = 1;

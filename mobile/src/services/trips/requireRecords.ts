@@ -5,12 +5,12 @@ import type { Stop, Trip } from '../../domain/records';
 import type { StopWithPhotos } from '../../domain/trips/tripSummary';
 import { UserError } from '../errors';
 
+export function throwTripNotFound(): never {
+  throw new UserError('trip_not_found', 'This trip is no longer on this phone.');
+}
+
 export async function requireTrip(database: Database, tripId: string): Promise<Trip> {
-  const trip = await findTrip(database, tripId);
-  if (!trip) {
-    throw new UserError('trip_not_found', 'This trip is no longer on this phone.');
-  }
-  return trip;
+  return (await findTrip(database, tripId)) ?? throwTripNotFound();
 }
 
 export async function requireStop(database: Database, stopId: string): Promise<Stop> {

@@ -1,0 +1,4 @@
+export interface CountProgress {
+  completedCount: number;
+  totalCount: number;
+}
