@@ -136,12 +136,6 @@ def upgrade() -> None:
         sa.Column("device_id", sa.Text(collation="C"), nullable=False),
         sa.Column("trip_id", sa.Text(collation="C"), nullable=True),
         sa.Column("data", sa.JSON(none_as_null=True), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["account_id"],
-            ["accounts.id"],
-            name=op.f("fk_sync_records_account_id"),
-            ondelete="CASCADE",
-        ),
         sa.PrimaryKeyConstraint("account_id", "id", "kind", name=op.f("pk_sync_records")),
     )
     op.create_index(

@@ -1,15 +1,17 @@
-from functools import partial
+from concurrent.futures import ThreadPoolExecutor
 
 from sqlalchemy import delete
 
 from tests.support.api import get_error, log_in, send_credentials, sign_up
-from tests.support.concurrency import run_concurrently
-from tests.support.database import count_rows
+from tests.support.concurrency import wait_until
+from tests.support.database import count_rows, has_blocked_query
 from tests.support.records import build_pin
 from wayprint.accounts import services
 from wayprint.accounts.models import Account
 from wayprint.database import Base
 from wayprint.sync.models import StoredRecord
+from wayprint.sync.services import pull_records
+from wayprint.sync.validation import validate_records
 
 
 def test_deletion_removes_every_row_of_the_account(user, database):
@@ -46,12 +48,28 @@ def test_old_token_does_not_open_new_account_with_the_same_username(app, user):
     assert user.get("/account").status_code == 401
 
 
-def test_pushes_during_deletion_leave_no_record(user, database):
-    pushes = [partial(user.send_sync, [build_pin() for _ in range(50)]) for _ in range(6)]
+def test_deletion_removes_the_records_of_a_running_push(user, database, monkeypatch):
+    with ThreadPoolExecutor() as executor:
 
-    run_concurrently([*pushes, partial(user.delete, "/account")])
+        def pull_during_deletion(*arguments):
+            executor.submit(user.delete, "/account")
+            wait_until(lambda: has_blocked_query(database))
+            return pull_records(*arguments)
+
+        monkeypatch.setattr("wayprint.sync.services.pull_records", pull_during_deletion)
+        user.sync_records([build_pin()])
 
     assert count_rows(database, StoredRecord) == 0
+
+
+def test_push_that_authenticated_before_the_deletion_returns_401(user, database, monkeypatch):
+    def validate_after_deletion(raw_records):
+        database.execute(delete(Account))
+        return validate_records(raw_records)
+
+    monkeypatch.setattr("wayprint.sync.services.validate_records", validate_after_deletion)
+
+    assert get_error(user.send_sync([build_pin()])) == (401, "unauthorized")
 
 
 def test_login_during_deletion_returns_401(client, user, database, monkeypatch):

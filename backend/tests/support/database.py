@@ -52,3 +52,9 @@ def create_temporary_database():
 
 def count_rows(database, table):
     return database.scalar(select(func.count()).select_from(table))
+
+
+def has_blocked_query(database):
+    query = """SELECT count(*) > 0 FROM pg_stat_activity
+        WHERE datname = current_database() AND wait_event_type = 'Lock'"""
+    return database.scalar(text(query))

@@ -9,6 +9,7 @@ from wayprint.accounts.passwords import hash_password, verify_password
 from wayprint.database import db, release_connection
 from wayprint.errors import ApiError, ErrorCode
 from wayprint.live.sockets import disconnect_sockets
+from wayprint.sync.models import StoredRecord
 
 
 def normalize_username(username: str) -> str:
@@ -69,8 +70,10 @@ def revoke_session(session_id: UUID) -> None:
 
 
 def delete_account_data(account_id: UUID) -> None:
-    """Foreign keys delete the account's records and feedback, and unlink its used Pro codes."""
+    """Foreign keys delete the account's feedback and unlink its used Pro codes."""
     socket_ids = delete_sessions(AuthSession.account_id == account_id)
     db.session.execute(delete(Account).where(Account.id == account_id))
+    # The previous statement waited for a running sync, so this one also sees that sync's records.
+    db.session.execute(delete(StoredRecord).where(StoredRecord.account_id == account_id))
     db.session.commit()
     disconnect_sockets(socket_ids)

@@ -2,10 +2,9 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import JSON, BigInteger, ForeignKey, Index, Text
+from sqlalchemy import JSON, BigInteger, Index, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from wayprint.accounts.models import Account
 from wayprint.database import Base
 
 # Byte order is the same in every database locale, and is the fastest to index.
@@ -21,9 +20,9 @@ class StoredRecord(Base):
         Index(None, "account_id", "trip_id", postgresql_where="trip_id IS NOT NULL"),
     )
 
-    account_id: Mapped[UUID] = mapped_column(
-        ForeignKey(Account.id, ondelete="CASCADE"), primary_key=True
-    )
+    # No foreign key: checking it for each row is a sixth of a push's database time. Instead, each
+    # writer locks the account's row, and `delete_account_data` deletes the records.
+    account_id: Mapped[UUID] = mapped_column(primary_key=True)
     id: Mapped[str] = mapped_column(ByteOrderedText, primary_key=True)
     kind: Mapped[str] = mapped_column(ByteOrderedText, primary_key=True)
     sequence: Mapped[int] = mapped_column(BigInteger)
