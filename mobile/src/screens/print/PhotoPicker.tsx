@@ -2,6 +2,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
+import { FullScreenModal } from '../../components/FullScreenModal';
 import { Icon } from '../../components/Icon';
 import { PhotoGrid } from '../../components/PhotoGrid';
 import { PhotoTile } from '../../components/PhotoTile';
@@ -15,7 +16,6 @@ import {
 } from '../../domain/print/printPhoto';
 import { createThemedStyles, radii } from '../../theme';
 import { getDaySections } from '../trips/getDaySections';
-import { FullScreenModal } from './FullScreenModal';
 import { LowResolutionBadge } from './LowResolutionBadge';
 
 interface PhotoPickerProps {

@@ -1,16 +1,16 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactElement, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { AssetImage } from '../../components/AssetImage';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Dialog } from '../../components/Dialog';
+import { FullScreenModal } from '../../components/FullScreenModal';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { RouteSketch } from '../../components/RouteSketch';
+import { useBottomClearance } from '../../components/Screen';
 import { buildShareText, type TripShare } from '../../domain/share/tripShare';
 import { formatTripTotals } from '../../domain/trips/formatTripTotals';
 import { useAppConfig } from '../../hooks/useAppConfig';
@@ -54,6 +54,7 @@ function Collage({ trip, photos }: TripShare): ReactElement {
 export function SharePreview({ share }: { share: TripShare }): ReactElement {
   const styles = useStyles();
   const { storeUrl } = useAppConfig();
+  const paddingBottom = useBottomClearance();
   const [isMessageOpen, setIsMessageOpen] = useState(false);
   return (
     <View style={styles.preview}>
@@ -80,12 +81,18 @@ export function SharePreview({ share }: { share: TripShare }): ReactElement {
           Photos go without their GPS data.
         </AppText>
       </View>
-      <Dialog isVisible={isMessageOpen} title="Message" onClose={() => setIsMessageOpen(false)}>
-        <Card>
-          <AppText selectable>{buildShareText(share, storeUrl)}</AppText>
-        </Card>
-        <Button label="Close" variant="secondary" onPress={() => setIsMessageOpen(false)} />
-      </Dialog>
+      {isMessageOpen && (
+        <FullScreenModal
+          title="Message"
+          subtitle="sent with the photos"
+          onClose={() => setIsMessageOpen(false)}>
+          <ScrollView contentContainerStyle={[styles.message, { paddingBottom }]}>
+            <Card>
+              <AppText selectable>{buildShareText(share, storeUrl)}</AppText>
+            </Card>
+          </ScrollView>
+        </FullScreenModal>
+      )}
     </View>
   );
 }
@@ -94,6 +101,7 @@ const useStyles = createThemedStyles(colors => ({
   preview: { gap: spacing.md, paddingVertical: spacing.xs },
   collage: { flexDirection: 'row', gap: 2 },
   filling: { flex: 1 },
+  message: { paddingTop: spacing.xs, paddingHorizontal: spacing.gutter },
   overflow: {
     position: 'absolute',
     width: '100%',

@@ -8,12 +8,12 @@ import Sortable from 'react-native-sortables';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { FullScreenModal } from '../../../components/FullScreenModal';
 import { movePage } from '../../../domain/book/bookEdits';
 import { COVER_INDEX } from '../../../domain/book/bookPages';
 import type { BookLayoutOptions } from '../../../domain/book/pageLayout';
 import { A5 } from '../../../domain/print/paper';
 import { createThemedStyles, spacing } from '../../../theme';
-import { FullScreenModal } from '../FullScreenModal';
 import { PAGE_OPTION_INSET, PageOption } from './PageOption';
 import { PageThumbnail } from './PageThumbnail';
 import type { BookEditorState } from './useBookEditor';

@@ -9,6 +9,7 @@ import { IconButton } from '../../../components/IconButton';
 import { RouteMap } from '../../../components/map/RouteMap';
 import { TripLoader } from '../../../components/TripLoader';
 import type { TripDetail } from '../../../domain/trips/tripSummary';
+import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { createThemedStyles, MIN_TOUCH_TARGET, spacing } from '../../../theme';
 import { NewMedalsCard } from '../../awards/NewMedalsCard';
@@ -20,6 +21,7 @@ import { TripHeading } from './TripHeading';
 import { TripMenu } from './TripMenu';
 
 const SHEET_HEIGHT_RATIO = 0.54;
+const COMPACT_SHEET_HEIGHT_RATIO = 0.47;
 
 type ScreenProps = StackScreenProps<'TripDetail'>;
 
@@ -29,7 +31,8 @@ function TripOverview({ trip, stops, route, navigation }: TripDetail & ScreenPro
   const [selectedStopId, setSelectedStopId] = useState<string | null>(null);
   const toolbarTop = useSafeAreaInsets().top + spacing.md;
   const toolbarBottom = toolbarTop + MIN_TOUCH_TARGET;
-  const sheetHeight = Math.round(useWindowDimensions().height * SHEET_HEIGHT_RATIO);
+  const sheetHeightRatio = useIsCompactWidth() ? COMPACT_SHEET_HEIGHT_RATIO : SHEET_HEIGHT_RATIO;
+  const sheetHeight = Math.round(useWindowDimensions().height * sheetHeightRatio);
 
   const mapStops = useMemo(
     () => stops.map(stop => ({ ...stop, photoUri: stop.previewPhotos.at(0)?.uri ?? null })),

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
 
 interface FullScreenModalProps {
   title: string;
