@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { formatDate } from '../domain/format';
 import type { CalendarDate, DateRange } from '../domain/time';
+import { useIsCompactWidth } from '../hooks/useIsCompactWidth';
 import { usePlatform } from '../hooks/usePlatform';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
@@ -25,6 +26,7 @@ function DateField(props: DateFieldProps): ReactElement {
   const { label, pickerTitle, value, pickerValue, isInvalid, onChange } = props;
   const { DatePicker } = usePlatform().views;
   const controlStyles = useControlStyles();
+  const isCompactWidth = useIsCompactWidth();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <Field label={label} style={styles.field}>
@@ -35,7 +37,7 @@ function DateField(props: DateFieldProps): ReactElement {
           setIsPickerOpen(true);
         }}
         style={[controlStyles.frame, styles.frame, isInvalid && controlStyles.invalid]}>
-        <Icon glyph={Calendar} size={17} />
+        {!isCompactWidth && <Icon glyph={Calendar} size={17} />}
         <AppText style={styles.date}>{formatDate(value)}</AppText>
       </Touchable>
       {isPickerOpen && (
