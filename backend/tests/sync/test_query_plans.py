@@ -31,7 +31,7 @@ def trip(user, other_user, database):
     return push_trips(user)
 
 
-def count_rows_read_by_push(user, record):
+def count_rows_read_by_push(user, *records):
     counts = []
 
     def record_count(session):
@@ -44,7 +44,7 @@ def count_rows_read_by_push(user, record):
     with user.application.app_context():
         event.listen(db.session(), "after_begin", record_initial_count)
         event.listen(db.session(), "before_commit", record_count)
-        user.sync_records([record], CURRENT_CURSOR)
+        user.sync_records(records, CURRENT_CURSOR)
     return sum(counts)
 
 
@@ -56,6 +56,13 @@ def test_losing_edit_does_not_scan_the_account(user, trip):
     losing_edit = edit_record(trip, "2020-01-01T00:00:00Z")
 
     assert 0 < count_rows_read_by_push(user, losing_edit) < MAX_READ_ROW_COUNT
+
+
+def test_page_of_losing_edits_does_not_scan_the_account(user, trip):
+    records = user.sync_records()["records"]
+    losing_edits = [edit_record(record, "2020-01-01T00:00:00Z") for record in records]
+
+    assert 0 < count_rows_read_by_push(user, *losing_edits) < 3 * len(losing_edits)
 
 
 def test_trip_deletion_does_not_scan_the_account(user, trip):

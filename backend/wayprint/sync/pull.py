@@ -1,3 +1,4 @@
+import json
 from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import NamedTuple
@@ -14,15 +15,20 @@ from wayprint.sync.schemas import MAX_PAGE_BYTES, MAX_PAGE_RECORDS
 MAX_PAGE_DATA_BYTES = MAX_PAGE_BYTES * 3 // 4
 
 # PostgreSQL writes each record's JSON, so that Python neither parses nor serializes its data.
-RECORD_JSON = literal_column(
-    """concat(
-        '{"kind":"', kind, '","id":', to_json(id),
-        ',"updatedAt":"', to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
-        '","deleted":', (data IS NULL)::text, ',"data":', coalesce(data::text, 'null'), '}'
-    )""",
-    Text,
-).label("json")
+RECORD_JSON_SQL = """concat(
+    '{"kind":"', kind, '","id":', to_json(id),
+    ',"updatedAt":"', to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+    '","deleted":', (data IS NULL)::text, ',"data":', coalesce(data::text, 'null'), '}'
+)"""
+RECORD_JSON = literal_column(RECORD_JSON_SQL, Text).label("json")
 DATA_BYTES = func.coalesce(func.octet_length(cast(StoredRecord.data, Text)), 0)
+# LIMIT keeps one index lookup per key. For a long IN list, the planner scans the whole account.
+SELECT_RECORDS = text(f"""
+    SELECT stored.* FROM json_array_elements(:keys) AS key, LATERAL (
+        SELECT sequence, {RECORD_JSON_SQL} FROM sync_records
+        WHERE account_id = :account_id AND kind = key ->> 0 AND id = key ->> 1 LIMIT 1
+    ) AS stored
+""")  # noqa: S608
 
 
 class SerializedRecord(NamedTuple):
@@ -44,13 +50,8 @@ class Page:
 def read_records(account_id: UUID, keys: set[RecordKey]) -> list[SerializedRecord]:
     if not keys:
         return []
-    rows = db.session.execute(
-        select(StoredRecord.kind, StoredRecord.id, StoredRecord.sequence, RECORD_JSON).where(
-            StoredRecord.account_id == account_id,
-            StoredRecord.id.in_([record_id for _, record_id in keys]),
-        )
-    )
-    return [SerializedRecord(row.sequence, row.json) for row in rows if (row.kind, row.id) in keys]
+    parameters = {"account_id": account_id, "keys": json.dumps(list(keys))}
+    return [SerializedRecord(*row) for row in db.session.execute(SELECT_RECORDS, parameters)]
 
 
 def read_first_records(

@@ -6,9 +6,13 @@ from wayprint.accounts.models import Account
 from wayprint.database import db
 from wayprint.sync.records import SyncRecord, get_parent_trip_id
 
+# LIMIT keeps one index lookup per id. For a long list of ids, the planner scans the whole account.
 SELECT_DELETED_TRIP_IDS = text("""
-    SELECT id FROM sync_records
-    WHERE account_id = :account_id AND id = ANY(:trip_ids) AND kind = 'trip' AND data IS NULL
+    SELECT trip.id FROM unnest(:trip_ids) AS requested_id, LATERAL (
+        SELECT id FROM sync_records
+        WHERE account_id = :account_id AND id = requested_id AND kind = 'trip' AND data IS NULL
+        LIMIT 1
+    ) AS trip
 """)
 
 # The join is on ctid, the row's address, so that outdated statistics cannot make it quadratic.
