@@ -1,6 +1,7 @@
 import { type Insertable, sql } from 'kysely';
 
 import type { Visit } from '../domain/awards/findVisits';
+import type { Checkpoint } from '../domain/mapInBatches';
 import type { TimeRange, Timestamp } from '../domain/time';
 import type { RoutePoint } from '../domain/trips/tripSummary';
 import { splitIntoBatches } from './batches';
@@ -15,6 +16,7 @@ export async function replaceStopTotals(
   tripId: string,
   arrivalRange: TimeRange,
   rows: Insertable<StopTotalsRow>[],
+  checkpoint: Checkpoint,
 ): Promise<void> {
   const numbers = database
     .selectFrom('stops')
@@ -49,6 +51,7 @@ export async function replaceStopTotals(
       .execute();
   }
   for (const batch of splitIntoBatches(rows)) {
+    await checkpoint();
     await database
       .replaceInto('stopTotals')
       .values(batch.map(row => ({ ...row, number: previousNumber + row.number })))

@@ -34,5 +34,3 @@ export function getSyncStatus(session: Session, state: SyncState, isOnline: bool
   }
   return state.pendingCount > 0 ? 'pending' : 'synced';
 }
-
-export type { CountProgress };

@@ -43,8 +43,8 @@ async function refreshStops(database: Database, tripId: string, range: TimeRange
     coverCandidateCount: stop.inTransit ? 0 : stop.photos.filter(isCoverCandidate).length,
     visitsJson: JSON.stringify(visitsByStop[index]),
   }));
-  await checkpoint();
-  await replaceStopTotals(database, tripId, await widenToStops(database, tripId, range), rows);
+  const arrivalRange = await widenToStops(database, tripId, range);
+  await replaceStopTotals(database, tripId, arrivalRange, rows, checkpoint);
   await checkpoint();
 }
 
