@@ -1,6 +1,12 @@
 import { fireEvent } from '@testing-library/react-native';
 
-import { findByName, getStringsOutsideText, renderApp, unmountApp } from '../dev/testing/renderApp';
+import {
+  expectToAppear,
+  findByName,
+  getStringsOutsideText,
+  renderApp,
+  unmountApp,
+} from '../dev/testing/renderApp';
 import { COLOSSEUM } from '../dev/testing/testAssets';
 import { createTripFixture, type TripFixture } from '../dev/testing/testTrip';
 import type { RootStackParamList, TabParamList } from './src/navigation/routes';
@@ -95,7 +101,7 @@ describe('App', () => {
 
     openPath(path);
 
-    expect(await findByName(expectedName)).toBeOnTheScreen();
+    await expectToAppear(expectedName);
   });
 
   it.each([
@@ -106,7 +112,7 @@ describe('App', () => {
   ])('shows a guest the Pro lock at %s', async path => {
     openPath(path);
 
-    expect(await findByName('Enter code')).toBeOnTheScreen();
+    await expectToAppear('Enter code');
   });
 
   it('opens the page grid of a book', async () => {
@@ -115,7 +121,7 @@ describe('App', () => {
 
     fireEvent.press(await findByName('Reorder pages'));
 
-    expect(await findByName('Move page later')).toBeOnTheScreen();
+    await expectToAppear('Move page later');
   });
 
   it('passes the selected appearance to the system', async () => {

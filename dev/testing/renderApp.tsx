@@ -14,7 +14,7 @@ const LAYOUT_EVENT = {
   nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 844 } },
   persist: () => {},
 };
-const RENDER_TIMEOUT_MS = 30_000;
+const WAIT_OPTIONS = { timeout: 30_000 };
 
 /** Starts the app as the deep link to `path` does. */
 export function renderApp({ device, config }: TestContext, path: string): PlatformAdapters {
@@ -50,15 +50,19 @@ function measureNewViews(): void {
   });
 }
 
-/** Waits for an element whose text or accessibility label is `name`. */
+/** The first element whose text or accessibility label is `name`. */
+function getByName(name: string | RegExp): ReactTestInstance {
+  measureNewViews();
+  return screen.queryAllByText(name).at(0) ?? screen.getAllByLabelText(name)[0];
+}
+
 export function findByName(name: string | RegExp): Promise<ReactTestInstance> {
-  return waitFor(
-    () => {
-      measureNewViews();
-      return screen.queryAllByText(name).at(0) ?? screen.getAllByLabelText(name)[0];
-    },
-    { timeout: RENDER_TIMEOUT_MS },
-  );
+  return waitFor(() => getByName(name), WAIT_OPTIONS);
+}
+
+/** Asserts inside the wait, because a refetch can replace the element right after it. */
+export async function expectToAppear(name: string | RegExp): Promise<void> {
+  await waitFor(() => expect(getByName(name)).toBeOnTheScreen(), WAIT_OPTIONS);
 }
 
 function listStringsOutsideText(node: ReactTestRendererNode): string[] {
