@@ -36,7 +36,11 @@ export function TripSearch({ header }: { header: ReactNode }): ReactElement {
   useEffect(() => void startSearch(), [startSearch, libraryRevision]);
 
   const resultRevision = search.state.status === 'running' && search.state.progress?.resultRevision;
-  useEffect(() => void refetch(), [refetch, resultRevision]);
+  useEffect(() => {
+    if (resultRevision) {
+      void refetch();
+    }
+  }, [refetch, resultRevision]);
 
   async function addTrips(chosenSuggestions: SuggestedTrip[]): Promise<void> {
     const outcome = await addition.start(chosenSuggestions);

@@ -76,6 +76,7 @@ export function NewTripForm({ header, initialDates }: NewTripFormProps): ReactEl
         label="Title"
         placeholder="We’ll suggest one"
         returnKeyType="done"
+        selectTextOnFocus={typedTitle === null}
         value={title}
         error={titleError}
         onChangeText={setTypedTitle}
