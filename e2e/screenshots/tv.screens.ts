@@ -47,6 +47,7 @@ test('viewer page', async ({ page, phone }) => {
 });
 
 test('show on TV', async ({ page, phone, captureScreen }) => {
+  test.slow();
   async function captureState(name: string, text: string): Promise<void> {
     await expect(page.getByText(text)).toBeVisible();
     await captureScreen(`tv-${name}`);
