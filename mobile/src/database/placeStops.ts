@@ -29,7 +29,7 @@ export function getCandidateStops(database: Database, stop: Stop): Promise<Candi
     .where(where =>
       where.or([
         where('placeId', '=', stop.placeId),
-        where.between('lat', stop.lat - margin, stop.lat + margin),
+        where.between('stops.lat', stop.lat - margin, stop.lat + margin),
       ]),
     )
     .orderBy('arrivedAt')

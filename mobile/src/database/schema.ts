@@ -1,6 +1,7 @@
 import type { Generated, Kysely } from 'kysely';
 
 import type { Account } from '../domain/account/session';
+import type { Coordinates } from '../domain/geo/coordinates';
 import type { AwardKind, RecordKind, RecordsByKind } from '../domain/records';
 import type { SuggestedTrip } from '../domain/suggestions/suggestedTrip';
 import type { DateRange, Timestamp } from '../domain/time';
@@ -99,12 +100,12 @@ export interface InspectedAssetRow {
 }
 
 /** A stop on the route, with what the trip's own totals and visits need from its photos. */
-export interface StopTotalsRow extends StopTotals {
+export interface StopTotalsRow extends StopTotals, Coordinates {
   tripId: string;
   stopId: string;
-  coverCandidateCount: Generated<number>;
+  coverCandidateCount: number;
   /** The stop's `Visit[]`. Only SQL reads it. */
-  visitsJson: Generated<string>;
+  visitsJson: string;
 }
 
 /** An asset that the search for trips has read. */

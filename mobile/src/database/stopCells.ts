@@ -19,8 +19,7 @@ export async function getStopCells(
   cellDegrees: number,
 ): Promise<StopAggregate[]> {
   const rows = await database
-    .selectFrom('stops')
-    .innerJoin('stopTotals', 'stopTotals.stopId', 'stops.id')
+    .selectFrom('stopTotals')
     .select(({ fn }) => [
       fn.avg<number>('lat').as('lat'),
       fn.avg<number>('lon').as('lon'),
@@ -31,16 +30,16 @@ export async function getStopCells(
       fn.min('stopId').as('stopId'),
       fn.countAll<number>().as('stopCount'),
       fn.sum<number>('photoCount').as('photoCount'),
-      fn.agg<string>('group_concat', ['stops.tripId']).distinct().as('tripIds'),
+      fn.agg<string>('group_concat', ['tripId']).distinct().as('tripIds'),
     ])
-    .where('stops.tripId', 'in', database.selectFrom('visibleTrips').select('id'))
+    .where('tripId', 'in', database.selectFrom('visibleTrips').select('id'))
     .where(eb => eb.between('lat', south, north))
     .where(eb =>
       eb.or(WORLD_COPY_OFFSETS.map(offset => eb.between('lon', west + offset, east + offset))),
     )
     .groupBy([
-      sql`cast((stops.lat + 90) / ${cellDegrees} as integer)`,
-      sql`cast((stops.lon + 180) / ${cellDegrees} as integer)`,
+      sql`cast((lat + 90) / ${cellDegrees} as integer)`,
+      sql`cast((lon + 180) / ${cellDegrees} as integer)`,
     ])
     .orderBy('photoCount', 'desc')
     .orderBy('stopId')

@@ -1,4 +1,4 @@
-import { type Insertable, sql } from 'kysely';
+import { sql } from 'kysely';
 
 import type { Visit } from '../domain/awards/findVisits';
 import type { Checkpoint } from '../domain/mapInBatches';
@@ -15,7 +15,7 @@ export async function replaceStopTotals(
   database: Database,
   tripId: string,
   arrivalRange: TimeRange,
-  rows: Insertable<StopTotalsRow>[],
+  rows: StopTotalsRow[],
   checkpoint: Checkpoint,
 ): Promise<void> {
   const numbers = database
@@ -63,7 +63,7 @@ export function getRoutePoints(database: Database, tripId: string): Promise<Rout
   return database
     .selectFrom('stopTotals')
     .innerJoin('stops', 'stops.id', 'stopTotals.stopId')
-    .select(['lat', 'lon', 'countryCode', 'inTransit', 'photoCount'])
+    .select(['stops.lat', 'stops.lon', 'countryCode', 'inTransit', 'photoCount'])
     .where('stopTotals.tripId', '=', tripId)
     .orderBy('number')
     .execute();

@@ -53,7 +53,10 @@ export function getRecentAreas(database: Database): Promise<Coordinates[]> {
   return database
     .selectFrom('stopTotals')
     .innerJoin('stops', 'stops.id', 'stopTotals.stopId')
-    .select(({ fn }) => [fn.avg<number>('lat').as('lat'), fn.avg<number>('lon').as('lon')])
+    .select(({ fn }) => [
+      fn.avg<number>('stops.lat').as('lat'),
+      fn.avg<number>('stops.lon').as('lon'),
+    ])
     .where('stopTotals.tripId', 'in', recentTripIds)
     .where('inTransit', '=', false)
     .groupBy([sql`round(stops.lat)`, sql`round(stops.lon)`])

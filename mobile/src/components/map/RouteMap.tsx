@@ -12,7 +12,7 @@ import {
 import type { Padding, Size } from '../../domain/map/plane';
 import { getGroupCamera, MIN_MARKER_DISTANCE } from '../../domain/map/routeCamera';
 import { buildMarkerRouteLines } from '../../domain/map/routeLines';
-import type { RouteStop } from '../../domain/map/routeStop';
+import type { MapStop } from '../../domain/map/mapStop';
 import { isNearViewport, showsCamera } from '../../domain/map/viewport';
 import { useNetworkStatus } from '../../hooks/useNetworkStatus';
 import { useTheme } from '../../theme';
@@ -24,11 +24,11 @@ import { createRouteLayers } from './routeLayers';
 import { useMapViewport } from './useMapViewport';
 import { useRouteCamera } from './useRouteCamera';
 
-export type { RouteStop };
+export type { MapStop };
 
 interface RouteMapProps {
   /** In route order. Memoize it: the camera fits the route again when it changes. */
-  stops: readonly RouteStop[];
+  stops: readonly MapStop[];
   countryCodes: readonly string[];
   /** The edges of the map that other views cover. */
   padding: Padding;
@@ -64,7 +64,7 @@ function SizedRouteMap(props: RouteMapProps & { size: Size }): ReactElement {
   );
   const stopCountsByCity = useMemo(() => countStopsByCity(stops), [stops]);
 
-  function handleGroupPress(group: MarkerGroup<RouteStop>): void {
+  function handleGroupPress(group: MarkerGroup<MapStop>): void {
     const groupCamera = getGroupCamera(group, frame);
     if (groupCamera) {
       moveCamera(groupCamera);
@@ -77,7 +77,7 @@ function SizedRouteMap(props: RouteMapProps & { size: Size }): ReactElement {
     onStopPress?.(id);
   }
 
-  function createGroupMarker(group: MarkerGroup<RouteStop>): BaseMapMarker {
+  function createGroupMarker(group: MarkerGroup<MapStop>): BaseMapMarker {
     const { anchor, items } = group;
     const isSelected = anchor === selectedStop;
     const numbers = isSelected ? [anchor.number] : items.map(stop => stop.number);

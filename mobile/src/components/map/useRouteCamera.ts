@@ -9,12 +9,12 @@ import {
   trimMapFrame,
 } from '../../domain/map/routeCamera';
 import { getRouteBounds } from '../../domain/map/routeLines';
-import type { RouteStop } from '../../domain/map/routeStop';
+import type { MapStop } from '../../domain/map/mapStop';
 import type { MapCamera } from '../../platform/mapView';
 
 interface RouteCameraOptions extends MapFrame {
-  stops: readonly RouteStop[];
-  selectedStop: RouteStop | undefined;
+  stops: readonly MapStop[];
+  selectedStop: MapStop | undefined;
 }
 
 interface RouteCamera {

@@ -90,10 +90,11 @@ const DERIVED_TABLES = [
   )`,
   `create table stopTotals (
     stopId text primary key, tripId text not null references trips (id) on delete cascade,
-    number integer not null, photoCount integer not null, previewPhotos text not null,
-    coverCandidateCount integer not null default 0, visitsJson text not null default '[]'
+    number integer not null, lat real not null, lon real not null, photoCount integer not null,
+    previewPhotos text not null, coverCandidateCount integer not null, visitsJson text not null
   )`,
-  'create index stopTotalsByTrip on stopTotals (tripId, number)',
+  // The columns after `number` let the world map read this index alone.
+  'create index stopTotalsByTrip on stopTotals (tripId, number, lat, lon, photoCount, stopId)',
   `create table visits (
     tripId text not null references trips (id) on delete cascade,
     kind text not null, key text not null, visitedAt integer not null,

@@ -2,7 +2,7 @@ import { maxBy } from 'es-toolkit';
 
 import { groupConsecutive } from '../groupConsecutive';
 import type { MarkerGroup } from './markerGroups';
-import type { RouteStop } from './routeStop';
+import type { MapStop } from './mapStop';
 
 const MAX_BADGE_LENGTH = 7;
 const MAX_SPOKEN_RANGE_COUNT = 3;
@@ -29,7 +29,7 @@ export function describeStopNumbers(numbers: readonly number[]): string {
   return `${numbers.length === 1 ? 'Stop' : 'Stops'} ${ranges.join(', ')}`;
 }
 
-export function countStopsByCity(stops: readonly RouteStop[]): Map<string, number> {
+export function countStopsByCity(stops: readonly MapStop[]): Map<string, number> {
   const stopCounts = new Map<string, number>();
   for (const { city, isInCity } of stops) {
     if (city && isInCity) {
@@ -44,7 +44,7 @@ export function countStopsByCity(stops: readonly RouteStop[]): Map<string, numbe
  * Any other marker takes its anchor's name, so that a city trip does not repeat the city's.
  */
 export function getGroupName(
-  { anchor, items }: MarkerGroup<RouteStop>,
+  { anchor, items }: MarkerGroup<MapStop>,
   routeStopCounts: ReadonlyMap<string, number>,
 ): string {
   if (items.length === 1) {

@@ -39,6 +39,8 @@ async function refreshStops(database: Database, tripId: string, range: TimeRange
   const rows = stops.map((stop, index) => ({
     tripId,
     stopId: stop.id,
+    lat: stop.lat,
+    lon: stop.lon,
     ...getStopTotals(stop, index),
     coverCandidateCount: stop.inTransit ? 0 : stop.photos.filter(isCoverCandidate).length,
     visitsJson: JSON.stringify(visitsByStop[index]),

@@ -1,7 +1,7 @@
 import type { Coordinates } from '../geo/coordinates';
 
 /** What a map needs to know about a stop. */
-export interface RouteStop extends Coordinates {
+export interface MapStop extends Coordinates {
   id: string;
   /** The position in the route, from 1. */
   number: number;
