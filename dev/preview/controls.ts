@@ -17,6 +17,8 @@ export interface PhoneSettings {
   isOffline: boolean;
   hasWifi: boolean;
   hasCastDevice: boolean;
+  /** Saving copies the whole database after every write, which distorts timings. */
+  isDatabaseSaved: boolean;
   screenSize: ScreenSizeName;
 }
 

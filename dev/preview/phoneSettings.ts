@@ -20,6 +20,7 @@ const DEFAULT_SETTINGS: PhoneSettings = {
   isOffline: false,
   hasWifi: true,
   hasCastDevice: false,
+  isDatabaseSaved: true,
   screenSize: 'medium',
 };
 

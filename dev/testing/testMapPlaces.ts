@@ -1,5 +1,5 @@
 import type { Coordinates } from '../../mobile/src/domain/geo/coordinates';
-import type { RouteStop } from '../../mobile/src/domain/map/routeStop';
+import type { MapStop } from '../../mobile/src/domain/map/mapStop';
 
 interface TestPlace extends Coordinates {
   name: string;
@@ -17,7 +17,7 @@ export const LOS_ANGELES = { name: 'Los Angeles', lat: 34.0522, lon: -118.2437 }
 export const SUVA = { name: 'Suva', lat: -18.1416, lon: 178.4419 };
 export const LAKEBA = { name: 'Lakeba', lat: -18.2, lon: -178.8 };
 
-export function createRouteStops(...places: TestPlace[]): RouteStop[] {
+export function createRouteStops(...places: TestPlace[]): MapStop[] {
   return places.map((place, index) => ({
     ...place,
     id: `stop-${index + 1}`,
