@@ -10,7 +10,7 @@ test('an edit on its way to a second phone', async ({ page, phone, openSecondPho
   await createTrip(phone, SAMPLE_TRIPS.italy);
   const secondPhone = await openSecondPhone({ path: '/trips', permission: 'full' });
   await signIn(secondPhone, credentials);
-  await openEditor(phone);
+  await openEditor(page);
 
   for (const title of ['First title', 'Second title', 'Third title']) {
     await page.getByRole('button', { name: /^Rename trip/ }).click();
