@@ -33,5 +33,5 @@ export function buildGpx(title: string, stops: Waypoint[]): string {
       wpt: points,
       trk: { name, trkseg: { trkpt: points } },
     },
-  }) as string;
+  });
 }
