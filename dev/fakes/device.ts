@@ -13,7 +13,7 @@ import { createFakeNetwork, type FakeNetwork } from './network';
 import { type PhotoFileOptions, writePhotoFile } from './photoFile';
 import { createFakePhotoLibrary, type FakePhotoLibrary } from './photoLibrary';
 import { createFakeShareSheet, type FakeShareSheet } from './shareSheet';
-import { createSqlJsDriver } from './sqlJsDriver';
+import { createSqlJsDriver, type SqlJsDriver } from './sqlJsDriver';
 import { createLoopbackStaticServer, type LoopbackStaticServer } from './staticServer';
 import { createFakeStorage } from './storage';
 import { createFakeViewCapture } from './viewCapture';
@@ -22,6 +22,7 @@ import { createFakeWakeLock, type FakeWakeLock } from './wakeLock';
 export interface FakeDevice extends DeviceAdapters {
   cast: FakeCast;
   clipboard: FakeClipboard;
+  databaseDriver: SqlJsDriver;
   documentPicker: FakeDocumentPicker;
   network: FakeNetwork;
   photoLibrary: FakePhotoLibrary;

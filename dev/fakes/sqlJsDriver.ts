@@ -7,6 +7,8 @@ const MAX_CACHED_STATEMENT_COUNT = 200;
 export interface SqlJsDriver extends DatabaseDriver {
   /** Serializes the database. It rolls back an open transaction. */
   exportBytes(): Uint8Array;
+  /** Frees the database's WebAssembly memory, which the garbage collector does not. */
+  closeDatabase(): void;
 }
 
 interface SqlJsOptions {
@@ -56,5 +58,6 @@ export async function createSqlJsDriver(options: SqlJsOptions = {}): Promise<Sql
       database.run(`PRAGMA foreign_keys = ${Number(foreignKeys)}`);
       return exportedBytes;
     },
+    closeDatabase: () => database.close(),
   };
 }
