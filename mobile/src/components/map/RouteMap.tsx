@@ -2,7 +2,7 @@ import { orderBy } from 'es-toolkit';
 import { type ReactElement, useMemo } from 'react';
 
 import { buildRouteFeatures } from '../../domain/map/mapFeatures';
-import { groupMarkers, type MarkerGroup } from '../../domain/map/markerGroups';
+import { groupStopMarkers, type MarkerGroup } from '../../domain/map/markerGroups';
 import {
   countStopsByCity,
   describeStopNumbers,
@@ -54,7 +54,8 @@ function SizedRouteMap(props: RouteMapProps & { size: Size }): ReactElement {
   const { viewport, onRegionChange } = useMapViewport(camera, frame.size);
   const { zoom } = viewport;
   const groups = useMemo(
-    () => groupMarkers(stops, { zoom, minDistance: MIN_MARKER_DISTANCE, pinnedItem: selectedStop }),
+    () =>
+      groupStopMarkers(stops, { zoom, minDistance: MIN_MARKER_DISTANCE, pinnedItem: selectedStop }),
     [stops, zoom, selectedStop],
   );
   const lines = useMemo(() => buildMarkerRouteLines(stops, groups), [stops, groups]);

@@ -8,5 +8,6 @@ export interface MapStop extends Coordinates {
   name: string;
   city: string | null;
   isInCity: boolean;
+  inTransit?: boolean;
   photoUri: string | null;
 }

@@ -1,11 +1,23 @@
 import { COLOSSEUM, PANTHEON, VENICE } from '../../../../dev/testing/testMapPlaces';
-import { getSeparationZoom, groupMarkers } from './markerGroups';
+import { getSeparationZoom, groupMarkers, groupStopMarkers } from './markerGroups';
 
 const options = { zoom: 5, minDistance: 60 };
 const spiralStops = Array.from({ length: 5000 }, (_, index) => ({
   lat: 45 + (index / 500) * Math.sin(index),
   lon: 10 + (index / 500) * Math.cos(index),
 }));
+
+describe('groupStopMarkers', () => {
+  it('anchors a group at a visited stop rather than at an earlier one in transit', () => {
+    const stop = { name: '', city: null, isInCity: false, photoUri: null };
+    const flight = { ...stop, ...PANTHEON, id: 'flight', number: 1, inTransit: true };
+    const destination = { ...stop, ...COLOSSEUM, id: 'destination', number: 2 };
+
+    expect(groupStopMarkers([flight, destination], options)).toEqual([
+      { anchor: destination, items: [flight, destination] },
+    ]);
+  });
+});
 
 describe('groupMarkers', () => {
   it('merges markers that would overlap', () => {

@@ -1,4 +1,7 @@
+import { partition, sortBy } from 'es-toolkit';
+
 import type { Coordinates } from '../geo/coordinates';
+import type { MapStop } from './mapStop';
 import { getWorldSize, getZoom, projectCoordinates, wrapPoint } from './mercator';
 import { getPointDistance, type Point } from './plane';
 
@@ -80,6 +83,18 @@ export function groupMarkers<Item extends Coordinates>(
     entry.group.items.push(item);
   }
   return groups;
+}
+
+/** Groups stops in transit last, so that a destination's marker is not drawn along the flight. */
+export function groupStopMarkers(
+  stops: readonly MapStop[],
+  options: GroupOptions<MapStop>,
+): MarkerGroup<MapStop>[] {
+  const [visitedStops, transitStops] = partition(stops, stop => !stop.inTransit);
+  return groupMarkers([...visitedStops, ...transitStops], options).map(({ anchor, items }) => ({
+    anchor,
+    items: sortBy(items, ['number']),
+  }));
 }
 
 /** The zoom from which `a` and `b` are `minDistance` points apart. Infinite if they coincide. */
