@@ -56,10 +56,3 @@ export async function deleteOpenTrip({ page }: Phone): Promise<void> {
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
   await expect(page.getByText('Trip deleted')).toBeVisible();
 }
-
-/** Adds the five trips of the sample library. Starts and ends on the Trips tab. */
-export async function addAllTrips({ page }: Phone): Promise<void> {
-  await page.getByRole('button', { name: 'Find my trips' }).click();
-  await page.getByRole('button', { name: 'Add all 5 trips' }).click();
-  await expect(page.getByText(/^5 trips · /)).toBeVisible();
-}

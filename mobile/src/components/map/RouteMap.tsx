@@ -24,8 +24,6 @@ import { createRouteLayers } from './routeLayers';
 import { useMapViewport } from './useMapViewport';
 import { useRouteCamera } from './useRouteCamera';
 
-export type { MapStop };
-
 interface RouteMapProps {
   /** In route order. Memoize it: the camera fits the route again when it changes. */
   stops: readonly MapStop[];
