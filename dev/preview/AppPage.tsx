@@ -9,6 +9,8 @@ import { App } from '../../mobile/App';
 import type { AppConfig } from '../../mobile/src/config';
 import { fonts } from '../../mobile/src/theme/fonts';
 import { createBrowserPlatform } from './adapters/platform';
+import { emulateFontScale } from './emulation/fontScale';
+import { emulateKeyboard } from './emulation/keyboard';
 import { usePhoneSettings } from './phoneSettings';
 import { API_PATH } from './routes';
 import { SCREEN_SIZES } from './screenSizes';
@@ -21,6 +23,8 @@ const config: AppConfig = {
 };
 
 export async function loadPage(): Promise<ReactElement> {
+  emulateFontScale();
+  emulateKeyboard();
   const [platform] = await Promise.all([
     createBrowserPlatform(),
     ...Object.values(fonts).map(family => document.fonts.load(`1em ${family}`)),

@@ -6,6 +6,9 @@ import type { ScreenSizeName } from './screenSizes';
 
 export const SETTINGS_STORAGE_KEY = 'phoneSettings';
 
+/** A stalled call waits until the fault is cleared. */
+export type AdapterFault = 'none' | 'slow' | 'stalled' | 'failing';
+
 /** The state of the simulated phone, outside the app. */
 export interface PhoneSettings {
   permission: PermissionName;
@@ -19,7 +22,13 @@ export interface PhoneSettings {
   hasCastDevice: boolean;
   /** Saving copies the whole database after every write, which distorts timings. */
   isDatabaseSaved: boolean;
+  databaseFault: AdapterFault;
+  /** Affects listing and reading assets, not the permission or the images. */
+  libraryFault: AdapterFault;
   screenSize: ScreenSizeName;
+  /** The system's text size, as a multiple of the default. */
+  fontScale: number;
+  hasScreenKeyboard: boolean;
 }
 
 export interface PhoneControls {

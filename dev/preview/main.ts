@@ -1,6 +1,6 @@
 import { createRoot } from 'react-dom/client';
 
-import { enableDragToScroll } from './dragToScroll';
+import { enableDragToScroll } from './emulation/dragToScroll';
 
 const MIN_DESKTOP_WIDTH = 760;
 

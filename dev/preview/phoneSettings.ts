@@ -21,7 +21,11 @@ const DEFAULT_SETTINGS: PhoneSettings = {
   hasWifi: true,
   hasCastDevice: false,
   isDatabaseSaved: true,
+  databaseFault: 'none',
+  libraryFault: 'none',
   screenSize: 'medium',
+  fontScale: 1,
+  hasScreenKeyboard: false,
 };
 
 const listeners = createListeners();

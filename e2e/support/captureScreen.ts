@@ -7,11 +7,14 @@ import { memoize } from 'es-toolkit';
 
 import { ROOT_DIRECTORY } from '../../dev/backend/environment';
 import { SCREEN_SIZES, type ScreenSizeName } from '../../dev/preview/screenSizes';
+import { Phone } from './phone';
 
 const SCREENSHOT_DIRECTORY = join(ROOT_DIRECTORY, 'screenshots');
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 /** This rule is about scrolling with a desktop keyboard. */
 const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
+const FOCUSED_FIELD_SELECTOR = ':is(input[dir], textarea):focus';
+const LARGE_FONT_SCALE = 2;
 const SETTLE_INTERVAL_MS = 250;
 /** A spinner or a video never settles. */
 const MAX_SCREENSHOT_ATTEMPT_COUNT = 5;
@@ -33,15 +36,41 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await page.emulateMedia({ colorScheme });
     for (const sizeName of ['small', 'medium'] as const) {
       await setScreenSize(page, sizeName);
-      await waitForMapFrames(page);
-      const fileName = `${name}-${colorScheme}-${SCREEN_SIZES[sizeName].width}.png`;
-      const path = join(SCREENSHOT_DIRECTORY, fileName);
-      await mkdir(dirname(path), { recursive: true });
-      await writeFile(path, await takeSettledScreenshot(page));
+      await saveScreenshot(page, `${name}-${colorScheme}-${SCREEN_SIZES[sizeName].width}`);
     }
     const violations = await findAccessibilityViolations(page);
     expect.soft(violations, `accessibility of ${name} (${colorScheme})`).toEqual([]);
   }
+  if (await page.locator(FOCUSED_FIELD_SELECTOR).isVisible()) {
+    await captureKeyboard(page, name);
+  }
+  await captureLargeText(page, name);
+}
+
+async function captureKeyboard(page: Page, name: string): Promise<void> {
+  const phone = new Phone(page);
+  await setScreenSize(page, 'small');
+  await phone.updateSettings({ hasScreenKeyboard: true, screenSize: 'small' });
+  await page
+    .locator(FOCUSED_FIELD_SELECTOR)
+    .evaluate(field => field.scrollIntoView({ block: 'nearest' }));
+  await saveScreenshot(page, `${name}-keyboard`);
+  await phone.updateSettings({ hasScreenKeyboard: false, screenSize: 'medium' });
+  await setScreenSize(page, 'medium');
+}
+
+async function captureLargeText(page: Page, name: string): Promise<void> {
+  const phone = new Phone(page);
+  await phone.updateSettings({ fontScale: LARGE_FONT_SCALE });
+  await saveScreenshot(page, `${name}-large-text`);
+  await phone.updateSettings({ fontScale: 1 });
+}
+
+async function saveScreenshot(page: Page, fileStem: string): Promise<void> {
+  await waitForMapFrames(page);
+  const path = join(SCREENSHOT_DIRECTORY, `${fileStem}.png`);
+  await mkdir(dirname(path), { recursive: true });
+  await writeFile(path, await takeSettledScreenshot(page));
 }
 
 /**

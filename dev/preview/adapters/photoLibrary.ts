@@ -5,10 +5,12 @@ import {
   type FakePhotoLibrary,
   permissions,
 } from '../../fakes/photoLibrary';
+import type { AdapterFault } from '../controls';
 import { getSettings, subscribeToSettings, updateSettings } from '../phoneSettings';
 import { showSettingsSheet } from '../views/SettingsSheet';
 import { fetchAssets, getAssetRoute, requestDevice } from './deviceClient';
 import { readFile } from './fileSystem';
+import { injectFault } from './injectFault';
 import { uploadMissingPosters } from './videoPosters';
 
 const LIBRARY_SETTING_NAMES = ['permission', 'selectedAssetIds', 'removedAssetIds'] as const;
@@ -44,6 +46,8 @@ export async function createBrowserPhotoLibrary(): Promise<BrowserPhotoLibrary> 
 
   return {
     ...library,
+    listAssets: injectFault(range => library.listAssets(range), getLibraryFault),
+    readAssets: injectFault(range => library.readAssets(range), getLibraryFault),
     requestPermission() {
       const { permission, permissionResponse } = getSettings();
       if (permission === 'undetermined') updateSettings({ permission: permissionResponse });
@@ -60,6 +64,10 @@ export async function createBrowserPhotoLibrary(): Promise<BrowserPhotoLibrary> 
       updateLibrary();
     },
   };
+}
+
+function getLibraryFault(): AdapterFault {
+  return getSettings().libraryFault;
 }
 
 async function downloadFile(path: string): Promise<void> {

@@ -12,6 +12,8 @@ import { SelectRow, SwitchRow } from './SettingRows';
 
 const RESPONSE_LABELS = omit(PERMISSION_LABELS, ['undetermined']);
 const SCREEN_SIZE_LABELS = mapValues(SCREEN_SIZES, ({ width, height }) => `${width} × ${height}`);
+const FONT_SCALE_LABELS = { '1.0': '100%', '1.3': '130%', '1.6': '160%', '2.0': '200%' };
+const FAULT_LABELS = { none: 'None', slow: 'Slow', stalled: 'Stalled', failing: 'Failing' };
 
 export function ControlPanel({ assets }: { assets: LibraryAsset[] }): ReactElement {
   const settings = usePhoneSettings();
@@ -31,6 +33,13 @@ export function ControlPanel({ assets }: { assets: LibraryAsset[] }): ReactEleme
           options={SCREEN_SIZE_LABELS}
           onChange={screenSize => updateSettings({ screenSize })}
         />
+        <SelectRow
+          label="Text size"
+          value={settings.fontScale.toFixed(1)}
+          options={FONT_SCALE_LABELS}
+          onChange={fontScale => updateSettings({ fontScale: Number(fontScale) })}
+        />
+        <SwitchRow label="On-screen keyboard" settingName="hasScreenKeyboard" />
         <SwitchRow label="Offline" settingName="isOffline" />
         <SwitchRow label="Wi-Fi" settingName="hasWifi" />
         <SwitchRow label="Cast device nearby" settingName="hasCastDevice" />
@@ -48,6 +57,21 @@ export function ControlPanel({ assets }: { assets: LibraryAsset[] }): ReactEleme
           value={settings.permissionResponse}
           options={RESPONSE_LABELS}
           onChange={permissionResponse => updateSettings({ permissionResponse })}
+        />
+      </section>
+      <section>
+        <h2>Faults</h2>
+        <SelectRow
+          label="Database"
+          value={settings.databaseFault}
+          options={FAULT_LABELS}
+          onChange={databaseFault => updateSettings({ databaseFault })}
+        />
+        <SelectRow
+          label="Photo library"
+          value={settings.libraryFault}
+          options={FAULT_LABELS}
+          onChange={libraryFault => updateSettings({ libraryFault })}
         />
       </section>
       <LibrarySection assets={assets} />

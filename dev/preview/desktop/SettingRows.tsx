@@ -28,7 +28,7 @@ export function SelectRow<Value extends string>(props: SelectRowProps<Value>): R
 
 interface SwitchRowProps {
   label: string;
-  settingName: 'isOffline' | 'hasWifi' | 'hasCastDevice';
+  settingName: 'isOffline' | 'hasWifi' | 'hasCastDevice' | 'hasScreenKeyboard';
 }
 
 export function SwitchRow({ label, settingName }: SwitchRowProps): ReactElement {

@@ -1,0 +1,27 @@
+import './keyboard.css';
+
+import type { ReactElement } from 'react';
+import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
+
+import { getSettings, subscribeToSettings } from '../phoneSettings';
+import { SCREEN_SIZES } from '../screenSizes';
+
+const KEYBOARD_PADDING = { paddingBottom: 'var(--keyboard-height)' } as unknown as ViewStyle;
+
+function applyKeyboardHeight(): void {
+  const { hasScreenKeyboard, screenSize } = getSettings();
+  const height = hasScreenKeyboard ? SCREEN_SIZES[screenSize].keyboardHeight : 0;
+  document.documentElement.style.setProperty('--open-keyboard-height', `${height}px`);
+}
+
+/**
+ * Covers the bottom of the screen while a text field has the focus, and pads each
+ * `KeyboardAvoidingView`, which react-native-web renders as a plain view.
+ */
+export function emulateKeyboard(): void {
+  KeyboardAvoidingView.prototype.render = function (this: KeyboardAvoidingView): ReactElement {
+    return <View {...this.props} style={[this.props.style, KEYBOARD_PADDING]} />;
+  };
+  subscribeToSettings(applyKeyboardHeight);
+  applyKeyboardHeight();
+}
