@@ -13,7 +13,7 @@ import { createFakeNetwork, type FakeNetwork } from './network';
 import { type PhotoFileOptions, writePhotoFile } from './photoFile';
 import { createFakePhotoLibrary, type FakePhotoLibrary } from './photoLibrary';
 import { createFakeShareSheet, type FakeShareSheet } from './shareSheet';
-import { createSqlJsDriver, type SqlJsDriver } from './sqlJsDriver';
+import { type ClosableDriver, createSqlJsDriver } from './sqlJsDriver';
 import { createLoopbackStaticServer, type LoopbackStaticServer } from './staticServer';
 import { createFakeStorage } from './storage';
 import { createFakeViewCapture } from './viewCapture';
@@ -22,7 +22,6 @@ import { createFakeWakeLock, type FakeWakeLock } from './wakeLock';
 export interface FakeDevice extends DeviceAdapters {
   cast: FakeCast;
   clipboard: FakeClipboard;
-  databaseDriver: SqlJsDriver;
   documentPicker: FakeDocumentPicker;
   network: FakeNetwork;
   photoLibrary: FakePhotoLibrary;
@@ -31,7 +30,7 @@ export interface FakeDevice extends DeviceAdapters {
   wakeLock: FakeWakeLock;
   /** Writes a photo that `graphics` can decode. It does not add the asset to `photoLibrary`. */
   createPhoto(options?: PhotoFileOptions): Promise<LibraryAsset>;
-  /** Stops the device's servers and deletes its files. Under Jest this is automatic. */
+  /** Stops the device's servers, and deletes its files and database. Under Jest this is automatic. */
   dispose(): Promise<void>;
 }
 
@@ -43,15 +42,16 @@ if (typeof afterAll === 'function') {
 
 /** A phone for Node: online, on Wi-Fi, with full photo access and an empty database. */
 export async function createFakeDevice(
-  options: { assets?: LibraryAsset[] } = {},
+  options: { assets?: LibraryAsset[]; databaseDriver?: ClosableDriver } = {},
 ): Promise<FakeDevice> {
+  const databaseDriver = options.databaseDriver ?? (await createSqlJsDriver());
   const fileSystem = createNodeFileSystem();
   const photoFileSystem = createNodeFileSystem();
   const staticServer = createLoopbackStaticServer();
   const device: FakeDevice = {
     cast: createFakeCast(),
     clipboard: createFakeClipboard(),
-    databaseDriver: await createSqlJsDriver(),
+    databaseDriver,
     documentPicker: createFakeDocumentPicker(fileSystem),
     fileSystem,
     graphics: createNodeGraphics(),
@@ -70,6 +70,7 @@ export async function createFakeDevice(
       activeDevices.delete(device);
       await Promise.all(staticServer.getRunningServers().map(server => server.stop()));
       await Promise.all([fileSystem.dispose(), photoFileSystem.dispose()]);
+      databaseDriver.closeDatabase();
     },
   };
   activeDevices.add(device);

@@ -4,11 +4,14 @@ import type { DatabaseDriver, SqlRow } from '../../mobile/src/platform/databaseD
 
 const MAX_CACHED_STATEMENT_COUNT = 200;
 
-export interface SqlJsDriver extends DatabaseDriver {
-  /** Serializes the database. It rolls back an open transaction. */
-  exportBytes(): Uint8Array;
+export interface ClosableDriver extends DatabaseDriver {
   /** Frees the database's WebAssembly memory, which the garbage collector does not. */
   closeDatabase(): void;
+}
+
+export interface SqlJsDriver extends ClosableDriver {
+  /** Serializes the database. It rolls back an open transaction. */
+  exportBytes(): Uint8Array;
 }
 
 interface SqlJsOptions {

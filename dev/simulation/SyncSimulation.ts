@@ -75,7 +75,6 @@ export class SyncSimulation {
       await this.assertConvergence();
     } finally {
       Date.now = getRealTime;
-      this.phones.forEach(phone => phone.device.databaseDriver.closeDatabase());
       await Promise.all(this.phones.map(phone => phone.device.dispose()));
     }
   }
