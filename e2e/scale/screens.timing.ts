@@ -1,9 +1,13 @@
 import type { Locator, Page } from '@playwright/test';
 
+import {
+  generateLongTrip,
+  generateTripLibrary,
+  LONG_TRIP_DATES,
+} from '../../dev/synthetic/largeLibraries';
 import { openProfileRow, openTab, unlockPro } from '../support/accounts';
 import { test } from '../support/fixtures';
 import { goBack, openApp, pickDates } from '../support/trips';
-import { generateLongTrip, generateTripLibrary, LONG_TRIP_DATES } from './libraries';
 import { printDuration, timeClick, waitForText } from './stopwatch';
 
 /** The screens behind a button of Trip detail, each with a text that shows once it has its data. */
@@ -45,7 +49,7 @@ for (const photoCount of [2000, 20_000]) {
     // The first upload would otherwise run during the other steps.
     await phone.setOffline(true);
     await getButton(page, 'New trip').click();
-    await pickDates(phone, { startDate: LONG_TRIP_DATES.startDate, endDate: '2013-12-31' });
+    await pickDates(phone, { startDate: LONG_TRIP_DATES.startDate, endDate: '2012-12-31' });
     await pickDates(phone, LONG_TRIP_DATES);
     const scanStartTime = await page.evaluate(() => performance.now());
     printDuration('Scan', (await waitForText(page, 'Your route is ready')) - scanStartTime);

@@ -2,7 +2,7 @@ import type { MedalSummary } from '../domain/awards/medal';
 import { getMedals, getNewMedals } from '../services/awards/getMedals';
 import { baseApi } from './baseApi';
 
-export const { useGetMedalsQuery, useGetNewMedalsQuery } = baseApi.injectEndpoints({
+export const awardsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getMedals: build.query<MedalSummary[], void>({
       query: () => context => getMedals(context.database),
@@ -16,3 +16,5 @@ export const { useGetMedalsQuery, useGetNewMedalsQuery } = baseApi.injectEndpoin
     }),
   }),
 });
+
+export const { useGetMedalsQuery, useGetNewMedalsQuery } = awardsApi;

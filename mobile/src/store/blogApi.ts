@@ -11,20 +11,21 @@ import { loadWeather } from '../services/weather/loadWeather';
 import { baseApi } from './baseApi';
 import { CAPTIONS_TAG } from './photosApi';
 
-export const { useGetBlogPageQuery, useGetBlogStartIndexQuery, useGetWeatherQuery } =
-  baseApi.injectEndpoints({
-    endpoints: build => ({
-      getBlogPage: build.query<BlogPage, BlogPageRequest>({
-        query: request => context => getBlogPage(context.database, request),
-        providesTags: [CAPTIONS_TAG],
-      }),
-      getBlogStartIndex: build.query<number, BlogStart>({
-        query: start => context => getBlogStartIndex(context.database, start),
-        providesTags: ['Trips'],
-      }),
-      getWeather: build.query<WeatherResponse, StopDay>({
-        query: stopDay => context => loadWeather(context, stopDay),
-        providesTags: ['Account'],
-      }),
+export const blogApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getBlogPage: build.query<BlogPage, BlogPageRequest>({
+      query: request => context => getBlogPage(context.database, request),
+      providesTags: [CAPTIONS_TAG],
     }),
-  });
+    getBlogStartIndex: build.query<number, BlogStart>({
+      query: start => context => getBlogStartIndex(context.database, start),
+      providesTags: ['Trips'],
+    }),
+    getWeather: build.query<WeatherResponse, StopDay>({
+      query: stopDay => context => loadWeather(context, stopDay),
+      providesTags: ['Account'],
+    }),
+  }),
+});
+
+export const { useGetBlogPageQuery, useGetBlogStartIndexQuery, useGetWeatherQuery } = blogApi;

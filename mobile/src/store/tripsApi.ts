@@ -16,14 +16,7 @@ import { baseApi } from './baseApi';
 import { createTaskHook } from './createTaskHook';
 import { CAPTIONS_TAG } from './photosApi';
 
-export const {
-  useGetTripsQuery,
-  useGetTripQuery,
-  useGetTripPhotosQuery,
-  useGetSuggestedDatesQuery,
-  useDeleteTripMutation,
-  useShareRouteMutation,
-} = baseApi.injectEndpoints({
+export const tripsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getTrips: build.query<TripSummary[], void>({
       query: () => context => getTripSummaries(context.database),
@@ -53,6 +46,15 @@ export const {
     }),
   }),
 });
+
+export const {
+  useGetTripsQuery,
+  useGetTripQuery,
+  useGetTripPhotosQuery,
+  useGetSuggestedDatesQuery,
+  useDeleteTripMutation,
+  useShareRouteMutation,
+} = tripsApi;
 
 export const useScanRouteTask = createTaskHook<DateRange, RouteDraft, ScanProgress>(
   (context, dates, options) => scanRoute(context.device.photoLibrary, dates, options),

@@ -8,7 +8,7 @@ import { baseApi } from './baseApi';
 /** Returning to the tab, or to an area of the map, reads nothing again unless a trip has changed. */
 const CACHE_DURATION_SECONDS = 120;
 
-export const { useGetWorldOverviewQuery, useGetStopClustersQuery } = baseApi.injectEndpoints({
+export const worldApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getWorldOverview: build.query<WorldOverview, void>({
       query: () => context => getWorldOverview(context.database),
@@ -22,3 +22,5 @@ export const { useGetWorldOverviewQuery, useGetStopClustersQuery } = baseApi.inj
     }),
   }),
 });
+
+export const { useGetWorldOverviewQuery, useGetStopClustersQuery } = worldApi;
