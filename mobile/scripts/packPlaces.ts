@@ -1,4 +1,5 @@
 import { createGeocoder } from '../src/domain/places/createGeocoder';
+import { createTownIndex } from '../src/domain/places/townIndex';
 import { assignDistricts } from './places/assignDistricts';
 import { createLandMask } from './places/createLandMask';
 import { listCountries } from './places/listCountries';
@@ -14,7 +15,10 @@ const countries = listCountries(towns);
 const landmarks = readLandmarks(countries);
 const packedTowns = packTowns(towns, assignDistricts(towns));
 const territories = { borders: packBorders(), landMask: createLandMask([...towns, ...landmarks]) };
-const cities = listWellKnownCities(towns, createGeocoder(packedTowns, territories));
+const cities = listWellKnownCities(
+  towns,
+  createGeocoder(createTownIndex(packedTowns), territories),
+);
 
 writeDataModule('towns', packedTowns, { module: 'townIndex', type: 'PackedTowns' });
 writeDataModule('territories', territories, { module: 'createGeocoder', type: 'Territories' });

@@ -5,7 +5,7 @@ import { findCity } from './findCity';
 import { findCountryCode } from './findCountryCode';
 import type { Geocoder } from './geocoder';
 import { isOnOpenSea, type LandMask } from './landMask';
-import { createTownIndex, type PackedTowns } from './townIndex';
+import type { TownIndex } from './townIndex';
 
 /** Countries with atolls that are too small for the land mask. */
 const ATOLL_COUNTRY_CODES = new Set(['CK', 'FM', 'KI', 'MH', 'MV', 'PF', 'SC', 'TV']);
@@ -15,8 +15,7 @@ export interface Territories {
   landMask: LandMask;
 }
 
-export function createGeocoder(packedTowns: PackedTowns, territories: Territories): Geocoder {
-  const towns = createTownIndex(packedTowns);
+export function createGeocoder(towns: TownIndex, territories: Territories): Geocoder {
   const borders = createBorderIndex(territories.borders);
   return {
     geocode(point) {

@@ -1,5 +1,6 @@
 import type { Coordinates } from '../geo/coordinates';
 import { createGeocoder } from './createGeocoder';
+import { loadTownIndex } from './towns';
 
 export interface Place {
   /** ISO 3166-1 alpha-2, at territory level. Null on the open sea. */
@@ -21,9 +22,9 @@ let geocoder: Geocoder | undefined;
 /** Loads the towns and the country polygons on first use, which keeps them out of app start. */
 export async function loadGeocoder(): Promise<Geocoder> {
   const [towns, territories] = await Promise.all([
-    import('../../generated/towns.json'),
+    loadTownIndex(),
     import('../../generated/territories.json'),
   ]);
-  geocoder ??= createGeocoder(towns.default, territories.default);
+  geocoder ??= createGeocoder(towns, territories.default);
   return geocoder;
 }
