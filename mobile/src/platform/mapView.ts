@@ -47,7 +47,7 @@ export interface MapCamera extends Camera {
 }
 
 export interface MapRegion extends Camera {
-  bounds: [west: number, south: number, east: number, north: number];
+  bounds?: [west: number, south: number, east: number, north: number];
 }
 
 /** A north-up Web Mercator map that fills its parent. */

@@ -23,6 +23,7 @@ jest.mock('@maplibre/maplibre-react-native', () => {
 });
 
 const ROME = { lat: 41.9, lon: 12.5 };
+const STYLE_URL = 'https://maps.example.com/light.json';
 const VENICE_CAMERA = { center: { lat: 45.4, lon: 12.3 }, zoom: 9, durationMs: 900 };
 
 function createSource(id: string): MapSource {
@@ -82,6 +83,25 @@ describe('NativeMapView', () => {
     expect(mockSetStop).toHaveBeenCalledTimes(1);
   });
 
+  it('replaces the native map when the style changes before one has loaded', () => {
+    render(<NativeMapView {...props} mapStyle={STYLE_URL} />);
+    const failedMap = screen.getByTestId('map');
+
+    screen.rerender(<NativeMapView {...props} />);
+
+    expect(failedMap).not.toBeOnTheScreen();
+  });
+
+  it('keeps the native map when a loaded style changes', () => {
+    render(<NativeMapView {...props} mapStyle={STYLE_URL} />);
+    const loadedMap = screen.getByTestId('map');
+    emitMapEvent('didFinishLoadingStyle');
+
+    screen.rerender(<NativeMapView {...props} />);
+
+    expect(loadedMap).toBeOnTheScreen();
+  });
+
   it('does not render an unchanged source again', () => {
     render(<NativeMapView {...props} />);
 
@@ -105,11 +125,7 @@ describe('NativeMapView', () => {
 
     emitMapEvent('regionDidChange', { center: [12.5, 41.9], zoom: 7, bounds: [11, 40, 14, 43] });
 
-    expect(onRegionChange).toHaveBeenCalledWith({
-      center: ROME,
-      zoom: 7,
-      bounds: [11, 40, 14, 43],
-    });
+    expect(onRegionChange).toHaveBeenCalledWith({ center: ROME, zoom: 7 });
   });
 
   it('reports the coordinates of a long press', () => {

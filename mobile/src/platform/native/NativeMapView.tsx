@@ -64,23 +64,27 @@ export function NativeMapView(props: MapViewProps): ReactElement {
   const { mapStyle, sources, markers, camera, isInteractive, attributionInset } = props;
   const cameraRef = useRef<CameraRef>(null);
   const [initialCamera] = useState(camera);
-  const [isLoaded, setIsLoaded] = useState(false);
+  const [firstLoadedStyle, setFirstLoadedStyle] = useState<MapViewProps['mapStyle']>();
+  const isLoaded = firstLoadedStyle !== undefined;
 
   // Camera's props are compared by value, so they could not return to a place after a gesture.
   useEffect(() => {
     if (isLoaded && camera !== initialCamera) {
-      const { center, zoom, durationMs = 0, easing = 'fly' } = camera;
+      const { center, zoom, durationMs = 0 } = camera;
       void cameraRef.current?.setStop({
         center: toLngLat(center),
         zoom,
         duration: durationMs,
-        easing: durationMs > 0 ? easing : undefined,
+        easing: durationMs > 0 ? 'fly' : undefined,
       });
     }
   }, [camera, initialCamera, isLoaded]);
 
   return (
     <Map
+      // Android discards every layer when the style changes before one has loaded, as it does after
+      // a load error. The key replaces such a map.
+      key={JSON.stringify(firstLoadedStyle ?? mapStyle)}
       testID="map"
       style={StyleSheet.absoluteFill}
       mapStyle={mapStyle}
@@ -99,12 +103,11 @@ export function NativeMapView(props: MapViewProps): ReactElement {
         left: ATTRIBUTION_MARGIN.left,
         bottom: attributionInset + ATTRIBUTION_MARGIN.bottom,
       }}
-      onDidFinishLoadingStyle={() => setIsLoaded(true)}
+      onDidFinishLoadingStyle={() => setFirstLoadedStyle(firstLoadedStyle ?? mapStyle)}
       onDidFailLoadingMap={() => props.onLoadError?.()}
-      onRegionDidChange={({ nativeEvent: { center, zoom, bounds } }) =>
-        props.onRegionChange?.({ center: toCoordinates(center), zoom, bounds })
+      onRegionDidChange={({ nativeEvent: { center, zoom } }) =>
+        props.onRegionChange?.({ center: toCoordinates(center), zoom })
       }
-      onPress={({ nativeEvent }) => props.onPress?.(toCoordinates(nativeEvent.lngLat))}
       onLongPress={({ nativeEvent }) => props.onLongPress?.(toCoordinates(nativeEvent.lngLat))}>
       <Camera
         ref={cameraRef}
