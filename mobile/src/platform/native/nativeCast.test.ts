@@ -4,6 +4,7 @@ const emitter = { addListener: jest.fn(), removeListeners: jest.fn() };
 const television = { deviceId: 'tv', friendlyName: 'Living room', capabilities: ['VideoOut'] };
 const speaker = { deviceId: 'speaker', friendlyName: 'Kitchen', capabilities: ['AudioOut'] };
 
+const castContext = { getCastState: jest.fn().mockResolvedValue('notConnected') };
 const discoveryManager = {
   ...emitter,
   DEVICES_UPDATED: 'devicesUpdated',
@@ -23,6 +24,7 @@ const mediaClient = { ...emitter, MEDIA_STATUS_UPDATED: 'mediaStatus', loadMedia
 
 // The library reads its native modules while it loads.
 Object.assign(NativeModules, {
+  RNGCCastContext: castContext,
   RNGCCastSession: { getCastDevice: async () => television },
   RNGCDiscoveryManager: discoveryManager,
   RNGCRemoteMediaClient: mediaClient,
@@ -60,6 +62,12 @@ describe('discoverDevices', () => {
     DeviceEventEmitter.emit('devicesUpdated', []);
 
     expect(listener).toHaveBeenLastCalledWith([]);
+  });
+
+  it('rejects on a phone without Google Play services', async () => {
+    castContext.getCastState.mockResolvedValueOnce(null);
+
+    await expect(nativeCast.discoverDevices(jest.fn())).rejects.toThrow('unavailable');
   });
 
   it('stops scanning on unsubscribe', async () => {

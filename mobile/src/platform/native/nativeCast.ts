@@ -85,6 +85,10 @@ function createCastSession(client: RemoteMediaClient): CastSession {
 
 export const nativeCast: Cast = {
   async discoverDevices(listener) {
+    // Without Google Play services, discovery starts without an error and finds nothing.
+    if ((await CastContext.getCastState()) === null) {
+      throw new Error('The Cast SDK is unavailable on this device');
+    }
     const { discoveryManager } = CastContext;
     await discoveryManager.startDiscovery();
     const subscription = discoveryManager.onDevicesUpdated(devices =>
