@@ -30,6 +30,12 @@ describe('on iOS', () => {
     expect(getRequestedSize()).toEqual([3000, 4000]);
   });
 
+  it('fits an unmeasured photo inside the limit', async () => {
+    await exportJpeg({ ...photo, width: 0, height: 0 }, 1000);
+
+    expect(getRequestedSize()).toEqual([1000, 1000]);
+  });
+
   it('writes each export to its own file', async () => {
     expect(await exportJpeg(photo, 1000)).not.toBe(await exportJpeg(photo, 1000));
   });

@@ -14,12 +14,20 @@ const JPEG_QUALITY = 0.95;
  * On Android the file keeps the photo's EXIF tags, GPS included, so it must not leave the app.
  */
 export function exportJpeg(source: ImageSource, maxSidePixels: number): Promise<string> {
-  const scale = Math.min(1, maxSidePixels / Math.max(source.width, source.height));
-  const size = {
-    width: Math.max(1, Math.round(source.width * scale)),
-    height: Math.max(1, Math.round(source.height * scale)),
-  };
+  const size = getTargetSize(source, maxSidePixels);
   return Platform.OS === 'ios' ? exportIosJpeg(source, size) : exportAndroidJpeg(source, size);
+}
+
+function getTargetSize({ width, height }: Size, maxSidePixels: number): Size {
+  // PhotoKit reports a size of 0 for an unmeasured photo, and fits that photo inside a square.
+  if (width === 0 || height === 0) {
+    return { width: maxSidePixels, height: maxSidePixels };
+  }
+  const scale = Math.min(1, maxSidePixels / Math.max(width, height));
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
 }
 
 function exportIosJpeg({ uri }: ImageSource, { width, height }: Size): Promise<string> {
