@@ -1,5 +1,3 @@
-import { setImmediate as flushPromises } from 'node:timers/promises';
-
 import { copyFile } from '@dr.pogodin/react-native-fs';
 import {
   CameraRoll,
@@ -21,10 +19,9 @@ const CHANGE_EVENT = 'onLibrarySelectionChange';
 const readStatus = jest.mocked(iosReadGalleryPermission);
 const getAssetData = CameraRoll.iosGetImageDataById as jest.Mock;
 
-afterEach(() => {
-  cameraRollEventEmitter.removeAllListeners(CHANGE_EVENT);
-  jest.useRealTimers();
-});
+jest.useFakeTimers();
+
+afterEach(() => cameraRollEventEmitter.removeAllListeners(CHANGE_EVENT));
 
 it.each([
   ['granted', 'full'],
@@ -43,7 +40,7 @@ describe('subscribe', () => {
     readStatus.mockResolvedValue('not-determined');
 
     iosPhotoLibrary.subscribe(jest.fn());
-    await flushPromises();
+    await jest.runAllTimersAsync();
 
     expect(cameraRollEventEmitter.listenerCount(CHANGE_EVENT)).toBe(0);
   });
@@ -53,10 +50,24 @@ describe('subscribe', () => {
     readStatus.mockResolvedValueOnce('not-determined').mockResolvedValue('limited');
     iosPhotoLibrary.subscribe(listener);
     jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
-    await flushPromises();
+    await jest.runAllTimersAsync();
     listener.mockClear();
 
     cameraRollEventEmitter.emit(CHANGE_EVENT);
+    jest.runAllTimers();
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports a burst of library changes once', async () => {
+    const listener = jest.fn();
+    readStatus.mockResolvedValue('granted');
+    iosPhotoLibrary.subscribe(listener);
+    await jest.runAllTimersAsync();
+
+    cameraRollEventEmitter.emit(CHANGE_EVENT);
+    cameraRollEventEmitter.emit(CHANGE_EVENT);
+    jest.runAllTimers();
 
     expect(listener).toHaveBeenCalledTimes(1);
   });
@@ -66,7 +77,7 @@ describe('subscribe', () => {
 
     const unsubscribe = iosPhotoLibrary.subscribe(jest.fn());
     unsubscribe();
-    await flushPromises();
+    await jest.runAllTimersAsync();
 
     expect(cameraRollEventEmitter.listenerCount(CHANGE_EVENT)).toBe(0);
   });
@@ -82,7 +93,6 @@ describe('copyVideo', () => {
   });
 
   it('rejects when the iCloud download does not finish', async () => {
-    jest.useFakeTimers();
     getAssetData.mockReturnValue(new Promise(() => {}));
 
     const copy = iosPhotoLibrary.copyVideo('ph://A/L0/001', '/cache/1.mp4');

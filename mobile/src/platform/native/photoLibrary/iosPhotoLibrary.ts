@@ -7,7 +7,7 @@ import {
   iosRefreshGallerySelection,
   iosRequestReadWriteGalleryPermission,
 } from '@react-native-camera-roll/camera-roll';
-import { withTimeout } from 'es-toolkit/promise';
+import { debounce, withTimeout } from 'es-toolkit';
 import { type EventSubscription, Linking } from 'react-native';
 
 import type { PhotoAccess, PhotoLibrary, PhotoPermission } from '../../photoLibrary';
@@ -17,6 +17,8 @@ import { getLatestCaptureTime, listAssets, readAssets } from './assetQueries';
 import { subscribeToForeground } from './subscribeToForeground';
 
 const ICLOUD_DOWNLOAD_TIMEOUT_MS = 60_000;
+/** PhotoKit reports every step of an iCloud sync, and each report restarts a running scan. */
+const CHANGE_DEBOUNCE_MS = 1000;
 
 const ACCESS_BY_STATUS: Record<CameraRollAuthorizationStatus, PhotoAccess> = {
   granted: 'full',
@@ -54,13 +56,14 @@ async function copyVideo(uri: string, destinationPath: string): Promise<void> {
 function subscribe(listener: () => void): Unsubscribe {
   let isSubscribed = true;
   let librarySubscription: EventSubscription | undefined;
+  const reportChange = debounce(listener, CHANGE_DEBOUNCE_MS);
 
   // Registering a PhotoKit observer shows the permission prompt, so it waits for access.
   async function observeLibrary(): Promise<void> {
     const { access } = await getPermission();
     if (isSubscribed && canReadPhotos(access)) {
       librarySubscription ??= cameraRollEventEmitter.addListener('onLibrarySelectionChange', () =>
-        listener(),
+        reportChange(),
       );
     }
   }
@@ -74,6 +77,7 @@ function subscribe(listener: () => void): Unsubscribe {
   return () => {
     isSubscribed = false;
     librarySubscription?.remove();
+    reportChange.cancel();
     unsubscribeFromForeground();
   };
 }
