@@ -1,3 +1,4 @@
+import sys
 from typing import Annotated, Literal, Self, cast
 
 import limits
@@ -18,6 +19,8 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
 MIN_SECRET_KEY_DISTINCT_CHARACTERS = 10
+# gunicorn shuts down when a worker exits with this status. After any other, it starts a new worker.
+BOOT_ERROR_EXIT_STATUS = 3
 
 
 def validate_rate_limit(value: str) -> str:
@@ -80,6 +83,20 @@ class Settings(BaseSettings):
             raise ValueError("must start with postgresql://")
         return f"postgresql+psycopg2://{remainder}"
 
+    @field_validator("redis_url")
+    @classmethod
+    def require_redis_scheme(cls, value: str | None) -> str | None:
+        if value and not value.startswith(("redis://", "rediss://")):
+            raise ValueError("must start with redis:// or rediss://")
+        return value
+
+    @field_validator("upstream_contact")
+    @classmethod
+    def require_header_text(cls, value: str | None) -> str | None:
+        if value and not (value.isascii() and value.isprintable()):
+            raise ValueError("must be printable ASCII, because it is sent in an HTTP header")
+        return value
+
     @field_validator("secret_key")
     @classmethod
     def require_strong_secret(cls, value: SecretStr) -> SecretStr:
@@ -116,7 +133,8 @@ def load_settings() -> Settings:
             + f": {detail['msg']}"
             for detail in error.errors()
         ]
-        raise SystemExit("\n".join(lines)) from None
+        print(*lines, sep="\n", file=sys.stderr)
+        sys.exit(BOOT_ERROR_EXIT_STATUS)
 
 
 def get_settings() -> Settings:
