@@ -6,6 +6,7 @@ from datetime import UTC, datetime, timedelta
 from threading import BoundedSemaphore
 from typing import TypeVar
 
+import gevent
 import requests
 from pydantic import BaseModel, ValidationError
 from werkzeug.http import parse_date
@@ -61,13 +62,16 @@ def throttle_request(provider: Provider) -> Iterator[None]:
 def send_request(provider: Provider, path: str, parameters: Parameters) -> requests.Response:
     settings = get_settings()
     contact = f" ({settings.upstream_contact})" if settings.upstream_contact else ""
+    timeout_seconds = settings.upstream_timeout_seconds
     try:
-        return requests.get(
-            str(get_provider_config(provider).base_url).rstrip("/") + path,
-            params=parameters,
-            headers={"Accept": "application/json", "User-Agent": f"Wayprint/1.0{contact}"},
-            timeout=settings.upstream_timeout_seconds,
-        )
+        # `timeout` restarts with each read, so it does not end a reply that arrives slowly.
+        with gevent.Timeout(2 * timeout_seconds, requests.Timeout()):
+            return requests.get(
+                str(get_provider_config(provider).base_url).rstrip("/") + path,
+                params=parameters,
+                headers={"Accept": "application/json", "User-Agent": f"Wayprint/1.0{contact}"},
+                timeout=timeout_seconds,
+            )
     except requests.RequestException as error:
         raise UpstreamError(provider, type(error).__name__) from None
 
