@@ -25,6 +25,10 @@ def test_json_array_returns_422(user, path):
     assert get_error(user.post(path, json=[1])) == (422, "validation_failed")
 
 
+def test_validation_error_without_a_field_names_the_body(client):
+    assert client.post("/auth/login", json=[1]).json["message"].startswith("body: ")
+
+
 @pytest.mark.parametrize(("path", "max_bytes"), [("/auth/login", 16_384), ("/sync", 5_242_880)])
 def test_oversize_body_returns_413_with_the_limit(user, path, max_bytes):
     response = user.post(path, data=b" " * (max_bytes + 1), content_type="application/json")

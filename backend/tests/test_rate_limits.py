@@ -30,6 +30,15 @@ def test_request_past_the_limit_returns_429(user, settings, setting_name, method
     assert int(response.headers["Retry-After"]) > 0
 
 
+def test_refusal_names_the_exceeded_limit(client, settings):
+    settings.rate_limit_login = "100/minute;1/hour"
+    send_credentials(client, "/auth/login")
+
+    response = send_credentials(client, "/auth/login")
+
+    assert response.json["message"] == "Rate limit of 1 per 1 hour exceeded"
+
+
 def test_accounts_on_one_address_have_separate_limits(user, other_user, settings):
     settings.rate_limit_redeem = "1/hour"
     user.post("/pro/redeem", json={"code": "UNKNOWN1"})

@@ -1,4 +1,5 @@
 from apiflask import APIFlask
+from flask import Response
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from wayprint.accounts.routes import blueprint as accounts_blueprint
@@ -31,6 +32,12 @@ BLUEPRINTS = [
 ]
 
 
+def disable_caching(response: Response) -> Response:
+    """Otherwise a phone's HTTP cache may keep account data on disk, and reuse a stale reply."""
+    response.cache_control.no_store = True
+    return response
+
+
 def create_app(settings: Settings | None = None) -> APIFlask:
     settings = settings or load_settings()
     app = APIFlask("wayprint", title="Wayprint API", version="1.0.0", docs_path=None)
@@ -47,6 +54,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
 
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
+    app.after_request(disable_caching)
     app.cli.add_command(pro_commands)
 
     # Outermost, so that the Socket.IO origin check also sees the public scheme and host.

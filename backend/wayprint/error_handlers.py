@@ -7,9 +7,12 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import RequestEntityTooLarge
 
 from wayprint.errors import ApiError, ErrorCode, ErrorResponse
+from wayprint.rate_limits import limiter
 
 ErrorResult = tuple[dict[str, Any], int, Any]
 
+# The field name under which APIFlask reports an error of the body as a whole.
+WHOLE_BODY_KEY = "_schema"
 ERROR_CODES_BY_STATUS = {
     401: ErrorCode.UNAUTHORIZED,
     404: ErrorCode.NOT_FOUND,
@@ -32,14 +35,18 @@ class SizeCheckedRequest(Request):
 def describe_framework_error(error: HTTPError) -> str:
     if error.status_code == 400:
         return "Request body is malformed"
+    if error.status_code == 401:
+        return "Bearer token is missing, expired or revoked"
     if error.status_code == 413:
         return f"Request body must be at most {request.max_content_length} bytes"
     if error.status_code == 422:
         return "; ".join(
-            f"{field_name}: {messages[0]}"
+            f"{'body' if field_name == WHOLE_BODY_KEY else field_name}: {messages[0]}"
             for messages_by_field in error.detail.values()
             for field_name, messages in messages_by_field.items()
         )
+    if error.status_code == 429 and limiter.current_limit:
+        return f"Rate limit of {limiter.current_limit.limit} exceeded"
     return str(error.message)
 
 

@@ -8,6 +8,10 @@ def test_export_is_a_download(user):
     assert response.headers["Content-Disposition"] == "attachment; filename=wayprint-account.json"
 
 
+def test_export_is_not_cacheable(user):
+    assert user.get("/account/export", buffered=True).headers["Cache-Control"] == "no-store"
+
+
 def test_export_holds_records_of_all_pages(user):
     pins = [build_pin() for _ in range(1200)]
     user.sync_records(pins[:600])

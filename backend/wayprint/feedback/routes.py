@@ -11,7 +11,7 @@ from wayprint.config import get_settings
 from wayprint.error_handlers import ErrorResult, format_error
 from wayprint.errors import ApiError, ErrorCode
 from wayprint.feedback.diagnostics import MAX_DIAGNOSTICS_BYTES, read_diagnostics
-from wayprint.feedback.schemas import FeedbackRequest, FeedbackResponse
+from wayprint.feedback.schemas import MAX_TEXT_LENGTH, FeedbackRequest, FeedbackResponse
 from wayprint.feedback.services import store_feedback
 from wayprint.rate_limits import limiter
 
@@ -27,7 +27,10 @@ def set_body_limit() -> None:
 
 @blueprint.errorhandler(RequestEntityTooLarge)
 def handle_oversize_body(_error: RequestEntityTooLarge) -> ErrorResult:
-    message = "text must be at most 2000 characters and diagnostics at most 256 KB"
+    message = (
+        f"text must be at most {MAX_TEXT_LENGTH} characters "
+        f"and diagnostics at most {MAX_DIAGNOSTICS_BYTES // 1024} KB"
+    )
     return format_error(ApiError(413, ErrorCode.PAYLOAD_TOO_LARGE, message))
 
 

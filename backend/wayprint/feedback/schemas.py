@@ -4,13 +4,15 @@ from pydantic import ConfigDict, Field, field_validator
 
 from wayprint.schemas import RequestSchema, ResponseSchema, StorableText
 
+MAX_TEXT_LENGTH = 2000
+
 
 class FeedbackRequest(RequestSchema):
     # Otherwise `diagnostics` sent as a field instead of a file would be dropped silently.
     model_config = ConfigDict(extra="forbid")
 
     id: UUID = Field(default_factory=uuid4, description="A repeated id is stored only once.")
-    text: StorableText = Field(min_length=1, max_length=2000)
+    text: StorableText = Field(min_length=1, max_length=MAX_TEXT_LENGTH)
 
     @field_validator("text", mode="before")
     @classmethod

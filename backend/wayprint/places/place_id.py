@@ -13,8 +13,11 @@ PLACE_ID_PATTERN = re.compile(
 
 def parse_place_id(place_id: str) -> PlaceQuery:
     match = PLACE_ID_PATTERN.fullmatch(place_id)
-    query = PlaceQuery.model_validate(match.groupdict()) if match else None
-    if query is None or abs(query.lat) > 90 or abs(query.lon) > 180:
+    if match is None:
         message = "placeId must be lat,lon with at most four decimals, then optionally ,title"
+        raise ApiError(422, ErrorCode.VALIDATION_FAILED, message)
+    query = PlaceQuery.model_validate(match.groupdict())
+    if abs(query.lat) > 90 or abs(query.lon) > 180:
+        message = "placeId must have a lat from -90 to 90 and a lon from -180 to 180"
         raise ApiError(422, ErrorCode.VALIDATION_FAILED, message)
     return query

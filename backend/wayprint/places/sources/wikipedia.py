@@ -78,7 +78,7 @@ def fetch_nearby_articles(query: PlaceQuery) -> list[Page]:
     return [page for page in pages if page.coordinate_type not in EXCLUDED_COORDINATE_TYPES]
 
 
-def rank_notability(page: Page) -> tuple[bool, int]:
+def get_notability_rank(page: Page) -> tuple[bool, int]:
     """A sight beats the town around it; among sights, the longer article is the more notable."""
     return page.coordinate_type != "city", page.length
 
@@ -87,7 +87,7 @@ def fetch_article(query: PlaceQuery) -> PlaceFields:
     pages = fetch_articles({"titles": query.name}) if query.name else fetch_nearby_articles(query)
     if not pages:
         return PlaceFields()
-    page = max(pages, key=rank_notability)
+    page = max(pages, key=get_notability_rank)
     return PlaceFields(
         name=strip_qualifier(page.title),
         wikidata_id=page.pageprops.get("wikibase_item"),
