@@ -1,7 +1,10 @@
 import { type FakeApi, startFakeApi } from '../../../../dev/fakeApi/fakeApi';
+import { FIRST_ACCOUNT } from '../../../../dev/testing/testAccounts';
 import { createTestContext, type TestContext } from '../../../../dev/testing/testContext';
 import { createPlaceResponse } from '../../../../dev/testing/testPlaces';
 import type { PlaceResponse } from '../../api/schema';
+import { signUp } from '../account/authentication';
+import { redeemProCode } from '../pro/redeemProCode';
 import { findCachedPlaceDetails, refreshPlaceDetails } from './placeDetails';
 
 const DETAILS = createPlaceResponse({ address: 'Piazza del Colosseo 1', rating: 4.7 });
@@ -43,6 +46,19 @@ describe('refreshPlaceDetails', () => {
     await refreshWithReply({ ...DETAILS, address: null, rating: 4.8, isComplete: false });
 
     expect(await getCachedDetails()).toEqual({ ...DETAILS, rating: 4.8 });
+  });
+
+  it('merges the directory details of an incomplete reply with the cached ones', async () => {
+    await signUp(context, FIRST_ACCOUNT);
+    await redeemProCode(context, await server.createProCode());
+    const directory = { phone: null, admissionFee: null, wheelchairAccess: null, cuisine: null };
+    await refreshWithReply({ ...DETAILS, directory: { ...directory, admissionFee: 'no' } });
+
+    const reply = { ...DETAILS, directory: { ...directory, cuisine: 'pizza' }, isComplete: false };
+
+    expect(await refreshWithReply(reply)).toMatchObject({
+      directory: { admissionFee: 'no', cuisine: 'pizza' },
+    });
   });
 
   it('drops a field that a complete reply no longer has', async () => {

@@ -19,10 +19,11 @@ export async function findCachedPlaceDetails(
 
 /** A source that failed this time must not erase what it delivered before. */
 function fillMissingFields(reply: PlaceResponse, cached: PlaceResponse): PlaceResponse {
+  const directory = cached.directory ?? reply.directory;
   return {
     ...cached,
     ...omitBy(reply, isNull),
-    directory: cached.directory ?? reply.directory,
+    directory: directory && { ...directory, ...omitBy(reply.directory ?? {}, isNull) },
     attributions: unionBy(reply.attributions, cached.attributions, ({ name }) => name),
     isComplete: cached.isComplete,
   };

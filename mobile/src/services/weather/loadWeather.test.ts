@@ -55,6 +55,14 @@ describe('loadWeather', () => {
     expect(await loadWeather(context, STOP_DAY)).toEqual(WEATHER);
   });
 
+  it('serves a provisional day from the cache when the server is unreachable', async () => {
+    server.weatherDays.push({ ...WEATHER, isFinal: false });
+    await loadWeather(context, STOP_DAY);
+    server.setBehavior({ isUnreachable: true });
+
+    expect(await loadWeather(context, STOP_DAY)).toMatchObject({ tMax: 24 });
+  });
+
   it('does not cache a failure', async () => {
     await expect(loadWeather(context, STOP_DAY)).rejects.toMatchObject({ status: 404 });
 
