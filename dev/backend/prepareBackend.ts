@@ -65,7 +65,7 @@ export async function prepareBackend(): Promise<PreparedBackend> {
     { name: 'mail', command: `aiosmtpd --nosetuid --listen 127.0.0.1:${mailPort}` },
   ];
   return {
-    commands: commands.map((command) => ({ ...command, cwd: BACKEND_DIRECTORY, env })),
+    commands: commands.map(command => ({ ...command, cwd: BACKEND_DIRECTORY, env })),
     summaryLines: [
       `Backend        ${getBackendUrl()}`,
       `Fake upstream  ${upstreamUrl}`,

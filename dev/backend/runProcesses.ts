@@ -8,7 +8,11 @@ export async function runProcesses(
   commands: ConcurrentlyCommandInput[],
   options: Partial<ConcurrentlyOptions> = {},
 ): Promise<void> {
-  const { result } = concurrently(commands, { prefixColors: ['auto'], padPrefix: true, ...options });
+  const { result } = concurrently(commands, {
+    prefixColors: ['auto'],
+    padPrefix: true,
+    ...options,
+  });
   // concurrently has already printed the exit code of each failed process.
   await result.catch(() => {
     process.exitCode = 1;

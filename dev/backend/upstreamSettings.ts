@@ -10,7 +10,7 @@ export function getUpstreamSettings(fakeUrl: string, environment: Environment): 
     WIKIPEDIA_URL: `${fakeUrl}/wikipedia`,
   };
   // A real service keeps its rate limit and needs the developer's own UPSTREAM_CONTACT.
-  const hasRealUpstream = Object.keys(urls).some((name) => environment[name]);
+  const hasRealUpstream = Object.keys(urls).some(name => environment[name]);
   if (hasRealUpstream) {
     return urls;
   }
