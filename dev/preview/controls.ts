@@ -19,6 +19,8 @@ export interface PhoneSettings {
   removedAssetIds: string[];
   isOffline: boolean;
   hasWifi: boolean;
+  /** The phone's address while `hasWifi` is true. */
+  wifiAddress: string;
   hasCastDevice: boolean;
   /** Saving copies the whole database after every write, which distorts timings. */
   isDatabaseSaved: boolean;

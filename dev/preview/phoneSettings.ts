@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
 import { createListeners } from '../fakes/listeners';
+import { LOOPBACK_ADDRESS } from '../fakes/network';
 import type { PermissionName } from '../fakes/photoLibrary';
 import { type PhoneSettings, SETTINGS_STORAGE_KEY } from './controls';
 
@@ -19,6 +20,7 @@ const DEFAULT_SETTINGS: PhoneSettings = {
   removedAssetIds: [],
   isOffline: false,
   hasWifi: true,
+  wifiAddress: LOOPBACK_ADDRESS,
   hasCastDevice: false,
   isDatabaseSaved: true,
   databaseFault: 'none',

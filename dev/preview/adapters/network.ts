@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 
 import type { Network, NetworkStatus } from '../../../mobile/src/platform/network';
-import { createFakeNetwork, LOOPBACK_ADDRESS } from '../../fakes/network';
+import { createFakeNetwork } from '../../fakes/network';
 import { getSettings, subscribeToSettings } from '../phoneSettings';
 import { requestDevice } from './deviceClient';
 
@@ -15,9 +15,9 @@ export async function createBrowserNetwork(): Promise<BrowserNetwork> {
   let appliedStatus: NetworkStatus | undefined;
 
   async function updateStatus(): Promise<void> {
-    const { isOffline, hasWifi } = getSettings();
+    const { isOffline, hasWifi, wifiAddress } = getSettings();
     const isOnline = navigator.onLine && !isOffline;
-    const status = { isOnline, wifiAddress: hasWifi ? LOOPBACK_ADDRESS : null };
+    const status = { isOnline, wifiAddress: hasWifi ? wifiAddress : null };
     if (isEqual(status, appliedStatus)) return;
     appliedStatus = status;
     // The proxy must know before the app reacts. An offline browser cannot reach it either way.

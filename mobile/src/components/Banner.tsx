@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { MIN_TOUCH_TARGET, radii, spacing, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconGlyph } from './Icon';
@@ -28,6 +29,7 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const isStacked = useIsLargeText();
   const { background, foreground } = TONE_COLORS[tone];
   return (
     <View
@@ -35,19 +37,26 @@ export function Banner({
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon glyph={icon} size={18} color={foreground} />
-      <AppText variant="footnote" color={foreground} style={styles.text}>
-        <AppText variant="label" color={foreground}>
-          {title}
-        </AppText>
-        {message !== undefined && ` ${message}`}
-      </AppText>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <AppText variant="label" color={foreground} align="right" style={styles.actionLabel}>
-            {action.label}
+      <View style={[styles.content, !isStacked && styles.inlineContent]}>
+        <AppText
+          variant="footnote"
+          color={foreground}
+          style={[styles.text, !isStacked && styles.inlineText]}>
+          <AppText variant="label" color={foreground}>
+            {title}
           </AppText>
-        </Touchable>
-      )}
+          {message !== undefined && ` ${message}`}
+        </AppText>
+        {action && (
+          <Touchable
+            onPress={() => action.onPress()}
+            style={[styles.action, isStacked ? styles.stackedAction : styles.inlineAction]}>
+            <AppText variant="label" color={foreground} align="right" style={styles.actionLabel}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -60,12 +69,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radii.input,
   },
-  text: { flex: 1, paddingVertical: 13 },
-  action: {
-    minWidth: MIN_TOUCH_TARGET,
-    maxWidth: '40%',
-    minHeight: MIN_TOUCH_TARGET,
-    justifyContent: 'center',
-  },
+  content: { flex: 1 },
+  inlineContent: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { paddingVertical: 13 },
+  inlineText: { flex: 1 },
+  action: { minWidth: MIN_TOUCH_TARGET, minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
+  inlineAction: { maxWidth: '45%' },
+  stackedAction: { alignSelf: 'flex-start', marginTop: -spacing.sm, marginBottom: spacing.sm },
   actionLabel: { textDecorationLine: 'underline' },
 });

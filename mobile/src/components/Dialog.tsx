@@ -1,5 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, radii, shadows, spacing } from '../theme';
@@ -12,6 +20,10 @@ export interface DialogProps {
   onClose: () => void;
   /** Called on iOS once the dialog has left the screen. */
   onDismissed?: () => void;
+  /** While true, a tap outside and the back button only hide the keyboard. */
+  hasUnsavedText?: boolean;
+  /** A form's buttons, which stay in view above the keyboard while `children` scroll. */
+  footer?: ReactElement;
   children: ReactNode;
 }
 
@@ -21,11 +33,14 @@ export function Dialog({
   title,
   onClose,
   onDismissed,
+  hasUnsavedText = false,
+  footer,
   children,
 }: DialogProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const margins = { marginTop: insets.top + spacing.xl, marginBottom: Math.max(insets.bottom, 10) };
+  const margins = { marginTop: insets.top + spacing.sm, marginBottom: Math.max(insets.bottom, 10) };
+  const requestClose = hasUnsavedText ? (): void => Keyboard.dismiss() : onClose;
   return (
     <Modal
       aria-label={title}
@@ -34,23 +49,26 @@ export function Dialog({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
       onDismiss={onDismissed}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        {/* A screen reader skips the backdrop, so that it starts at the title. */}
         <Pressable
-          role="button"
-          aria-label="Close dialog"
-          onPress={onClose}
+          testID="dialog-backdrop"
+          accessible={false}
+          importantForAccessibility="no"
+          onPress={requestClose}
           style={StyleSheet.absoluteFill}
         />
-        <View onAccessibilityEscape={onClose} style={[styles.card, margins]}>
+        <View onAccessibilityEscape={requestClose} style={[styles.card, margins]}>
           <ScrollView
             bounces={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}>
+            contentContainerStyle={[styles.content, footer && styles.contentAboveFooter]}>
             <Title>{title}</Title>
             {children}
           </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -70,4 +88,6 @@ const useStyles = createThemedStyles(colors => ({
     boxShadow: shadows.floating,
   },
   content: { gap: spacing.md, padding: spacing.gutter, paddingTop: spacing.xl },
+  contentAboveFooter: { paddingBottom: spacing.xs },
+  footer: { padding: spacing.gutter, paddingTop: spacing.md },
 }));

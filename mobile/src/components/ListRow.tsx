@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconGlyph } from './Icon';
@@ -31,24 +32,27 @@ export function ListRow({
   accessibilityLabel,
   onPress,
 }: ListRowProps): ReactElement {
+  const isStacked = useIsLargeText();
   return (
     <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.row}>
       <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} />
-      <View style={styles.text}>
-        <AppText variant="bodyStrong" color={isDestructive ? 'dangerText' : 'textPrimary'}>
-          {label}
-        </AppText>
-        {description !== undefined && (
-          <AppText variant="footnote" color="textMuted">
-            {description}
+      <View style={[styles.content, !isStacked && styles.inlineContent]}>
+        <View style={[styles.text, !isStacked && styles.inlineText]}>
+          <AppText variant="bodyStrong" color={isDestructive ? 'dangerText' : 'textPrimary'}>
+            {label}
+          </AppText>
+          {description !== undefined && (
+            <AppText variant="footnote" color="textMuted">
+              {description}
+            </AppText>
+          )}
+        </View>
+        {value !== undefined && (
+          <AppText variant="mono" color="textMuted" style={!isStacked && styles.inlineValue}>
+            {value}
           </AppText>
         )}
       </View>
-      {value !== undefined && (
-        <AppText variant="mono" color="textMuted" align="right" style={styles.value}>
-          {value}
-        </AppText>
-      )}
       {hasChevron && <Icon glyph={ChevronRight} size={18} color="textMuted" />}
     </Touchable>
   );
@@ -63,6 +67,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
-  text: { flex: 1, gap: 2 },
-  value: { maxWidth: '45%' },
+  content: { flex: 1 },
+  inlineContent: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { gap: 2 },
+  inlineText: { flex: 1 },
+  inlineValue: { maxWidth: '60%', textAlign: 'right' },
 });

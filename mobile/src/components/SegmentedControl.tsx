@@ -5,6 +5,9 @@ import { createThemedStyles, MIN_TOUCH_TARGET, radii, shadows, spacing } from '.
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
+/** Three labels fit a narrow phone up to this scale. */
+const MAX_LABEL_FONT_SCALE = 1.25;
+
 export interface SegmentOption<Value> {
   value: Value;
   label: string;
@@ -40,6 +43,7 @@ export function SegmentedControl<Value extends string>({
               <AppText
                 variant="label"
                 align="center"
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
                 color={isSelected ? 'accentText' : 'textSecondary'}>
                 {option.label}
               </AppText>

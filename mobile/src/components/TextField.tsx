@@ -1,8 +1,19 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { createThemedStyles, fonts, MAX_FONT_SCALE, useTheme } from '../theme';
 import { Field, type FieldProps, useControlStyles } from './Field';
+
+/** Android shows no keyboard for a field that is focused before its dialog's window is. */
+const ANDROID_FOCUS_DELAY_MS = 250;
 
 export interface TextFieldProps
   extends Omit<TextInputProps, 'style' | 'children' | 'onFocus'>, Omit<FieldProps, 'children'> {
@@ -17,6 +28,8 @@ export function TextField({
   hint,
   style,
   trailing,
+  autoFocus = false,
+  ref,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
@@ -24,6 +37,17 @@ export function TextField({
   const styles = useStyles();
   const controlStyles = useControlStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current!, []);
+
+  const isFocusDelayed = autoFocus && Platform.OS === 'android';
+  useEffect(() => {
+    if (isFocusDelayed) {
+      const timer = setTimeout(() => inputRef.current?.focus(), ANDROID_FOCUS_DELAY_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [isFocusDelayed]);
+
   return (
     <Field label={label} error={error} hint={hint} style={style}>
       <View
@@ -33,7 +57,9 @@ export function TextField({
           error !== undefined && controlStyles.invalid,
         ]}>
         <TextInput
+          ref={inputRef}
           aria-label={label}
+          autoFocus={autoFocus && !isFocusDelayed}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}

@@ -2,14 +2,14 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { TextInputDialog } from './TextInputDialog';
 
-function renderDialog(onSave: jest.Mock) {
+function renderDialog(onSave: jest.Mock, onClose = jest.fn()) {
   render(
     <TextInputDialog
       title="Rename trip"
       label="Title"
       initialValue="Rome"
       onSave={onSave}
-      onClose={jest.fn()}
+      onClose={onClose}
     />,
   );
   return screen.getByLabelText('Title');
@@ -21,6 +21,24 @@ it('does not save an unchanged value', () => {
   fireEvent(renderDialog(onSave), 'submitEditing');
 
   expect(onSave).not.toHaveBeenCalled();
+});
+
+it('closes on a tap outside while the value is unchanged', () => {
+  const onClose = jest.fn();
+  renderDialog(jest.fn(), onClose);
+
+  fireEvent.press(screen.getByTestId('dialog-backdrop'));
+
+  expect(onClose).toHaveBeenCalled();
+});
+
+it('keeps typed text after a tap outside', () => {
+  const onClose = jest.fn();
+  fireEvent.changeText(renderDialog(jest.fn(), onClose), 'Venice');
+
+  fireEvent.press(screen.getByTestId('dialog-backdrop'));
+
+  expect(onClose).not.toHaveBeenCalled();
 });
 
 it('ignores a second submit while it saves', () => {

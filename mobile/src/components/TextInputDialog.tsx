@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { getErrorMessage, type ServiceError } from '../store/serviceError';
 import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { Dialog } from './Dialog';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -52,10 +52,18 @@ export function TextInputDialog({
     }
   }
 
-  // Only Cancel discards typed text. A stray tap outside the dialog just hides the keyboard.
-  const requestClose = value === initialValue ? onClose : (): void => Keyboard.dismiss();
   return (
-    <Dialog isVisible title={title} onClose={requestClose}>
+    <Dialog
+      isVisible
+      title={title}
+      hasUnsavedText={value !== initialValue}
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          <Button label="Cancel" variant="secondary" onPress={onClose} />
+          <Button label="Save" isLoading={isSaving} onPress={saveValue} />
+        </ButtonRow>
+      }>
       <TextField
         autoFocus
         value={value}
@@ -64,8 +72,6 @@ export function TextInputDialog({
         onSubmitEditing={fieldProps.multiline ? undefined : saveValue}
         {...fieldProps}
       />
-      <Button label="Save" isLoading={isSaving} onPress={saveValue} />
-      <Button label="Cancel" variant="secondary" onPress={onClose} />
     </Dialog>
   );
 }

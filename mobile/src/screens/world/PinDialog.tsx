@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Dialog } from '../../components/Dialog';
 import { FieldError } from '../../components/Field';
 import { useSnackbar } from '../../components/Snackbar';
@@ -11,7 +11,6 @@ import { TextField } from '../../components/TextField';
 import { type PinDraft, type PinForm, pinFormSchema } from '../../domain/pins/pinForm';
 import { useDeletePinMutation, useSavePinMutation } from '../../store/pinsApi';
 import { getErrorMessage } from '../../store/serviceError';
-import { spacing } from '../../theme';
 
 interface PinDialogProps {
   pin: PinDraft;
@@ -60,10 +59,18 @@ export function PinDialog({ pin, onClose, onDeleted }: PinDialogProps): ReactEle
   }
 
   const formError = formState.errors.root?.message;
-  // Only Cancel discards typed text. A stray tap outside the dialog just hides the keyboard.
-  const requestClose = formState.isDirty ? (): void => Keyboard.dismiss() : onClose;
   return (
-    <Dialog isVisible title={pinId ? 'Edit pin' : 'New pin'} onClose={requestClose}>
+    <Dialog
+      isVisible
+      title={pinId ? 'Edit pin' : 'New pin'}
+      hasUnsavedText={formState.isDirty}
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          <Button label="Cancel" variant="secondary" onPress={onClose} />
+          <Button label="Save pin" isLoading={formState.isSubmitting} onPress={submitForm} />
+        </ButtonRow>
+      }>
       <Controller
         control={control}
         name="name"
@@ -98,24 +105,15 @@ export function PinDialog({ pin, onClose, onDeleted }: PinDialogProps): ReactEle
         )}
       />
       {formError !== undefined && <FieldError message={formError} />}
-      <Button label="Save pin" isLoading={formState.isSubmitting} onPress={submitForm} />
-      <View style={styles.row}>
-        <Button label="Cancel" variant="secondary" onPress={onClose} style={styles.rowButton} />
-        {pinId !== undefined && (
-          <Button
-            label="Delete pin"
-            variant="danger"
-            isLoading={isDeleting}
-            onPress={() => deleteWithUndo(pinId)}
-            style={styles.rowButton}
-          />
-        )}
-      </View>
+      {pinId !== undefined && (
+        <Button
+          label="Delete pin"
+          variant="danger"
+          size="compact"
+          isLoading={isDeleting}
+          onPress={() => deleteWithUndo(pinId)}
+        />
+      )}
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  rowButton: { flex: 1 },
-});

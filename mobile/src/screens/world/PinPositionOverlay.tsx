@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { IconButton } from '../../components/IconButton';
 import { useBackButton } from '../../hooks/useBackButton';
 import { spacing } from '../../theme';
@@ -45,8 +46,10 @@ export function PinPositionOverlay({
         trailingButton={<IconButton icon={Plus} label="Zoom in" onPress={() => onZoom(1)} />}
         footer={
           <FloatingCard style={styles.actions}>
-            <Button label="Cancel" variant="secondary" onPress={onCancel} style={styles.action} />
-            <Button label="Pin here" onPress={onConfirm} style={styles.action} />
+            <ButtonRow>
+              <Button label="Cancel" variant="secondary" onPress={onCancel} />
+              <Button label="Pin here" onPress={onConfirm} />
+            </ButtonRow>
           </FloatingCard>
         }
       />
@@ -65,6 +68,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   hint: { gap: 2, padding: spacing.md },
-  actions: { flexDirection: 'row', gap: 10, marginBottom: spacing.sm, padding: 14 },
-  action: { flex: 1 },
+  actions: { marginBottom: spacing.sm, padding: 14 },
 });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { AssetImage } from '../../../components/AssetImage';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { FieldError } from '../../../components/Field';
 import { useSnackbar } from '../../../components/Snackbar';
 import type { AssetReference } from '../../../domain/assets';
@@ -68,16 +69,10 @@ export function NewPhotosCard({ tripId, assets, onAnswered }: NewPhotosCardProps
           <Button label="Cancel" variant="secondary" size="compact" onPress={cancelAddition} />
         </>
       ) : (
-        <View style={styles.actions}>
-          <Button
-            label="Skip"
-            variant="secondary"
-            size="compact"
-            onPress={skipPhotos}
-            style={styles.action}
-          />
-          <Button label="Add to trip" size="compact" onPress={addPhotos} style={styles.action} />
-        </View>
+        <ButtonRow>
+          <Button label="Skip" variant="secondary" size="compact" onPress={skipPhotos} />
+          <Button label="Add to trip" size="compact" onPress={addPhotos} />
+        </ButtonRow>
       )}
     </View>
   );
@@ -102,6 +97,4 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   text: { flex: 1 },
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flex: 1 },
 }));
