@@ -1,6 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import type { PrintPhoto, PrintSource } from '../../mobile/src/domain/print/printPhoto';
+import type { PrintPhoto } from '../../mobile/src/domain/print/printPhoto';
+import { groupByDay, type PrintSource } from '../../mobile/src/domain/print/printSource';
 import type { BookPage, PageLayout } from '../../mobile/src/domain/records';
 import type { RouteStop, TripSummary } from '../../mobile/src/domain/trips/tripSummary';
 import { COLOSSEUM, EIFFEL_TOWER, PARIS_AND_ROME_DATES } from './testAssets';
@@ -74,7 +75,8 @@ export function createTestSource(overrides: Partial<PrintPhoto>[]): PrintSource 
     ...override,
   }));
   const photosById = new Map(photos.map(photo => [photo.id, photo]));
-  return { trip: TRIP, stops: [PARIS_STOP, ROME_STOP], photos, photosById };
+  const days = groupByDay(photos).map(day => ({ heading: day[0].date, photos: day }));
+  return { trip: TRIP, stops: [PARIS_STOP, ROME_STOP], photos, days, photosById };
 }
 
 export function createTestPage(layout: PageLayout, photoIds: string[], caption = ''): BookPage {

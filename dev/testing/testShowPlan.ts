@@ -1,3 +1,5 @@
+import { asyncNoop } from 'es-toolkit';
+
 import { getVisiblePhotos } from '../../mobile/src/database/photos';
 import type { LibraryAsset } from '../../mobile/src/domain/assets';
 import { planShow, type ShowPlan } from '../../mobile/src/domain/tv/planShow';
@@ -12,5 +14,5 @@ export async function createTestShowPlan(
   const context = await createTestContext({ assets });
   const tripId = await createTestTrip(context, { title });
   const detail = await getTripDetail(context.database, tripId);
-  return planShow(detail, await getVisiblePhotos(context.database, tripId), 'km');
+  return planShow(detail, await getVisiblePhotos(context.database, tripId), 'km', asyncNoop);
 }

@@ -1,16 +1,17 @@
 import { copyFile } from 'node:fs/promises';
 
+import { asyncNoop } from 'es-toolkit';
+
 import { openDatabase } from '../../../mobile/src/database/openDatabase';
-import { getVisiblePhotos } from '../../../mobile/src/database/photos';
 import { createAutomaticBook } from '../../../mobile/src/domain/book/automaticBook';
-import { createPrintSource, type PrintSource } from '../../../mobile/src/domain/print/printPhoto';
+import type { PrintSource } from '../../../mobile/src/domain/print/printSource';
 import { DEFAULT_SETTINGS } from '../../../mobile/src/domain/settings';
 import type { DateRange } from '../../../mobile/src/domain/time';
 import { suggestTripTitle } from '../../../mobile/src/domain/trips/suggestTripTitle';
 import type { DeviceAdapters } from '../../../mobile/src/platform/adapters';
 import { exportBook } from '../../../mobile/src/services/print/exportBook';
+import { getPrintSource } from '../../../mobile/src/services/print/getDrafts';
 import { createTrip } from '../../../mobile/src/services/trips/createTrip';
-import { getTripDetail } from '../../../mobile/src/services/trips/getTripDetail';
 import { scanRoute } from '../../../mobile/src/services/trips/scanRoute';
 import { createFakeDevice } from '../../fakes/device';
 import { printJson } from '../printJson';
@@ -31,8 +32,7 @@ async function buildPrintSource(
   const database = await openDatabase(device.databaseDriver);
   const newTrip = { title: title ?? suggestTripTitle(route.stops), dates, route };
   const tripId = await createTrip(database, newTrip);
-  const detail = await getTripDetail(database, tripId);
-  const source = createPrintSource(detail, await getVisiblePhotos(database, tripId));
+  const source = await getPrintSource(database, tripId, asyncNoop);
   if (source.photos.length === 0) {
     throw new Error(`directory has no photo with a location from ${startDate} to ${endDate}`);
   }
@@ -44,7 +44,7 @@ export async function writeBook(directory: string, options: BookOptions): Promis
   const device = await createFakeDevice({ assets: await readSource(directory) });
   try {
     const source = await buildPrintSource(device, options);
-    const { pages, omittedPhotoCount } = createAutomaticBook(source);
+    const { pages, omittedPhotoCount } = await createAutomaticBook(source, asyncNoop);
     const { distanceUnit } = DEFAULT_SETTINGS;
     const request = { source, pages, distanceUnit, isForPrintShop: printShop };
     const { path, ...book } = await exportBook(device, request);

@@ -1,5 +1,10 @@
+import { freeze } from '@reduxjs/toolkit';
+
 import { findBookPages } from '../database/books';
+import type { BookDraft } from '../domain/book/bookDraft';
 import type { Postcard } from '../domain/postcard/postcard';
+import type { PrintSource } from '../domain/print/printSource';
+import type { TravelCardDraft } from '../domain/print/travelCardLayout';
 import type { BookPage } from '../domain/records';
 import {
   type BookExportProgress,
@@ -13,23 +18,48 @@ import {
   shareTravelCard,
   type TravelCardRequest,
 } from '../services/print/exportTravelCard';
+import { getBookDraft, getPrintSource, getTravelCardDraft } from '../services/print/getDrafts';
 import {
   renderStyledPreview,
   type StyledPreviewRequest,
 } from '../services/print/renderStyledPreview';
 import { type BookContent, saveBook } from '../services/print/saveBook';
+import { createCheckpoint } from '../services/scheduling';
 import { baseApi } from './baseApi';
 import { createTaskHook } from './createTaskHook';
+import { CAPTIONS_TAG } from './photosApi';
 
 const STYLED_PREVIEW_LIFETIME_SECONDS = 30;
 
 export const {
+  useGetPrintSourceQuery,
+  useGetBookDraftQuery,
+  useGetTravelCardDraftQuery,
   useGetBookPagesQuery,
   useGetStyledPreviewQuery,
   useSaveBookMutation,
   useSharePdfMutation,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
+    getPrintSource: build.query<PrintSource, string>({
+      query: tripId => (context, signal) =>
+        getPrintSource(context.database, tripId, createCheckpoint(signal)),
+      transformResponse: (source: PrintSource) => freeze(source),
+      structuralSharing: false,
+      providesTags: [CAPTIONS_TAG],
+    }),
+    getBookDraft: build.query<BookDraft, string>({
+      query: tripId => (context, signal) =>
+        getBookDraft(context.database, tripId, createCheckpoint(signal)),
+      transformResponse: (draft: BookDraft) => freeze(draft),
+      structuralSharing: false,
+      providesTags: [CAPTIONS_TAG],
+    }),
+    getTravelCardDraft: build.query<TravelCardDraft, string>({
+      query: tripId => (context, signal) =>
+        getTravelCardDraft(context.database, tripId, createCheckpoint(signal)),
+      providesTags: ['Trips'],
+    }),
     getBookPages: build.query<BookPage[] | null, string>({
       query: tripId => context => findBookPages(context.database, tripId),
       providesTags: ['Books'],

@@ -1,4 +1,4 @@
-import { range, uniq } from 'es-toolkit';
+import { asyncNoop, range, uniq } from 'es-toolkit';
 
 import {
   createTestSource,
@@ -8,19 +8,19 @@ import {
 } from '../../../../dev/testing/printFixtures';
 import type { PrintPhoto } from '../print/printPhoto';
 import { addCalendarDays } from '../time';
-import { createAutomaticBook } from './automaticBook';
+import { type AutomaticBook, createAutomaticBook } from './automaticBook';
 
-function getPhotoPages(photos: Partial<PrintPhoto>[]) {
-  return createAutomaticBook(createTestSource(photos)).pages.slice(2);
+async function getPhotoPages(photos: Partial<PrintPhoto>[]) {
+  return (await createAutomaticBook(createTestSource(photos), asyncNoop)).pages.slice(2);
 }
 
-function getPhotoIds(photos: Partial<PrintPhoto>[]) {
-  return getPhotoPages(photos).map(page => page.photoIds);
+async function getPhotoIds(photos: Partial<PrintPhoto>[]) {
+  return (await getPhotoPages(photos)).map(page => page.photoIds);
 }
 
 describe('createAutomaticBook', () => {
-  it('opens with the cover and the route', () => {
-    const { pages } = createAutomaticBook(createTestSource([LANDSCAPE]));
+  it('opens with the cover and the route', async () => {
+    const { pages } = await createAutomaticBook(createTestSource([LANDSCAPE]), asyncNoop);
 
     expect(pages.slice(0, 2)).toMatchObject([
       { layout: 'one', photoIds: ['0'] },
@@ -34,36 +34,43 @@ describe('createAutomaticBook', () => {
     ['four portraits', range(4).map(() => PORTRAIT), ['four']],
     ['seven landscapes', range(7).map(() => LANDSCAPE), ['two', 'four', 'one']],
     ['a panorama between landscapes', [LANDSCAPE, PANORAMA, LANDSCAPE], ['two', 'one']],
-  ])('chooses the layouts for %s', (_name, photos, expectedLayouts) => {
-    expect(getPhotoPages(photos).map(page => page.layout)).toEqual(expectedLayouts);
+  ])('chooses the layouts for %s', async (_name, photos, expectedLayouts) => {
+    expect((await getPhotoPages(photos)).map(page => page.layout)).toEqual(expectedLayouts);
   });
 
-  it('starts a new page for a new day', () => {
-    expect(getPhotoIds([{}, { date: '2026-05-11' }])).toEqual([['0'], ['1']]);
+  it('starts a new page for a new day', async () => {
+    expect(await getPhotoIds([{}, { date: '2026-05-11' }])).toEqual([['0'], ['1']]);
   });
 
-  it('names both stops of a shared page', () => {
-    const [page] = getPhotoPages([{}, { stopId: 'louvre', stopName: 'Louvre' }]);
+  it('names both stops of a shared page', async () => {
+    const [page] = await getPhotoPages([{}, { stopId: 'louvre', stopName: 'Louvre' }]);
 
     expect(page.caption).toBe('Eiffel Tower and Louvre');
   });
 
-  it('prefers a photo caption to the stop name', () => {
-    expect(getPhotoPages([{}, { caption: 'At the top' }])[0].caption).toBe('At the top');
+  it('prefers a photo caption to the stop name', async () => {
+    const [page] = await getPhotoPages([{}, { caption: 'At the top' }]);
+
+    expect(page.caption).toBe('At the top');
   });
 
-  it('keeps the first caption when two exceed the length limit together', () => {
-    const [page] = getPhotoPages([{ caption: 'a'.repeat(150) }, { caption: 'b'.repeat(150) }]);
+  it('keeps the first caption when two exceed the length limit together', async () => {
+    const [page] = await getPhotoPages([
+      { caption: 'a'.repeat(150) },
+      { caption: 'b'.repeat(150) },
+    ]);
 
     expect(page.caption).toBe('a'.repeat(150));
   });
 
-  it('keeps the middle photo of a burst', () => {
-    expect(getPhotoIds([{ takenAt: 0 }, { takenAt: 500 }, { takenAt: 1000 }])).toEqual([['1']]);
+  it('keeps the middle photo of a burst', async () => {
+    expect(await getPhotoIds([{ takenAt: 0 }, { takenAt: 500 }, { takenAt: 1000 }])).toEqual([
+      ['1'],
+    ]);
   });
 
-  it('keeps the captioned photo of a burst', () => {
-    expect(getPhotoIds([{ takenAt: 0, caption: 'Jump' }, { takenAt: 500 }])).toEqual([['0']]);
+  it('keeps the captioned photo of a burst', async () => {
+    expect(await getPhotoIds([{ takenAt: 0, caption: 'Jump' }, { takenAt: 500 }])).toEqual([['0']]);
   });
 
   describe.each([
@@ -76,12 +83,17 @@ describe('createAutomaticBook', () => {
         range(photoCount).map(() => ({ date: addCalendarDays('2026-05-10', dayIndex) })),
       ),
     );
-    const { pages, omittedPhotoCount } = createAutomaticBook(source);
-    const photoIds = pages.slice(2).flatMap(page => page.photoIds);
+    let book: AutomaticBook;
+    let photoIds: string[];
+
+    beforeAll(async () => {
+      book = await createAutomaticBook(source, asyncNoop);
+      photoIds = book.pages.slice(2).flatMap(page => page.photoIds);
+    });
 
     it('fills most of the 200 pages', () => {
-      expect(pages.length).toBeGreaterThan(170);
-      expect(pages.length).toBeLessThanOrEqual(200);
+      expect(book.pages.length).toBeGreaterThan(170);
+      expect(book.pages.length).toBeLessThanOrEqual(200);
     });
 
     it('includes every day', () => {
@@ -91,7 +103,7 @@ describe('createAutomaticBook', () => {
     });
 
     it('counts the omitted photos', () => {
-      expect(omittedPhotoCount).toBe(source.photos.length - photoIds.length);
+      expect(book.omittedPhotoCount).toBe(source.photos.length - photoIds.length);
     });
   });
 });

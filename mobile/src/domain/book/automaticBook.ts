@@ -1,7 +1,9 @@
-import { uniq } from 'es-toolkit';
+import { sumBy, uniq } from 'es-toolkit';
 
 import { getCityOrStopName } from '../map/labelStops';
-import { findCoverPhoto, type PrintPhoto, type PrintSource } from '../print/printPhoto';
+import { type Checkpoint, mapInBatches } from '../mapInBatches';
+import type { PrintPhoto } from '../print/printPhoto';
+import { findCoverPhoto, type PrintSource } from '../print/printSource';
 import {
   type BookPage,
   MAX_BOOK_PAGE_COUNT,
@@ -10,7 +12,7 @@ import {
   type Stop,
 } from '../records';
 import { paginatePhotos } from './paginatePhotos';
-import { thinBursts } from './selectPhotos';
+import { thinBursts } from './thinBursts';
 
 const LAYOUT_BY_PHOTO_COUNT: Record<number, PageLayout> = {
   0: 'map',
@@ -43,7 +45,7 @@ function suggestCaption(photos: PrintPhoto[]): string {
 /** "Rome to Venice", or "From Rome and back" for a round trip. */
 function suggestRouteCaption(stops: Stop[]): string {
   const names = stops.filter(stop => !stop.inTransit).map(getCityOrStopName);
-  if (uniq(names).length <= 1) {
+  if (names.every(name => name === names[0])) {
     return names.at(0) ?? '';
   }
   const ends = [names[0], names[names.length - 1]];
@@ -55,18 +57,29 @@ function createPage(photos: PrintPhoto[], caption: string): BookPage {
   return { layout: LAYOUT_BY_PHOTO_COUNT[photos.length], photoIds, caption, style: 'normal' };
 }
 
+function countPhotos(groups: PrintPhoto[][]): number {
+  return sumBy(groups, group => group.length);
+}
+
 /** A cover, the route, then the trip by day and stop. */
-export function createAutomaticBook(source: PrintSource): AutomaticBook {
+export async function createAutomaticBook(
+  source: PrintSource,
+  checkpoint: Checkpoint,
+): Promise<AutomaticBook> {
   const coverPhoto = findCoverPhoto(source);
   const openingPages = [
     // A cover without a caption shows the trip's title, also after the trip is renamed.
     createPage(coverPhoto ? [coverPhoto] : [], ''),
     createPage([], suggestRouteCaption(source.stops)),
   ];
-  const photos = thinBursts(source.photos);
-  const photoGroups = paginatePhotos(photos, MAX_BOOK_PAGE_COUNT - openingPages.length);
+  const days = await mapInBatches(source.days, day => thinBursts(day.photos), {
+    batchSize: 1,
+    checkpoint,
+  });
+  const maxPageCount = MAX_BOOK_PAGE_COUNT - openingPages.length;
+  const photoGroups = await paginatePhotos(days, maxPageCount, checkpoint);
   return {
     pages: [...openingPages, ...photoGroups.map(group => createPage(group, suggestCaption(group)))],
-    omittedPhotoCount: photos.length - photoGroups.flat().length,
+    omittedPhotoCount: countPhotos(days) - countPhotos(photoGroups),
   };
 }

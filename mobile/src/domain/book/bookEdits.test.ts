@@ -56,6 +56,14 @@ describe('addPageAfter', () => {
     expect(addPageAfter(pages, secondPage, source)[3]).toEqual(createTestPage('one', ['4']));
   });
 
+  it('finds an unused photo beyond the used ones around the page', () => {
+    const longSource = createTestSource(range(100).map(() => ({})));
+    const usedPages = range(10, 95).map(index => createTestPage('one', [String(index)]));
+    const page = getVisiblePages(usedPages, longSource)[40];
+
+    expect(addPageAfter(usedPages, page, longSource)[41].photoIds).toEqual(['9']);
+  });
+
   it('drops a page of hidden photos to stay within 200', () => {
     const fullRecord = [...pages, ...range(196).map(() => createTestPage('map', []))];
 

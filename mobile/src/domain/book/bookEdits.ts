@@ -1,6 +1,8 @@
 import { partition, uniq } from 'es-toolkit';
+import sortedIndexBy from 'es-toolkit/compat/sortedIndexBy';
 
-import type { PrintSource } from '../print/printPhoto';
+import type { PrintPhoto } from '../print/printPhoto';
+import type { PrintSource } from '../print/printSource';
 import { type BookPage, MAX_BOOK_PAGE_COUNT, type PageLayout } from '../records';
 import { getVisiblePages, PHOTO_COUNT_BY_LAYOUT, type VisiblePage } from './bookPages';
 
@@ -8,14 +10,18 @@ export function getUsedPhotoIds(pages: BookPage[]): Set<string> {
   return new Set(pages.flatMap(page => page.photoIds.slice(0, PHOTO_COUNT_BY_LAYOUT[page.layout])));
 }
 
-/** Every photo's id, best first for `page`: those not yet in the book, then the nearest in time. */
-function suggestPhotoIds(pages: BookPage[], page: VisiblePage, source: PrintSource): string[] {
+/** Photo ids, best first for `page`: those not yet in the book, then the nearest in time. */
+function suggestPhotoIds(pages: BookPage[], page: VisiblePage, { photos }: PrintSource): string[] {
   const usedIds = getUsedPhotoIds(pages);
-  const pageTime = page.photos.at(-1)?.takenAt ?? 0;
-  const nearestIds = [...source.photos]
-    .sort(
-      (first, second) => Math.abs(first.takenAt - pageTime) - Math.abs(second.takenAt - pageTime),
-    )
+  const pagePhoto = page.photos.at(-1) ?? photos[0];
+  // So many photos on each side include enough unused ones, and sorting 20,000 blocks the UI.
+  const radius = usedIds.size + PHOTO_COUNT_BY_LAYOUT.four;
+  const centerIndex = sortedIndexBy(photos, pagePhoto, photo => photo.takenAt);
+  const getTimeDistance = (photo: PrintPhoto): number =>
+    Math.abs(photo.takenAt - pagePhoto.takenAt);
+  const nearestIds = photos
+    .slice(Math.max(0, centerIndex - radius), centerIndex + radius)
+    .sort((first, second) => getTimeDistance(first) - getTimeDistance(second))
     .map(photo => photo.id);
   return partition(nearestIds, id => !usedIds.has(id)).flat();
 }

@@ -1,21 +1,24 @@
+import { asyncNoop } from 'es-toolkit';
+
 import {
   createTestPage,
   createTestSource,
   PANORAMA,
   PORTRAIT,
 } from '../../../../dev/testing/printFixtures';
-import { loadBaseMap } from '../map/loadBaseMap';
 import { A5 } from '../print/paper';
 import { getPhotoElements } from '../print/printPage';
 import type { BookPage } from '../records';
 import { getVisiblePages } from './bookPages';
+import { createBookMap } from './mapLayout';
 import { layOutBookPage } from './pageLayout';
 
 const source = createTestSource([PORTRAIT, PANORAMA]);
 const cover = createTestPage('one', ['0']);
 
 async function layOutLastPage(pages: BookPage[], bleed = 0) {
-  const options = { source, bleed, baseMap: await loadBaseMap(), distanceUnit: 'km' } as const;
+  const map = await createBookMap(source, asyncNoop);
+  const options = { trip: source.trip, map, bleed, distanceUnit: 'km' } as const;
   const pageIndex = pages.length - 1;
   const page = layOutBookPage(getVisiblePages(pages, source)[pageIndex], pageIndex, options);
   const lines = page.elements.filter(element => element.kind === 'text');

@@ -1,15 +1,10 @@
-import type { BaseMapData } from '../map/baseMapFormat';
 import { A5, getInsetFrame } from '../print/paper';
 import type { Frame, PageElement, PrintPage } from '../print/printPage';
-import {
-  formatPhotosHeading,
-  getAspectRatio,
-  type PrintPhoto,
-  type PrintSource,
-} from '../print/printPhoto';
+import { describePhoto, formatPhotosHeading, getAspectRatio } from '../print/printPhoto';
 import { fitText, layOutLine, positionText, type TextBlock } from '../print/textBlock';
 import type { DistanceUnit } from '../settings';
 import { formatTripTotals } from '../trips/formatTripTotals';
+import type { TripSummary } from '../trips/tripSummary';
 import { COVER_INDEX, type VisiblePage } from './bookPages';
 import {
   CAPTION_STYLE,
@@ -20,7 +15,7 @@ import {
   SUBTITLE_STYLE,
   TITLE_STYLE,
 } from './bookStyles';
-import { layOutMap } from './mapLayout';
+import { type BookMap, layOutMap } from './mapLayout';
 import { layOutPhotoGrid } from './photoGrid';
 
 const MAX_CROP_SHARE = 0.25;
@@ -32,31 +27,31 @@ const MAX_HEADLINE_LINE_COUNT = 2;
 const PAGE_NUMBER_WIDTH = 24;
 
 export interface BookLayoutOptions {
-  source: PrintSource;
-  baseMap: BaseMapData;
+  trip: TripSummary;
+  map: BookMap;
   distanceUnit: DistanceUnit;
   /** How far a picture that reaches the edge extends past it. */
   bleed: number;
-}
-
-/** A map page that was a photo page keeps its photo ids, and highlights the first one's stop. */
-function findMapPhoto(page: VisiblePage, source: PrintSource): PrintPhoto | undefined {
-  return page.recordIndex === COVER_INDEX ? undefined : source.photosById.get(page.photoIds[0]);
 }
 
 function layOutPictures(
   page: VisiblePage,
   area: Frame,
   maxCropShare: number,
-  { source, baseMap }: BookLayoutOptions,
+  map: BookMap,
 ): PageElement[] {
-  const { photos, style } = page;
+  const { photos, style, highlightedStop } = page;
   if (page.layout === 'map') {
-    const highlightedStopId = findMapPhoto(page, source)?.stopId;
-    return layOutMap(source, baseMap, { frame: area, style, highlightedStopId });
+    return layOutMap(map, { frame: area, style, highlightedStop });
   }
   const frames = layOutPhotoGrid(photos.map(getAspectRatio), area, maxCropShare);
-  return photos.map((photo, index) => ({ kind: 'photo', frame: frames[index], photo, style }));
+  return photos.map((photo, index) => ({
+    kind: 'photo',
+    frame: frames[index],
+    photo,
+    description: describePhoto(photo),
+    style,
+  }));
 }
 
 function fitCaption(caption: string): TextBlock {
@@ -67,16 +62,16 @@ function fitCaption(caption: string): TextBlock {
 }
 
 function layOutCover(page: VisiblePage, options: BookLayoutOptions): PageElement[] {
-  const { source, distanceUnit, bleed } = options;
+  const { trip, map, distanceUnit, bleed } = options;
   const { x, width } = CONTENT_FRAME;
-  const titleText = page.caption.trim() || source.trip.title;
+  const titleText = page.caption.trim() || trip.title;
   const title = fitText(titleText, TITLE_STYLE, { width, height: MAX_TITLE_HEIGHT });
-  const subtitle = formatTripTotals(source.trip, distanceUnit);
+  const subtitle = formatTripTotals(trip, distanceUnit);
   const subtitleTop = A5.height - 52;
   const titleTop = subtitleTop - 9 - title.height;
   const area = { ...getInsetFrame(A5, -bleed), height: bleed + titleTop - 30 };
   return [
-    ...layOutPictures(page, area, 1, options),
+    ...layOutPictures(page, area, 1, map),
     ...positionText(title, { x, y: titleTop }),
     layOutLine(subtitle, SUBTITLE_STYLE, { x, y: subtitleTop, width }),
   ];
@@ -93,15 +88,13 @@ function layOutInnerPage(
   const caption = fitCaption(page.caption);
   const captionTop = y + height + 3 - caption.height;
   const heading =
-    page.layout === 'map'
-      ? 'the route'
-      : formatPhotosHeading(photos, options.source.trip.startDate);
+    page.layout === 'map' ? 'the route' : formatPhotosHeading(photos, options.trip.startDate);
   const headingBox = { x, y: captionTop - 13, width };
   const isFullWidth = photos.length === 1 && getAspectRatio(photos[0]) > MIN_FULL_WIDTH_RATIO;
   const column = isFullWidth ? getInsetFrame(A5, -options.bleed) : CONTENT_FRAME;
   const area = { ...column, y, height: headingBox.y - 11 - y };
   return [
-    ...layOutPictures(page, area, isFullWidth ? 0 : MAX_CROP_SHARE, options),
+    ...layOutPictures(page, area, isFullWidth ? 0 : MAX_CROP_SHARE, options.map),
     layOutLine(heading, HEADING_STYLE, { ...headingBox, width: width - PAGE_NUMBER_WIDTH }),
     layOutLine(String(pageNumber), PAGE_NUMBER_STYLE, headingBox),
     ...positionText(caption, { x, y: captionTop }),

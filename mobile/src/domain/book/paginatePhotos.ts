@@ -1,9 +1,10 @@
-import { chunk, groupBy } from 'es-toolkit';
+import { chunk, groupBy, sumBy } from 'es-toolkit';
 
 import { groupConsecutive } from '../groupConsecutive';
+import type { Checkpoint } from '../mapInBatches';
 import { getAspectRatio, isPortrait, type PrintPhoto } from '../print/printPhoto';
 import { samplePhotos } from '../trips/samplePhotos';
-import { groupByDay } from './selectPhotos';
+import { PHOTO_COUNT_BY_LAYOUT } from './bookPages';
 
 type Orientation = 'portrait' | 'landscape' | 'panorama';
 type PagePhotos = PrintPhoto[];
@@ -66,11 +67,25 @@ function paginateDay(photos: PrintPhoto[]): PagePhotos[] {
   return pages;
 }
 
+/** The highest limit on the photos per day that leaves at most `maxPhotoCount` photos. */
+function findDailyLimit(days: PrintPhoto[][], maxPhotoCount: number): number {
+  let dailyLimit = Math.min(maxPhotoCount, Math.max(1, ...days.map(day => day.length)));
+  while (sumBy(days, day => Math.min(day.length, dailyLimit)) > maxPhotoCount) {
+    dailyLimit -= 1;
+  }
+  return dailyLimit;
+}
+
 /** Lowers a limit on the photos per day until the pages fit, so that every day stays in the book. */
-export function paginatePhotos(photos: PrintPhoto[], maxPageCount: number): PagePhotos[] {
-  const days = groupByDay(photos);
-  let dailyLimit = Math.max(1, ...days.map(day => day.length));
+export async function paginatePhotos(
+  days: PrintPhoto[][],
+  maxPageCount: number,
+  checkpoint: Checkpoint,
+): Promise<PagePhotos[]> {
+  await checkpoint();
+  let dailyLimit = findDailyLimit(days, maxPageCount * PHOTO_COUNT_BY_LAYOUT.four);
   while (dailyLimit > 0) {
+    await checkpoint();
     const pages = days.flatMap(day => paginateDay(samplePhotos(day, dailyLimit)));
     if (pages.length <= maxPageCount) {
       return pages;

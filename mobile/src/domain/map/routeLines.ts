@@ -8,7 +8,7 @@ import { projectCoordinates, wrapPoint } from './mercator';
 import type { Point, Rect } from './plane';
 
 const MAX_SOLID_LEG_METERS = 500_000;
-const GREAT_CIRCLE_SEGMENT_COUNT = 32;
+const MAX_ARC_SEGMENT_METERS = 250_000;
 
 /** A polyline in world coordinates. It is continuous across the antimeridian. */
 export interface RouteLine {
@@ -28,8 +28,9 @@ function isLongLeg(start: Coordinates, end: Coordinates): boolean {
 
 function interpolateGreatCircle(start: Coordinates, end: Coordinates): Coordinates[] {
   const interpolate = geoInterpolate([start.lon, start.lat], [end.lon, end.lat]);
-  const innerPoints = Array.from({ length: GREAT_CIRCLE_SEGMENT_COUNT - 1 }, (_, index) => {
-    const [lon, lat] = interpolate((index + 1) / GREAT_CIRCLE_SEGMENT_COUNT);
+  const segmentCount = Math.ceil(getDistanceMeters(start, end) / MAX_ARC_SEGMENT_METERS);
+  const innerPoints = Array.from({ length: segmentCount - 1 }, (_, index) => {
+    const [lon, lat] = interpolate((index + 1) / segmentCount);
     return { lat, lon };
   });
   return [...innerPoints, end];

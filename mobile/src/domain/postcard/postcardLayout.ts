@@ -5,7 +5,7 @@ import { printColors } from '../../theme/printColors';
 import { formatDate } from '../format';
 import { A6, A6_LANDSCAPE, convertMillimeters, getInsetFrame } from '../print/paper';
 import type { Frame, PageElement, PrintPage, Shape } from '../print/printPage';
-import { isPortrait } from '../print/printPhoto';
+import { describePhoto, isPortrait } from '../print/printPhoto';
 import { buildHorizontalPath, buildRectanglePath, buildVerticalPath } from '../print/shapes';
 import { fitText, layOutLine, positionText, type TextStyle } from '../print/textBlock';
 import type { Postcard } from './postcard';
@@ -60,7 +60,10 @@ function layOutPostcardFront({ photo, style, caption }: Postcard): PrintPage {
   const frame = getInsetFrame(size, BORDER_WIDTH);
   return {
     ...size,
-    elements: [{ kind: 'photo', frame, photo, style }, ...layOutCaption(caption, frame)],
+    elements: [
+      { kind: 'photo', frame, photo, description: describePhoto(photo), style },
+      ...layOutCaption(caption, frame),
+    ],
   };
 }
 

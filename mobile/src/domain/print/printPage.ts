@@ -1,7 +1,7 @@
 import type { FontFamily } from '../../theme/fonts';
 import type { Point, Size } from '../map/plane';
 import type { PhotoStyle } from '../records';
-import type { PrintPhoto } from './printPhoto';
+import type { PhotoImage } from './printPhoto';
 
 /** In points, from the top left corner of the trimmed page. */
 export interface Frame extends Point, Size {}
@@ -9,7 +9,9 @@ export interface Frame extends Point, Size {}
 export interface PhotoElement {
   kind: 'photo';
   frame: Frame;
-  photo: PrintPhoto;
+  photo: PhotoImage;
+  /** Names the photo for the traveller. */
+  description: string;
   style: PhotoStyle;
 }
 
@@ -46,8 +48,8 @@ export interface DrawingElement {
   kind: 'drawing';
   frame: Frame;
   shapes: Shape[];
-  /** Points per unit of the shapes. Defaults to 1. */
-  unitLength?: number;
+  /** The part of the shapes that fills `frame`, as in SVG. It has the frame's aspect ratio. */
+  viewBox?: Frame;
 }
 
 export interface GradientElement {
@@ -76,6 +78,10 @@ export interface Sheet extends Size {
   /** Extends the sheet on every side, to be trimmed off after printing. */
   bleed: number;
   placements: Placement[];
+}
+
+export function getViewBox({ frame, viewBox }: DrawingElement): Frame {
+  return viewBox ?? { ...frame, x: 0, y: 0 };
 }
 
 export function getPhotoElements(page: PrintPage): PhotoElement[] {

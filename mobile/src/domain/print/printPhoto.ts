@@ -1,63 +1,22 @@
 import { formatDate, formatLocalTime } from '../format';
-import { type CalendarDate, toLocalDate } from '../time';
+import type { Size } from '../map/plane';
+import type { CalendarDate } from '../time';
 import { formatGroupHeading, getDayNumber } from '../trips/groupStopsByDay';
-import type { Photo, TripDetail } from '../trips/tripSummary';
+import type { Photo } from '../trips/tripSummary';
 
 const MIN_SHARP_SIDE_PIXELS = 1000;
 
-type PhotoField =
-  'id' | 'uri' | 'width' | 'height' | 'caption' | 'takenAt' | 'utcOffsetMinutes' | 'stopId';
+/** What drawing a photo needs. */
+export type PhotoImage = Pick<Photo, 'id' | 'uri' | 'width' | 'height'>;
 
-export interface PrintPhoto extends Pick<Photo, PhotoField> {
+export interface PrintPhoto
+  extends PhotoImage, Pick<Photo, 'caption' | 'takenAt' | 'utcOffsetMinutes' | 'stopId'> {
   date: CalendarDate;
   stopName: string;
   /** Null outside cities. */
   city: string | null;
   /** Null at sea and in transit. */
   countryCode: string | null;
-}
-
-/** A trip with the photos that can be printed: visible, and no videos. */
-export interface PrintSource extends TripDetail {
-  /** In time order, and only those that this phone holds. */
-  photos: PrintPhoto[];
-  /** Also has the photos that only another phone holds, which a synced book can refer to. */
-  photosById: Map<string, PrintPhoto>;
-}
-
-export function createPrintSource(detail: TripDetail, visiblePhotos: Photo[]): PrintSource {
-  const stopsById = new Map(detail.stops.map(stop => [stop.id, stop]));
-  const photos = visiblePhotos.flatMap(photo => {
-    const stop = stopsById.get(photo.stopId);
-    if (!stop || photo.isVideo) {
-      return [];
-    }
-    const { id, uri, width, height, caption, takenAt, utcOffsetMinutes, stopId } = photo;
-    return {
-      id,
-      uri,
-      width,
-      height,
-      caption,
-      takenAt,
-      utcOffsetMinutes,
-      stopId,
-      date: toLocalDate(takenAt, utcOffsetMinutes),
-      stopName: stop.name,
-      city: stop.isInCity ? stop.city : null,
-      countryCode: stop.countryCode,
-    };
-  });
-  return {
-    ...detail,
-    photos: photos.filter(photo => photo.uri !== null),
-    photosById: new Map(photos.map(photo => [photo.id, photo])),
-  };
-}
-
-/** The trip's cover, unless it cannot be printed. Undefined when no photo can. */
-export function findCoverPhoto({ trip, photos }: PrintSource): PrintPhoto | undefined {
-  return photos.find(photo => photo.id === trip.coverPhoto?.id) ?? photos.at(0);
 }
 
 /** Width over height. A photo library reports a size of 0 for a file that it has not measured. */
@@ -69,7 +28,7 @@ export function isPortrait(photo: PrintPhoto): boolean {
   return getAspectRatio(photo) < 1;
 }
 
-export function isLowResolution({ width, height }: PrintPhoto): boolean {
+export function isLowResolution({ width, height }: Size): boolean {
   return width > 0 && Math.max(width, height) < MIN_SHARP_SIDE_PIXELS;
 }
 

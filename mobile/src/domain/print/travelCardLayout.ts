@@ -4,15 +4,12 @@ import { darkColors } from '../../theme/colors';
 import { fonts } from '../../theme/fonts';
 import { travelCardColors as colors } from '../../theme/printColors';
 import { formatDateRange, formatNumber, pluralize } from '../format';
-import type { BaseMapData } from '../map/baseMapFormat';
-import { expandRect } from '../map/plane';
-import { layOutSketchLand } from '../map/sketchLand';
-import { layOutSketchRoute } from '../map/sketchLayout';
+import type { Checkpoint } from '../mapInBatches';
 import { countDays } from '../time';
-import type { TripDetail } from '../trips/tripSummary';
+import type { PhotoPreview, TripDetail, TripSummary } from '../trips/tripSummary';
 import { getInsetFrame } from './paper';
 import type { Frame, GradientElement, PageElement, PrintPage } from './printPage';
-import { findCoverPhoto, type PrintSource } from './printPhoto';
+import { layOutLand, layOutRoute } from './routeMap';
 import { buildRouteShapes } from './routeShapes';
 import { buildVerticalPath } from './shapes';
 import { fitText, layOutLine, positionText, type TextStyle } from './textBlock';
@@ -48,6 +45,12 @@ export interface TravelTotal {
   label: string;
 }
 
+export interface TravelCardDraft {
+  trip: TripSummary;
+  totals: TravelTotal[];
+  layout: PrintPage;
+}
+
 export function getTravelTotals({ trip, stops }: TripDetail): TravelTotal[] {
   const visitedStops = stops.filter(stop => !stop.inTransit);
   const cityStops = visitedStops.filter(stop => stop.isInCity);
@@ -69,30 +72,43 @@ function createFade(y: number, height: number, opacities: number[]): GradientEle
   return { kind: 'gradient', frame, color: colors.background, opacities };
 }
 
-function layOutHeader(source: PrintSource): PageElement[] {
-  const photo = findCoverPhoto(source);
-  const title = fitText(source.trip.title, TITLE_STYLE, { width: TEXT_WIDTH, height: 84 });
+function isPrintable({ uri, isVideo }: PhotoPreview): boolean {
+  return uri !== null && !isVideo;
+}
+
+/** The trip's cover, unless it cannot be printed. */
+function findCardPhoto({ trip, stops }: TripDetail): PhotoPreview | undefined {
+  if (trip.coverPhoto && isPrintable(trip.coverPhoto)) {
+    return trip.coverPhoto;
+  }
+  return stops.find(stop => stop.previewPhotos.some(isPrintable))?.previewPhotos.find(isPrintable);
+}
+
+function layOutHeader(trip: TripSummary, photo: PhotoPreview | undefined): PageElement[] {
+  const title = fitText(trip.title, TITLE_STYLE, { width: TEXT_WIDTH, height: 84 });
   const x = TRAVEL_CARD_MARGIN;
   const titleTop = DATES_TOP - title.height - 6;
   const fadeTop = titleTop - TITLE_FADE_HEIGHT;
   const datesStyle = { ...LABEL_STYLE, color: colors.text };
   return [
     photo
-      ? { kind: 'photo', frame: PHOTO_FRAME, photo, style: 'normal' }
+      ? { kind: 'photo', frame: PHOTO_FRAME, photo, description: 'Cover', style: 'normal' }
       : { kind: 'gradient', frame: PHOTO_FRAME, color: colors.accent, opacities: [0.6, 0] },
     createFade(fadeTop, PHOTO_FRAME.height - fadeTop, [0, 0.2, 0.58, 0.84, 1]),
     ...positionText(title, { x, y: titleTop }),
-    layOutLine(formatDateRange(source.trip), datesStyle, { x, y: DATES_TOP, width: TEXT_WIDTH }),
+    layOutLine(formatDateRange(trip), datesStyle, { x, y: DATES_TOP, width: TEXT_WIDTH }),
   ];
 }
 
 /** The land extends past the route's frame, so that its faded edges stay clear of the route. */
-function layOutMap({ trip, stops }: TripDetail, baseMap: BaseMapData): PageElement[] {
+async function layOutMap(
+  { trip, stops }: TripDetail,
+  checkpoint: Checkpoint,
+): Promise<PageElement[]> {
+  const { countryCodes } = trip;
   const routeFrame = { ...getInsetFrame(MAP_FRAME, ROUTE_INSET), y: MAP_FRAME.y + ROUTE_INSET };
-  const route = layOutSketchRoute({ ...routeFrame, points: stops });
-  const bounds = expandRect(route.viewport.bounds, ROUTE_INSET / route.viewport.worldSize);
-  const landViewport = { ...route.viewport, bounds, width: WIDTH, height: MAP_FRAME.height };
-  const land = layOutSketchLand(baseMap, landViewport, trip.countryCodes);
+  const route = await layOutRoute(stops, { ...routeFrame, showLabels: false }, checkpoint);
+  const land = await layOutLand(route, { countryCodes, margin: ROUTE_INSET }, checkpoint);
   const landShapes = [
     { path: land.landPath, color: darkColors.land, opacity: 0.6 },
     { path: land.visitedLandPath, color: darkColors.visitedLand },
@@ -128,13 +144,19 @@ function layOutTotals(totals: TravelTotal[]): PageElement[] {
   ];
 }
 
-export function layOutTravelCard(source: PrintSource, baseMap: BaseMapData): PrintPage {
+export async function createTravelCard(
+  detail: TripDetail,
+  checkpoint: Checkpoint,
+): Promise<TravelCardDraft> {
+  const { trip } = detail;
+  const mapElements = await layOutMap(detail, checkpoint);
+  const totals = getTravelTotals(detail);
   const wordmarkStyle = { ...TITLE_STYLE, fontSize: 14, align: 'center' } as const;
   const elements = [
-    ...layOutMap(source, baseMap),
-    ...layOutHeader(source),
-    ...layOutTotals(getTravelTotals(source)),
+    ...mapElements,
+    ...layOutHeader(trip, findCardPhoto(detail)),
+    ...layOutTotals(totals),
     layOutLine('Wayprint', wordmarkStyle, { x: 0, y: 605, width: WIDTH }),
   ];
-  return { ...TRAVEL_CARD_SIZE, elements };
+  return { trip, totals, layout: { ...TRAVEL_CARD_SIZE, elements } };
 }

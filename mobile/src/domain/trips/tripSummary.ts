@@ -1,7 +1,8 @@
 import { pick, sumBy, uniq } from 'es-toolkit';
 
 import type { Coordinates } from '../geo/coordinates';
-import { getDistanceMeters, getPathLengthMeters } from '../geo/distance';
+import { getPathLengthMeters } from '../geo/distance';
+import { thinRoute } from '../geo/thinRoute';
 import type { Stop, Trip, TripPhoto } from '../records';
 
 const PREVIEW_PHOTO_COUNT = 3;
@@ -81,17 +82,6 @@ export function chooseCoverPhoto(photos: Photo[]): Photo | undefined {
   );
 }
 
-function thinRoute(points: Coordinates[], minSpacingMeters: number): Coordinates[] {
-  const outline: Coordinates[] = [];
-  for (const { lat, lon } of points) {
-    const previousPoint = outline.at(-1);
-    if (!previousPoint || getDistanceMeters(previousPoint, { lat, lon }) > minSpacingMeters) {
-      outline.push({ lat, lon });
-    }
-  }
-  return outline;
-}
-
 export function getStopTotals(stop: StopWithPhotos, index: number): StopTotals {
   const photos = stop.photos.filter(photo => !photo.isMissing);
   return {
@@ -108,7 +98,10 @@ export function getTripTotals(stops: RoutePoint[], coverPhoto: Photo | undefined
     stopCount: stops.length,
     distanceMeters,
     countryCodes: getVisitedCountryCodes(stops),
-    outline: thinRoute(stops, distanceMeters / MAX_OUTLINE_POINT_COUNT),
+    outline: thinRoute(stops, distanceMeters / MAX_OUTLINE_POINT_COUNT).map(({ lat, lon }) => ({
+      lat,
+      lon,
+    })),
     coverPhoto: coverPhoto ? toPhotoPreview(coverPhoto) : null,
   };
 }

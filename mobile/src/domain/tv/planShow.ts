@@ -1,7 +1,7 @@
-import { keyBy } from 'es-toolkit';
-
 import { formatCount, formatDate, formatDateRange, formatLocalTime } from '../format';
+import { type Checkpoint, mapInBatches } from '../mapInBatches';
 import { getCountryName } from '../places/countries';
+import type { Stop } from '../records';
 import type { DistanceUnit } from '../settings';
 import { countDays, toLocalDate } from '../time';
 import { getTitleSuffix } from '../titleSuffix';
@@ -11,9 +11,10 @@ import { selectHighlights } from '../trips/selectHighlights';
 import type { Photo, TripDetail, TripSummary } from '../trips/tripSummary';
 import { MAX_MEDIA_COUNT } from './limits';
 import type { Slide } from './showFormat';
-import { locateMarker, planSketches, type ShowSketch, type ShowSketches } from './showSketches';
+import { locateMarker, planSketches, type ShowSketch } from './showSketches';
 
 const MAX_NAMED_COUNTRY_COUNT = 4;
+const SLIDES_PER_BATCH = 50;
 
 type LocalPhoto = Photo & { uri: string };
 
@@ -54,63 +55,95 @@ function formatCountries({ countryCodes }: TripSummary): string {
     : countryCodes.map(getCountryName).join(', ');
 }
 
-function planMediaSlides(
-  { trip, stops }: TripDetail,
-  photos: LocalPhoto[],
-  sketches: ShowSketches,
-): PlannedSlide<LocalPhoto>[] {
-  const stopsById = keyBy(stops, stop => stop.id);
-  return photos.map((photo, index) => {
-    const stop = stopsById[photo.stopId];
-    const sketch = sketches.segmentsByStopId.get(stop.id) ?? sketches.wholeRoute;
-    const slide: Slide = {
-      kind: photo.isVideo ? 'video' : 'photo',
-      overline: formatCaptureTime(photo, trip),
-      ...formatHeading(stop.name),
-      caption: photo.caption,
-      mediaFileName: `${index + 1}.${photo.isVideo ? 'mp4' : 'jpg'}`,
-      backdropFileName: photo.isVideo ? null : `${index + 1}-backdrop.jpg`,
-      sketchFileName: sketch.fileName,
-      marker: locateMarker(sketch, stop),
-    };
-    return { slide, source: photo, sketch };
-  });
+function createMediaSlide(
+  slideIndex: number,
+  {
+    photo,
+    stop,
+    trip,
+    sketch,
+  }: { photo: Photo; stop: Stop; trip: TripSummary; sketch: ShowSketch },
+): Slide {
+  return {
+    kind: photo.isVideo ? 'video' : 'photo',
+    overline: formatCaptureTime(photo, trip),
+    ...formatHeading(stop.name),
+    caption: photo.caption,
+    mediaFileName: `${slideIndex}.${photo.isVideo ? 'mp4' : 'jpg'}`,
+    backdropFileName: photo.isVideo ? null : `${slideIndex}-backdrop.jpg`,
+    sketchFileName: sketch.fileName,
+    marker: locateMarker(sketch, stop),
+  };
 }
 
-/** `photos` are the trip's visible photos and videos, in time order. */
-export function planShow(detail: TripDetail, photos: Photo[], unit: DistanceUnit): ShowPlan {
-  const { trip, stops } = detail;
-  const sketches = planSketches(stops, trip.countryCodes);
-  // During a sync, a photo can belong to a stop that is not on the route yet.
-  const stopIds = new Set(stops.map(stop => stop.id));
-  const localPhotos = photos.filter(
-    (photo): photo is LocalPhoto => photo.uri !== null && stopIds.has(photo.stopId),
-  );
-  const stills = localPhotos.filter(photo => !photo.isVideo);
-  const cover = stills.find(photo => photo.id === trip.coverPhoto?.id) ?? stills.at(0);
-
-  const titleSlide: Slide = {
+function createTitleSlide(trip: TripSummary, sketch: ShowSketch): Slide {
+  return {
     kind: 'title',
     overline: `${formatDateRange(trip)} · ${formatCount(countDays(trip), 'day')}`,
     ...formatHeading(trip.title),
     caption: formatCountries(trip),
     mediaFileName: 'cover.jpg',
     backdropFileName: 'cover-backdrop.jpg',
-    sketchFileName: sketches.wholeRoute.fileName,
+    sketchFileName: sketch.fileName,
     marker: null,
   };
-  const closingSlide: Slide = {
-    ...titleSlide,
+}
+
+function createClosingSlide(trip: TripSummary, sketch: ShowSketch, unit: DistanceUnit): Slide {
+  return {
+    ...createTitleSlide(trip, sketch),
     kind: 'closing',
     overline: 'thanks for watching',
     caption: formatTripTotals(trip, unit),
     mediaFileName: null,
-    sketchFileName: sketches.closingRoute.fileName,
   };
+}
+
+function findCoverPhoto({ coverPhoto }: TripSummary, photos: LocalPhoto[]): LocalPhoto | undefined {
+  const stills = photos.filter(photo => !photo.isVideo);
+  return stills.find(photo => photo.id === coverPhoto?.id) ?? stills.at(0);
+}
+
+/** `photos` are the trip's visible photos and videos, in time order. */
+export async function planShow(
+  { trip, stops }: TripDetail,
+  photos: Photo[],
+  unit: DistanceUnit,
+  checkpoint: Checkpoint,
+): Promise<ShowPlan> {
+  const { wholeRoute, closingRoute, segmentsByStopId } = await planSketches(
+    stops,
+    trip.countryCodes,
+    checkpoint,
+  );
+  await checkpoint();
+  const stopsById = new Map(stops.map(stop => [stop.id, stop]));
+  // During a sync, a photo can belong to a stop that is not on the route yet.
+  const localPhotos = photos.filter(
+    (photo): photo is LocalPhoto => photo.uri !== null && stopsById.has(photo.stopId),
+  );
+  const cover = findCoverPhoto(trip, localPhotos);
+  await checkpoint();
+
+  function planMediaSlide([index, photo]: [number, LocalPhoto]): PlannedSlide<LocalPhoto> {
+    const sketch = segmentsByStopId.get(photo.stopId) ?? wholeRoute;
+    const stop = stopsById.get(photo.stopId)!;
+    return {
+      slide: createMediaSlide(index + 1, { photo, stop, trip, sketch }),
+      source: photo,
+      sketch,
+    };
+  }
+
+  const entries = [...selectHighlights(localPhotos, MAX_MEDIA_COUNT).entries()];
   return {
-    title: { slide: titleSlide, source: cover, sketch: sketches.wholeRoute },
-    media: planMediaSlides(detail, selectHighlights(localPhotos, MAX_MEDIA_COUNT), sketches),
-    closing: { slide: closingSlide, source: cover, sketch: sketches.closingRoute },
+    title: { slide: createTitleSlide(trip, wholeRoute), source: cover, sketch: wholeRoute },
+    media: await mapInBatches(entries, planMediaSlide, { batchSize: SLIDES_PER_BATCH, checkpoint }),
+    closing: {
+      slide: createClosingSlide(trip, closingRoute, unit),
+      source: cover,
+      sketch: closingRoute,
+    },
     totalCount: photos.length,
     localCount: localPhotos.length,
   };

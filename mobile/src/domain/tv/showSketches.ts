@@ -1,8 +1,9 @@
 import { splitAtFlights } from '../blog/splitAtFlights';
-import { labelStops } from '../map/labelStops';
 import type { Size } from '../map/plane';
-import { layOutSketchRoute, type SketchRoute } from '../map/sketchLayout';
+import type { SketchRoute } from '../map/sketchLayout';
 import { projectToScreen } from '../map/viewport';
+import type { Checkpoint } from '../mapInBatches';
+import { layOutRoute } from '../print/routeMap';
 import type { Stop } from '../records';
 import type { Slide } from './showFormat';
 
@@ -24,23 +25,32 @@ export interface ShowSketches {
   segmentsByStopId: Map<string, ShowSketch>;
 }
 
-export function planSketches(stops: Stop[], countryCodes: string[]): ShowSketches {
-  function createSketch(fileName: string, sketchStops: Stop[], size: Size): ShowSketch {
-    const points = labelStops(sketchStops);
-    const route = layOutSketchRoute({ ...size, points, showLabels: true });
+export async function planSketches(
+  stops: Stop[],
+  countryCodes: string[],
+  checkpoint: Checkpoint,
+): Promise<ShowSketches> {
+  async function createSketch(
+    fileName: string,
+    sketchStops: Stop[],
+    size: Size,
+  ): Promise<ShowSketch> {
+    const route = await layOutRoute(sketchStops, { ...size, showLabels: true }, checkpoint);
     return { fileName, route, countryCodes };
   }
 
-  const entries = splitAtFlights(stops)
-    .filter(segment => segment.length > 1 && segment.length < stops.length)
-    .flatMap((segment, index) => {
-      const sketch = createSketch(`route-${index}.png`, segment, CORNER_SKETCH_SIZE);
-      return segment.map(stop => [stop.id, sketch] as const);
-    });
+  const segments = splitAtFlights(stops).filter(
+    ({ length }) => length > 1 && length < stops.length,
+  );
+  const segmentsByStopId = new Map<string, ShowSketch>();
+  for (const [index, segment] of segments.entries()) {
+    const sketch = await createSketch(`route-${index}.png`, segment, CORNER_SKETCH_SIZE);
+    segment.forEach(stop => segmentsByStopId.set(stop.id, sketch));
+  }
   return {
-    wholeRoute: createSketch('route.png', stops, CORNER_SKETCH_SIZE),
-    closingRoute: createSketch('route-closing.png', stops, CLOSING_SKETCH_SIZE),
-    segmentsByStopId: new Map(entries),
+    wholeRoute: await createSketch('route.png', stops, CORNER_SKETCH_SIZE),
+    closingRoute: await createSketch('route-closing.png', stops, CLOSING_SKETCH_SIZE),
+    segmentsByStopId,
   };
 }
 

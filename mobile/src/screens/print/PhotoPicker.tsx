@@ -1,5 +1,5 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { FullScreenModal } from '../../components/FullScreenModal';
@@ -8,14 +8,9 @@ import { PhotoGrid } from '../../components/PhotoGrid';
 import { PhotoTile } from '../../components/PhotoTile';
 import { useBottomClearance } from '../../components/Screen';
 import { formatCount } from '../../domain/format';
-import {
-  describePhoto,
-  isLowResolution,
-  type PrintPhoto,
-  type PrintSource,
-} from '../../domain/print/printPhoto';
+import { describePhoto, isLowResolution, type PrintPhoto } from '../../domain/print/printPhoto';
+import type { PrintSource } from '../../domain/print/printSource';
 import { createThemedStyles, radii } from '../../theme';
-import { getDaySections } from '../trips/getDaySections';
 import { LowResolutionBadge } from './LowResolutionBadge';
 
 interface PhotoPickerProps {
@@ -31,7 +26,6 @@ export function PhotoPicker(props: PhotoPickerProps): ReactElement {
   const { source, selectedPhotoId, bookPhotoIds, onSelect, onClose } = props;
   const styles = useStyles();
   const bottomClearance = useBottomClearance();
-  const sections = useMemo(() => getDaySections(source), [source]);
 
   function renderPhoto(photo: PrintPhoto): ReactElement {
     const isInBook = bookPhotoIds?.has(photo.id);
@@ -62,7 +56,7 @@ export function PhotoPicker(props: PhotoPickerProps): ReactElement {
       subtitle={formatCount(source.photos.length, 'photo')}
       onClose={onClose}>
       <PhotoGrid
-        sections={sections}
+        sections={source.days}
         renderPhoto={renderPhoto}
         initialPhotoId={selectedPhotoId}
         paddingBottom={bottomClearance}

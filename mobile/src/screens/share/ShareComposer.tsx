@@ -7,12 +7,12 @@ import { PhotoTile } from '../../components/PhotoTile';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useSnackbar } from '../../components/Snackbar';
-import { describePhoto, type PrintSource } from '../../domain/print/printPhoto';
+import { describePhoto } from '../../domain/print/printPhoto';
+import type { PrintSource } from '../../domain/print/printSource';
 import { MAX_SHARE_PHOTO_COUNT, SHARE_LIMIT_MESSAGE } from '../../domain/share/tripShare';
 import { selectHighlights } from '../../domain/trips/selectHighlights';
 import { useSettings } from '../../hooks/useSettings';
 import { useShareTripTask } from '../../store/shareTasks';
-import { getDaySections } from '../trips/getDaySections';
 import { ShareFooter } from './ShareFooter';
 import { SharePreview } from './SharePreview';
 
@@ -33,7 +33,6 @@ export function ShareComposer({ source, initialPhotoId }: ShareComposerProps): R
     const initialPhoto = source.photos.find(photo => photo.id === initialPhotoId);
     return initialPhoto ? [initialPhoto.id] : getPreselectedIds(source);
   });
-  const sections = useMemo(() => getDaySections(source), [source]);
   const photos = useMemo(() => {
     const selectedIdSet = new Set(selectedIds);
     return source.photos.filter(photo => selectedIdSet.has(photo.id));
@@ -75,7 +74,7 @@ export function ShareComposer({ source, initialPhotoId }: ShareComposerProps): R
   return (
     <Screen isScrollable={false} header={header} footer={<ShareFooter share={share} task={task} />}>
       <PhotoGrid
-        sections={sections}
+        sections={source.days}
         header={<SharePreview share={share} />}
         renderPhoto={photo => (
           <PhotoTile

@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 
 import type { StackScreenProps } from '../../navigation/routes';
-import { PrintSourceLoader } from '../print/PrintSourceLoader';
+import { useGetPrintSourceQuery } from '../../store/printApi';
+import { TripQueryLoader } from '../print/TripQueryLoader';
 import { NoPhotosScreen } from '../trips/NoPhotosScreen';
 import { ShareComposer } from './ShareComposer';
 
 export function ShareTripScreen({ route }: StackScreenProps<'ShareTrip'>): ReactElement {
   const { tripId, photoId } = route.params;
+  const query = useGetPrintSourceQuery(tripId);
   return (
-    <PrintSourceLoader tripId={tripId} title="Share">
+    <TripQueryLoader tripId={tripId} title="Share" query={query}>
       {source =>
         source.photos.length > 0 ? (
           <ShareComposer source={source} initialPhotoId={photoId} />
@@ -16,6 +18,6 @@ export function ShareTripScreen({ route }: StackScreenProps<'ShareTrip'>): React
           <NoPhotosScreen title="Share" tripId={tripId} purpose="share" />
         )
       }
-    </PrintSourceLoader>
+    </TripQueryLoader>
   );
 }

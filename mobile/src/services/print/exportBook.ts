@@ -1,10 +1,10 @@
-import { bookPagesSchema, getVisiblePages } from '../../domain/book/bookPages';
+import { bookPagesSchema, getVisiblePages, type VisiblePage } from '../../domain/book/bookPages';
 import { layOutClosingPages } from '../../domain/book/closingPages';
+import { createBookMap } from '../../domain/book/mapLayout';
 import { layOutBookPage } from '../../domain/book/pageLayout';
-import { loadBaseMap } from '../../domain/map/loadBaseMap';
 import { A5, PRINT_SHOP_BLEED } from '../../domain/print/paper';
 import type { PrintPage, Sheet } from '../../domain/print/printPage';
-import { describePhoto, type PrintPhoto, type PrintSource } from '../../domain/print/printPhoto';
+import type { PrintSource } from '../../domain/print/printSource';
 import type { BookPage } from '../../domain/records';
 import type { DistanceUnit } from '../../domain/settings';
 import type { Graphics } from '../../platform/graphics';
@@ -40,9 +40,18 @@ function createSheet(page: PrintPage, bleed: number): Sheet {
   return { ...A5, bleed, placements: [{ x: 0, y: 0, page }] };
 }
 
-function omitPhotos(source: PrintSource, omittedPhotos: PrintPhoto[]): PrintSource {
+/** A cover that fails to load is then replaced from the book, and not from thousands of photos. */
+function restrictToBook(source: PrintSource, pages: VisiblePage[]): PrintSource {
+  const photos = pages.flatMap(page => page.photos);
+  // A map page shows no photo, but finds its stop through one.
+  const firstPhotos = pages.flatMap(page => source.photosById.get(page.photoIds[0]) ?? []);
+  const photosById = new Map([...photos, ...firstPhotos].map(photo => [photo.id, photo]));
+  return { ...source, photos, photosById };
+}
+
+function omitPhotos(source: PrintSource, photoIds: string[]): PrintSource {
   const photosById = new Map(source.photosById);
-  omittedPhotos.forEach(photo => photosById.delete(photo.id));
+  photoIds.forEach(id => photosById.delete(id));
   return { ...source, photosById, photos: source.photos.filter(photo => photosById.has(photo.id)) };
 }
 
@@ -54,26 +63,28 @@ async function addBookSheets(
 ): Promise<BookContents> {
   const { distanceUnit, isForPrintShop } = request;
   const bleed = isForPrintShop ? PRINT_SHOP_BLEED : 0;
-  const baseMap = await loadBaseMap();
   const checkpoint = createCheckpoint(signal);
+  const map = await createBookMap(request.source, checkpoint);
+  const layoutOptions = { trip: request.source.trip, map, distanceUnit, bleed };
   const skippedPhotoNames: string[] = [];
   let pages = getVisiblePages(request.pages, request.source);
-  // A cover that fails to load is replaced from the book, rather than from thousands of photos.
-  let source = { ...request.source, photos: pages.flatMap(page => page.photos) };
+  let source = restrictToBook(request.source, pages);
   let pageIndex = 0;
 
   while (pageIndex < pages.length) {
     onProgress?.({ completedPageCount: pageIndex, totalPageCount: pages.length });
-    const options = { source, baseMap, distanceUnit, bleed };
-    const page = layOutBookPage(pages[pageIndex], pageIndex, options);
-    const { images, failedPhotos } = await renderPageImages(graphics, page, checkpoint);
-    if (failedPhotos.length === 0) {
+    const page = layOutBookPage(pages[pageIndex], pageIndex, layoutOptions);
+    const { images, failedElements } = await renderPageImages(graphics, page, checkpoint);
+    if (failedElements.length === 0) {
       await writer.addSheet(createSheet(page, bleed), images);
       pageIndex += 1;
     } else {
       // The page is laid out again as if these photos were hidden, so that it has no empty frame.
-      skippedPhotoNames.push(...failedPhotos.map(describePhoto));
-      source = omitPhotos(source, failedPhotos);
+      skippedPhotoNames.push(...failedElements.map(element => element.description));
+      source = omitPhotos(
+        source,
+        failedElements.map(element => element.photo.id),
+      );
       pages = getVisiblePages(request.pages, source);
     }
   }

@@ -2,7 +2,6 @@ import { printCaptionSchema } from '../../domain/book/bookPages';
 import { type Postcard, postcardMessageSchema } from '../../domain/postcard/postcard';
 import { layOutPostcard } from '../../domain/postcard/postcardLayout';
 import { createPostcardSheet } from '../../domain/postcard/postcardSheet';
-import { describePhoto } from '../../domain/print/printPhoto';
 import { UserError } from '../errors';
 import { parseInput } from '../parseInput';
 import { createCheckpoint } from '../scheduling';
@@ -25,11 +24,11 @@ export async function exportPostcard(
   const title = `Postcard ${postcard.photo.stopName}`;
   return writePdfFile(device, { kind: 'postcard', title }, async writer => {
     for (const card of cards) {
-      const { images, failedPhotos } = await renderPageImages(device.graphics, card, checkpoint);
-      if (failedPhotos.length > 0) {
+      const { images, failedElements } = await renderPageImages(device.graphics, card, checkpoint);
+      if (failedElements.length > 0) {
         throw new UserError(
           'photos_unavailable',
-          `The photo (${describePhoto(postcard.photo)}) couldn’t be loaded. Connect to the internet if it is stored in the cloud, or choose another.`,
+          `The photo (${failedElements[0].description}) couldn’t be loaded. Connect to the internet if it is stored in the cloud, or choose another.`,
         );
       }
       await writer.addSheet(createPostcardSheet(card), images);

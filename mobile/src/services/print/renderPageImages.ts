@@ -1,7 +1,6 @@
 import type { Checkpoint } from '../../domain/mapInBatches';
 import { getPrintPixelSize } from '../../domain/print/paper';
 import { getPhotoElements, type PhotoElement, type PrintPage } from '../../domain/print/printPage';
-import type { PrintPhoto } from '../../domain/print/printPhoto';
 import type { Graphics } from '../../platform/graphics';
 import { renderPhoto } from '../images/renderPhoto';
 
@@ -32,18 +31,18 @@ export async function renderPageImages(
   graphics: Graphics,
   page: PrintPage,
   checkpoint: Checkpoint,
-): Promise<{ images: PageImages; failedPhotos: PrintPhoto[] }> {
+): Promise<{ images: PageImages; failedElements: PhotoElement[] }> {
   const images: PageImages = new Map();
-  const failedPhotos: PrintPhoto[] = [];
+  const failedElements: PhotoElement[] = [];
   for (const element of getPhotoElements(page)) {
     await checkpoint();
     const jpeg = await renderElement(graphics, element);
     if (jpeg) {
       images.set(element, jpeg);
     } else {
-      failedPhotos.push(element.photo);
+      failedElements.push(element);
     }
   }
   await checkpoint();
-  return { images, failedPhotos };
+  return { images, failedElements };
 }

@@ -1,9 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
-import { labelStops } from '../../domain/map/labelStops';
-import { loadBaseMap } from '../../domain/map/loadBaseMap';
-import { layOutSketch } from '../../domain/map/sketchLayout';
 import { buildLandShapes } from '../../domain/print/landShapes';
+import { layOutLand, layOutRoute } from '../../domain/print/routeMap';
 import { buildRouteShapes } from '../../domain/print/routeShapes';
 import { buildRectanglePath } from '../../domain/print/shapes';
 import { SHARE_SIGNATURE, type TripShare } from '../../domain/share/tripShare';
@@ -15,6 +13,7 @@ import { drawMapLabel } from '../images/drawMapLabel';
 import { drawShapes } from '../images/drawShapes';
 import { type DrawingContext, type EncodedImage, renderImage } from '../images/renderImage';
 import { drawText, measureText, type TextBlockStyle } from '../images/text';
+import { createCheckpoint } from '../scheduling';
 
 // Lengths are in points.
 const WIDTH = 360;
@@ -64,19 +63,19 @@ async function drawPanel(context: DrawingContext, panel: Panel, top: number): Pr
 }
 
 async function drawMap(context: DrawingContext, share: TripShare, height: number): Promise<void> {
-  const sketch = layOutSketch(await loadBaseMap(), {
-    points: labelStops(share.stops),
-    countryCodes: share.trip.countryCodes,
-    width: WIDTH,
-    height,
-    showLabels: true,
-  });
+  const checkpoint = createCheckpoint();
+  const route = await layOutRoute(
+    share.stops,
+    { width: WIDTH, height, showLabels: true },
+    checkpoint,
+  );
+  const land = await layOutLand(route, share.trip, checkpoint);
   context.canvas.clear(context.skia.Color(colors.water));
   drawShapes(context, [
-    ...buildLandShapes(sketch, colors, 0.5),
-    ...buildRouteShapes(sketch, colors.accent, colors.surface),
+    ...buildLandShapes(land, colors, 0.5),
+    ...buildRouteShapes(route, colors.accent, colors.surface),
   ]);
-  for (const label of sketch.labels) {
+  for (const label of route.labels) {
     await drawMapLabel(context, { ...label, fontSize: label.fontSize - 1 }, LABEL_COLORS);
   }
 }

@@ -1,8 +1,7 @@
 import type { ClipOp } from '@shopify/react-native-skia';
 
-import { loadBaseMap } from '../../domain/map/loadBaseMap';
-import { layOutSketchLand } from '../../domain/map/sketchLand';
 import { buildLandShapes } from '../../domain/print/landShapes';
+import { layOutLand } from '../../domain/print/routeMap';
 import { buildRouteShapes } from '../../domain/print/routeShapes';
 import type { ShowSketch } from '../../domain/tv/showSketches';
 import type { Graphics } from '../../platform/graphics';
@@ -10,6 +9,7 @@ import { darkColors as colors } from '../../theme/colors';
 import { drawMapLabel } from '../images/drawMapLabel';
 import { drawShapes } from '../images/drawShapes';
 import { type DrawingContext, type EncodedImage, renderImage } from '../images/renderImage';
+import { createCheckpoint } from '../scheduling';
 
 const INTERSECT: ClipOp.Intersect = 1;
 const CORNER_RADIUS = 12;
@@ -23,7 +23,7 @@ const PIXELS_PER_UNIT = 3;
 export async function drawSketch(context: DrawingContext, sketch: ShowSketch): Promise<void> {
   const { skia, canvas } = context;
   const { viewport } = sketch.route;
-  const land = layOutSketchLand(await loadBaseMap(), viewport, sketch.countryCodes);
+  const land = await layOutLand(sketch.route, sketch, createCheckpoint());
   const frame = skia.XYWHRect(0, 0, viewport.width, viewport.height);
   canvas.clipRRect(skia.RRectXY(frame, CORNER_RADIUS, CORNER_RADIUS), INTERSECT, true);
   canvas.drawColor(skia.Color(colors.water));

@@ -1,5 +1,6 @@
 import { getVisiblePhotos } from '../../database/photos';
 import type { Database } from '../../database/schema';
+import type { Checkpoint } from '../../domain/mapInBatches';
 import type { DistanceUnit, Settings } from '../../domain/settings';
 import { planShow, type ShowPlan } from '../../domain/tv/planShow';
 import type { ServiceContext } from '../context';
@@ -16,19 +17,24 @@ export interface SlideshowRequest {
   getSettings: () => Settings;
 }
 
-function loadPlan(database: Database, tripId: string, unit: DistanceUnit): Promise<ShowPlan> {
+async function loadPlan(
+  database: Database,
+  tripId: string,
+  unit: DistanceUnit,
+  checkpoint: Checkpoint,
+): Promise<ShowPlan> {
   // One transaction keeps a sync from moving a photo to a stop that was not read.
-  return database.transaction().execute(async transaction => {
-    const detail = await getTripDetail(transaction, tripId);
-    const photos = await getVisiblePhotos(transaction, tripId, createCheckpoint());
-    if (photos.length === 0) {
-      throw new UserError('no_photos', 'Every photo of this trip is hidden or was deleted.');
-    }
-    if (photos.every(photo => photo.uri === null)) {
-      throwNoPhotosError();
-    }
-    return planShow(detail, photos, unit);
-  });
+  const { detail, photos } = await database.transaction().execute(async transaction => ({
+    detail: await getTripDetail(transaction, tripId),
+    photos: await getVisiblePhotos(transaction, tripId, checkpoint),
+  }));
+  if (photos.length === 0) {
+    throw new UserError('no_photos', 'Every photo of this trip is hidden or was deleted.');
+  }
+  if (photos.every(photo => photo.uri === null)) {
+    throwNoPhotosError();
+  }
+  return planShow(detail, photos, unit, checkpoint);
 }
 
 /** Serves a trip on the Wi-Fi network. When it settles, the server and the files are gone. */
@@ -37,7 +43,8 @@ export async function runSlideshow(
   { tripId, getSettings }: SlideshowRequest,
   options: TaskOptions<SlideshowProgress>,
 ): Promise<EndReason> {
-  const plan = await loadPlan(database, tripId, getSettings().distanceUnit);
+  const checkpoint = createCheckpoint(options.signal);
+  const plan = await loadPlan(database, tripId, getSettings().distanceUnit, checkpoint);
   const { wifiAddress } = await device.network.getStatus();
   if (wifiAddress === null) {
     throw new UserError('no_wifi', 'Connect to the same network as the screen.');

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import type { BookDraft } from '../../../domain/book/bookDraft';
 import { PAGE_LIMIT_MESSAGE } from '../../../domain/book/bookPages';
 import type { BookLayoutOptions } from '../../../domain/book/pageLayout';
 import { formatCount } from '../../../domain/format';
@@ -21,12 +22,13 @@ import { useBookEditor } from './useBookEditor';
 export const BOOK_TITLE = 'Photo book';
 
 interface BookEditorProps {
+  draft: BookDraft;
   options: BookLayoutOptions;
   savedPages: BookPage[] | null;
 }
 
-export function BookEditor({ options, savedPages }: BookEditorProps): ReactElement {
-  const editor = useBookEditor(options.source, savedPages);
+export function BookEditor({ draft, options, savedPages }: BookEditorProps): ReactElement {
+  const editor = useBookEditor(draft, savedPages);
   const [isExporting, setIsExporting] = useState(false);
 
   const header = (

@@ -3,18 +3,24 @@ import { type ReactElement, useMemo } from 'react';
 import { QueryFallback } from '../../../components/QueryFallback';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import type { BookDraft } from '../../../domain/book/bookDraft';
 import type { BookLayoutOptions } from '../../../domain/book/pageLayout';
 import { useSettings } from '../../../hooks/useSettings';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { useGetBookPagesQuery } from '../../../store/printApi';
+import { useGetBookDraftQuery, useGetBookPagesQuery } from '../../../store/printApi';
 import { ProGate } from '../../pro/ProGate';
 import { NoPhotosScreen } from '../../trips/NoPhotosScreen';
-import { PrintSourceLoader } from '../PrintSourceLoader';
+import { TripQueryLoader } from '../TripQueryLoader';
 import { BOOK_TITLE, BookEditor } from './BookEditor';
 import { BookIllustration } from './BookIllustration';
 
-function SavedBookLoader({ options }: { options: BookLayoutOptions }): ReactElement {
-  const { trip, photos } = options.source;
+interface SavedBookLoaderProps {
+  draft: BookDraft;
+  options: BookLayoutOptions;
+}
+
+function SavedBookLoader({ draft, options }: SavedBookLoaderProps): ReactElement {
+  const { trip, photos } = draft.source;
   const pagesQuery = useGetBookPagesQuery(trip.id);
 
   if (photos.length === 0) {
@@ -27,31 +33,32 @@ function SavedBookLoader({ options }: { options: BookLayoutOptions }): ReactElem
       </Screen>
     );
   }
-  return <BookEditor options={options} savedPages={pagesQuery.currentData} />;
+  return <BookEditor draft={draft} options={options} savedPages={pagesQuery.currentData} />;
 }
 
-function GatedBook(props: Pick<BookLayoutOptions, 'source' | 'baseMap'>): ReactElement {
-  const { source, baseMap } = props;
+function GatedBook({ draft }: { draft: BookDraft }): ReactElement {
   const { distanceUnit } = useSettings();
   const options = useMemo(
-    () => ({ source, baseMap, distanceUnit, bleed: 0 }),
-    [source, baseMap, distanceUnit],
+    () => ({ trip: draft.source.trip, map: draft.map, distanceUnit, bleed: 0 }),
+    [draft, distanceUnit],
   );
   return (
     <ProGate
       title={BOOK_TITLE}
       headline="Hold this trip in your hands"
       message="Pro lays out an A5 book from your photos, ready to print at home or in a shop."
-      illustration={<BookIllustration options={options} />}>
-      <SavedBookLoader options={options} />
+      illustration={<BookIllustration draft={draft} options={options} />}>
+      <SavedBookLoader draft={draft} options={options} />
     </ProGate>
   );
 }
 
 export function BookEditorScreen({ route }: StackScreenProps<'BookEditor'>): ReactElement {
+  const { tripId } = route.params;
+  const query = useGetBookDraftQuery(tripId);
   return (
-    <PrintSourceLoader tripId={route.params.tripId} title={BOOK_TITLE}>
-      {(source, baseMap) => <GatedBook source={source} baseMap={baseMap} />}
-    </PrintSourceLoader>
+    <TripQueryLoader tripId={tripId} title={BOOK_TITLE} query={query}>
+      {draft => <GatedBook draft={draft} />}
+    </TripQueryLoader>
   );
 }

@@ -1,16 +1,21 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { createAutomaticBook } from '../../../domain/book/automaticBook';
+import type { BookDraft } from '../../../domain/book/bookDraft';
 import { getVisiblePages } from '../../../domain/book/bookPages';
 import { type BookLayoutOptions, layOutBookPage } from '../../../domain/book/pageLayout';
 import type { PrintPage } from '../../../domain/print/printPage';
 import { shadows } from '../../../theme';
 import { PagePreview } from '../preview/PagePreview';
 
+interface BookIllustrationProps {
+  draft: BookDraft;
+  options: BookLayoutOptions;
+}
+
 /** The cover, the route, and the last page that has several photos, if any has. */
-function layOutSamplePages(options: BookLayoutOptions): PrintPage[] {
-  const pages = getVisiblePages(createAutomaticBook(options.source).pages, options.source);
+function layOutSamplePages(draft: BookDraft, options: BookLayoutOptions): PrintPage[] {
+  const pages = getVisiblePages(draft.automaticBook.pages, draft.source);
   const photoPage = pages.filter(page => page.photos.length > 1).at(-1) ?? pages[pages.length - 1];
   return [pages[0], pages[1], photoPage].map(page =>
     layOutBookPage(page, page.recordIndex, options),
@@ -18,8 +23,11 @@ function layOutSamplePages(options: BookLayoutOptions): PrintPage[] {
 }
 
 /** Three pages of the traveller's own book, for the lock screen. */
-export function BookIllustration({ options }: { options: BookLayoutOptions }): ReactElement {
-  const [cover, routePage, photoPage] = useMemo(() => layOutSamplePages(options), [options]);
+export function BookIllustration({ draft, options }: BookIllustrationProps): ReactElement {
+  const [cover, routePage, photoPage] = useMemo(
+    () => layOutSamplePages(draft, options),
+    [draft, options],
+  );
   return (
     <>
       <PagePreview page={routePage} width={148} style={styles.leftPage} />

@@ -11,10 +11,16 @@ jest.mock('../../../store/printApi', () => ({ useSaveBookMutation: () => [mockSa
 jest.mock('../../../components/Snackbar', () => ({ useSnackbar: () => mockShowSnackbar }));
 
 const source = createTestSource([{}, {}]);
+const automaticPages = [
+  createTestPage('one', ['0']),
+  createTestPage('map', []),
+  createTestPage('two', ['0', '1']),
+];
+const automaticBook = { pages: automaticPages, omittedPhotoCount: 0 };
 const editedPages = [createTestPage('one', ['1'], 'Our own title')];
 
 function renderEditor(savedPages: BookPage[] | null) {
-  return renderHook(() => useBookEditor(source, savedPages)).result;
+  return renderHook(() => useBookEditor({ source, automaticBook }, savedPages)).result;
 }
 
 beforeEach(() => jest.clearAllMocks());
@@ -47,7 +53,7 @@ describe('useBookEditor', () => {
 
     act(() => editor.current.savePages(null));
 
-    expect(editor.current.pages.map(page => page.layout)).toEqual(['one', 'map', 'two']);
+    expect(editor.current.pages).toEqual(automaticPages);
   });
 
   it('deletes the record when the first edit is undone', () => {

@@ -2,9 +2,9 @@ import { isEqual } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 
 import { useSnackbar } from '../../../components/Snackbar';
-import { createAutomaticBook } from '../../../domain/book/automaticBook';
+import type { BookDraft } from '../../../domain/book/bookDraft';
 import { getVisiblePages, type VisiblePage } from '../../../domain/book/bookPages';
-import type { PrintSource } from '../../../domain/print/printPhoto';
+import type { PrintSource } from '../../../domain/print/printSource';
 import type { BookPage } from '../../../domain/records';
 import { useSaveBookMutation } from '../../../store/printApi';
 
@@ -28,13 +28,15 @@ export interface BookEditorState {
 }
 
 /** Shows the traveller's latest edit, or else the saved book, or else the automatic one. */
-export function useBookEditor(source: PrintSource, savedPages: BookPage[] | null): BookEditorState {
+export function useBookEditor(
+  { source, automaticBook }: Omit<BookDraft, 'map'>,
+  savedPages: BookPage[] | null,
+): BookEditorState {
   const showSnackbar = useSnackbar();
   const [saveBook, { isError: hasSaveFailed }] = useSaveBookMutation();
   const [latestEdit, setLatestEdit] = useState<{ pages: BookPage[] | null }>();
   const [selectedIndex, selectPage] = useState(0);
 
-  const automaticBook = useMemo(() => createAutomaticBook(source), [source]);
   const editedPages = latestEdit ? latestEdit.pages : savedPages;
   const pages = editedPages ?? automaticBook.pages;
   const visiblePages = useMemo(() => getVisiblePages(pages, source), [pages, source]);

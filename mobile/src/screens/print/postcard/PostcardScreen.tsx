@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { findCoverPhoto } from '../../../domain/print/printPhoto';
+import { findCoverPhoto } from '../../../domain/print/printSource';
 import type { StackScreenProps } from '../../../navigation/routes';
+import { useGetPrintSourceQuery } from '../../../store/printApi';
 import { ProGate } from '../../pro/ProGate';
 import { NoPhotosScreen } from '../../trips/NoPhotosScreen';
-import { PrintSourceLoader } from '../PrintSourceLoader';
+import { TripQueryLoader } from '../TripQueryLoader';
 import { POSTCARD_TITLE, PostcardEditor } from './PostcardEditor';
 import { PostcardIllustration } from './PostcardIllustration';
 
 export function PostcardScreen({ route }: StackScreenProps<'Postcard'>): ReactElement {
   const { tripId, photoId } = route.params;
+  const query = useGetPrintSourceQuery(tripId);
   return (
-    <PrintSourceLoader tripId={tripId} title={POSTCARD_TITLE}>
+    <TripQueryLoader tripId={tripId} title={POSTCARD_TITLE} query={query}>
       {source => {
         const photo = source.photos.find(({ id }) => id === photoId) ?? findCoverPhoto(source);
         return (
@@ -28,6 +30,6 @@ export function PostcardScreen({ route }: StackScreenProps<'Postcard'>): ReactEl
           </ProGate>
         );
       }}
-    </PrintSourceLoader>
+    </TripQueryLoader>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { getPhotoElements, type PrintPage } from '../../../domain/print/printPage';
-import { describePhoto, isLowResolution, type PrintPhoto } from '../../../domain/print/printPhoto';
+import { isLowResolution, type PhotoImage } from '../../../domain/print/printPhoto';
 import { createThemedStyles } from '../../../theme';
 import { LowResolutionBadge } from '../LowResolutionBadge';
 import { getFrameStyle } from './ElementPreview';
@@ -11,7 +11,7 @@ import { PagePreview } from './PagePreview';
 interface EditablePageProps {
   page: PrintPage;
   width: number;
-  onPhotoPress: (photo: PrintPhoto) => void;
+  onPhotoPress: (photo: PhotoImage) => void;
 }
 
 /** A page whose photos are buttons, with a warning on those that are too small to print sharply. */
@@ -20,11 +20,11 @@ export function EditablePage({ page, width, onPhotoPress }: EditablePageProps): 
   return (
     <View testID="page-preview">
       <PagePreview page={page} width={width} />
-      {getPhotoElements(page).map(({ photo, frame }) => (
+      {getPhotoElements(page).map(({ photo, description, frame }) => (
         <View key={photo.id} style={getFrameStyle(frame, width / page.width)}>
           <Pressable
             role="button"
-            aria-label={`Change photo: ${describePhoto(photo)}`}
+            aria-label={`Change photo: ${description}`}
             onPress={() => onPhotoPress(photo)}
             style={({ pressed }) => [styles.button, pressed && styles.pressedButton]}
           />

@@ -3,12 +3,13 @@ import { Text, type TextStyle } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import type { Size } from '../../../domain/map/plane';
-import type {
-  DrawingElement,
-  Frame,
-  GradientElement,
-  PageElement,
-  TextElement,
+import {
+  type DrawingElement,
+  type Frame,
+  getViewBox,
+  type GradientElement,
+  type PageElement,
+  type TextElement,
 } from '../../../domain/print/printPage';
 import { alignInFrame } from '../../../domain/print/textBlock';
 import { StyledPhoto } from './StyledPhoto';
@@ -60,8 +61,9 @@ function TextPreview({ element, scale }: ElementProps<TextElement>): ReactElemen
 }
 
 function DrawingPreview({ element, scale }: ElementProps<DrawingElement>): ReactElement {
-  const { frame, shapes, unitLength = 1 } = element;
-  const viewBox = `0 0 ${frame.width / unitLength} ${frame.height / unitLength}`;
+  const { frame, shapes } = element;
+  const { x, y, width, height } = getViewBox(element);
+  const viewBox = `${x} ${y} ${width} ${height}`;
   return (
     <Svg viewBox={viewBox} style={getFrameStyle(frame, scale)}>
       {shapes.map(({ path, color, strokeWidth, dash, opacity }, index) => (

@@ -7,9 +7,10 @@ import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useSnackbar } from '../../../components/Snackbar';
-import type { PrintPage } from '../../../domain/print/printPage';
-import { getTravelTotals, TRAVEL_CARD_PIXEL_SIZE } from '../../../domain/print/travelCardLayout';
-import type { TripDetail } from '../../../domain/trips/tripSummary';
+import {
+  TRAVEL_CARD_PIXEL_SIZE,
+  type TravelCardDraft,
+} from '../../../domain/print/travelCardLayout';
 import { useSaveTravelCardTask, useShareTravelCardTask } from '../../../store/printApi';
 import { createThemedStyles, radii, shadows, spacing } from '../../../theme';
 import { PreviewArea } from '../preview/PreviewArea';
@@ -17,19 +18,14 @@ import { TravelCard } from './TravelCard';
 
 export const TRAVEL_CARD_TITLE = 'Travel card';
 
-interface TravelCardExporterProps {
-  detail: TripDetail;
-  layout: PrintPage;
-}
-
-export function TravelCardExporter({ detail, layout }: TravelCardExporterProps): ReactElement {
-  const { title, countryCodes } = detail.trip;
+export function TravelCardExporter({ trip, totals, layout }: TravelCardDraft): ReactElement {
+  const { title, countryCodes } = trip;
   const styles = useStyles();
   const showSnackbar = useSnackbar();
   const captureRef = useRef<View>(null);
   const saveTask = useSaveTravelCardTask();
   const shareTask = useShareTravelCardTask();
-  const totals = getTravelTotals(detail).map(({ value, label }) => `${value} ${label}`);
+  const totalTexts = totals.map(({ value, label }) => `${value} ${label}`);
 
   async function exportCard(task: typeof saveTask, successMessage?: string): Promise<void> {
     if (!captureRef.current) {
@@ -78,7 +74,7 @@ export function TravelCardExporter({ detail, layout }: TravelCardExporterProps):
         <View
           accessible
           role="img"
-          aria-label={`${title}: ${totals.join(', ')}`}
+          aria-label={`${title}: ${totalTexts.join(', ')}`}
           style={styles.preview}>
           <PreviewArea pageSize={layout}>
             {width => (

@@ -1,24 +1,18 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { BaseMapData } from '../../../domain/map/baseMapFormat';
-import type { PrintSource } from '../../../domain/print/printPhoto';
-import { layOutTravelCard } from '../../../domain/print/travelCardLayout';
+import type { TravelCardDraft } from '../../../domain/print/travelCardLayout';
 import type { StackScreenProps } from '../../../navigation/routes';
+import { useGetTravelCardDraftQuery } from '../../../store/printApi';
 import { radii, shadows } from '../../../theme';
 import { ProGate } from '../../pro/ProGate';
-import { PrintSourceLoader } from '../PrintSourceLoader';
+import { TripQueryLoader } from '../TripQueryLoader';
 import { TravelCard } from './TravelCard';
 import { TRAVEL_CARD_TITLE, TravelCardExporter } from './TravelCardExporter';
 
-interface GatedTravelCardProps {
-  source: PrintSource;
-  baseMap: BaseMapData;
-}
-
-function GatedTravelCard({ source, baseMap }: GatedTravelCardProps): ReactElement {
-  const layout = useMemo(() => layOutTravelCard(source, baseMap), [source, baseMap]);
-  const { countryCodes } = source.trip;
+function GatedTravelCard({ draft }: { draft: TravelCardDraft }): ReactElement {
+  const { layout } = draft;
+  const { countryCodes } = draft.trip;
   return (
     <ProGate
       title={TRAVEL_CARD_TITLE}
@@ -27,16 +21,18 @@ function GatedTravelCard({ source, baseMap }: GatedTravelCardProps): ReactElemen
       illustration={
         <TravelCard layout={layout} countryCodes={countryCodes} width={168} style={styles.sample} />
       }>
-      <TravelCardExporter detail={source} layout={layout} />
+      <TravelCardExporter {...draft} />
     </ProGate>
   );
 }
 
 export function TravelCardScreen({ route }: StackScreenProps<'TravelCard'>): ReactElement {
+  const { tripId } = route.params;
+  const query = useGetTravelCardDraftQuery(tripId);
   return (
-    <PrintSourceLoader tripId={route.params.tripId} title={TRAVEL_CARD_TITLE}>
-      {(source, baseMap) => <GatedTravelCard source={source} baseMap={baseMap} />}
-    </PrintSourceLoader>
+    <TripQueryLoader tripId={tripId} title={TRAVEL_CARD_TITLE} query={query}>
+      {draft => <GatedTravelCard draft={draft} />}
+    </TripQueryLoader>
   );
 }
 

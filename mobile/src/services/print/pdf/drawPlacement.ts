@@ -1,12 +1,13 @@
 import { invariant } from 'es-toolkit';
 
-import type {
-  DrawingElement,
-  GradientElement,
-  PageElement,
-  PhotoElement,
-  Placement,
-  Shape,
+import {
+  type DrawingElement,
+  getViewBox,
+  type GradientElement,
+  type PageElement,
+  type PhotoElement,
+  type Placement,
+  type Shape,
 } from '../../../domain/print/printPage';
 import type { Graphics } from '../../../platform/graphics';
 import type { PageImages } from '../renderPageImages';
@@ -40,8 +41,10 @@ function drawShape(pdf: PDFKit.PDFDocument, shape: Shape): void {
 }
 
 function drawShapes(pdf: PDFKit.PDFDocument, element: DrawingElement): void {
-  const { frame, shapes, unitLength = 1 } = element;
-  pdf.translate(frame.x, frame.y).rect(0, 0, frame.width, frame.height).clip().scale(unitLength);
+  const { frame, shapes } = element;
+  const viewBox = getViewBox(element);
+  pdf.translate(frame.x, frame.y).rect(0, 0, frame.width, frame.height).clip();
+  pdf.scale(frame.width / viewBox.width).translate(-viewBox.x, -viewBox.y);
   shapes.filter(shape => shape.path !== '').forEach(shape => drawShape(pdf, shape));
 }
 

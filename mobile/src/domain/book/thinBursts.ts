@@ -4,10 +4,6 @@ import { getMiddlePhoto, hasCaption } from '../trips/samplePhotos';
 
 const MAX_BURST_INTERVAL_MS = 3000;
 
-export function groupByDay(photos: PrintPhoto[]): PrintPhoto[][] {
-  return groupConsecutive(photos, (previous, next) => previous.date === next.date);
-}
-
 /** Keeps the captioned photos of each burst, or else its middle one. */
 export function thinBursts(photos: PrintPhoto[]): PrintPhoto[] {
   const bursts = groupConsecutive(

@@ -1,0 +1,54 @@
+import { getDistanceMeters } from '../geo/distance';
+import { thinRoute } from '../geo/thinRoute';
+import { groupConsecutive } from '../groupConsecutive';
+import { labelStops } from '../map/labelStops';
+import { loadBaseMap } from '../map/loadBaseMap';
+import { expandRect, type Size } from '../map/plane';
+import { layOutSketchLand, type SketchLand } from '../map/sketchLand';
+import { layOutSketchRoute, type SketchPoint, type SketchRoute } from '../map/sketchLayout';
+import type { Checkpoint } from '../mapInBatches';
+import type { Stop } from '../records';
+
+/** A share of the route's extent that is smaller than a dot on any map. */
+const MIN_POINT_SPACING_SHARE = 1 / 200;
+
+/** Drops the points that would share a dot anyway. One in transit never replaces a labelled one. */
+function dropOverlappingPoints(points: SketchPoint[]): SketchPoint[] {
+  const extentMeters = points.reduce(
+    (maxMeters, point) => Math.max(maxMeters, getDistanceMeters(points[0], point)),
+    0,
+  );
+  const runs = groupConsecutive(points, (previous, next) => !previous.label === !next.label);
+  return runs.flatMap(run => thinRoute(run, extentMeters * MIN_POINT_SPACING_SHARE));
+}
+
+export async function layOutRoute(
+  stops: Stop[],
+  options: Size & { showLabels: boolean },
+  checkpoint: Checkpoint,
+): Promise<SketchRoute> {
+  await checkpoint();
+  const points = dropOverlappingPoints(labelStops(stops));
+  await checkpoint();
+  return layOutSketchRoute({ ...options, points });
+}
+
+/** The land extends `margin` past each side of the route's frame, and its origin moves with it. */
+export async function layOutLand(
+  { viewport }: SketchRoute,
+  { countryCodes, margin = 0 }: { countryCodes: string[]; margin?: number },
+  checkpoint: Checkpoint,
+): Promise<SketchLand> {
+  const landViewport = {
+    ...viewport,
+    bounds: expandRect(viewport.bounds, margin / viewport.worldSize),
+    width: viewport.width + 2 * margin,
+    height: viewport.height + 2 * margin,
+  };
+  await checkpoint();
+  const baseMap = await loadBaseMap();
+  await checkpoint();
+  const land = layOutSketchLand(baseMap, landViewport, countryCodes);
+  await checkpoint();
+  return land;
+}
