@@ -15,7 +15,7 @@ test('feedback', async ({ page, phone, captureScreen }) => {
   await captureScreen('feedback-diagnostics');
 
   await sendFeedback('Our ferry shows as a flight.', 'Sent');
-  await refuseRequests(phone, '/feedback', 503);
+  await refuseRequests(phone, '/feedback', 422);
   await sendFeedback('Could a book be square?', 'Failed');
   await phone.setOffline(true);
   await sendFeedback('Thank you for the medals!', 'Queued');
