@@ -1,27 +1,27 @@
+import { createBorderIndex } from '../src/domain/places/borderIndex';
 import { createGeocoder } from '../src/domain/places/createGeocoder';
 import { createTownIndex } from '../src/domain/places/townIndex';
 import { assignDistricts } from './places/assignDistricts';
-import { createLandMask } from './places/createLandMask';
 import { listCountries } from './places/listCountries';
 import { listWellKnownCities } from './places/listWellKnownCities';
 import { packBorders } from './places/packBorders';
 import { packTowns } from './places/packTowns';
+import { readCountryPolygons } from './places/readCountryPolygons';
 import { readLandmarks } from './places/readLandmarks';
 import { readTowns } from './places/readTowns';
-import { writeDataModule } from './places/writeDataModule';
+import { writeDataModule, writeTable } from './places/writeDataModule';
 
 const towns = readTowns();
 const countries = listCountries(towns);
 const landmarks = readLandmarks(countries);
-const packedTowns = packTowns(towns, assignDistricts(towns));
-const territories = { borders: packBorders(), landMask: createLandMask([...towns, ...landmarks]) };
-const cities = listWellKnownCities(
-  towns,
-  createGeocoder(createTownIndex(packedTowns), territories),
-);
+const { cells, zones } = packTowns(towns, assignDistricts(towns));
+const borders = packBorders(readCountryPolygons(), [...towns, ...landmarks]);
+const geocoder = createGeocoder(createTownIndex(cells, zones), createBorderIndex(borders));
+const cities = listWellKnownCities(towns, geocoder);
 
-writeDataModule('towns', packedTowns, { module: 'townIndex', type: 'PackedTowns' });
-writeDataModule('territories', territories, { module: 'createGeocoder', type: 'Territories' });
+writeTable('townChunks', cells);
+writeTable('borderChunks', borders);
+writeDataModule('zones', zones, { module: 'townIndex', type: 'Zone[]' });
 writeDataModule('countries', countries, { module: 'countries', type: 'Country[]' });
 writeDataModule('landmarks', landmarks, { module: 'landmarkIndex', type: 'Landmark[]' });
 writeDataModule('wellKnownCities', cities, { module: 'wellKnownCities', type: 'WellKnownCity[]' });

@@ -1,9 +1,16 @@
 import { groupBy, uniqBy } from 'es-toolkit';
 
-import { getCellId } from '../../src/domain/places/grid';
-import type { PackedTown, PackedTowns, Town } from '../../src/domain/places/townIndex';
+import { getCellId, getSouthwestCorner } from '../../src/domain/places/grid';
+import type { PackedTable } from '../../src/domain/places/packedTable';
+import {
+  OFFSET_UNITS_PER_DEGREE,
+  type PackedTown,
+  type Town,
+  type Zone,
+} from '../../src/domain/places/townIndex';
+import { packTable } from './packTable';
 
-function getZoneKey({ countryCode, timeZone }: PackedTowns['zones'][number]): string {
+function getZoneKey({ countryCode, timeZone }: Zone): string {
   return `${countryCode} ${timeZone}`;
 }
 
@@ -13,15 +20,10 @@ function getDistrictName(district: Town, city: Town): string {
   return /\d/.test(name) ? city.name : name;
 }
 
-/** Hermes stores a string with one non-ASCII character at two bytes for every character. */
-function stringifyAsAscii(value: unknown): string {
-  return JSON.stringify(value).replace(
-    /[^ -~]/g,
-    character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
-  );
-}
-
-export function packTowns(towns: Town[], citiesByDistrict: ReadonlyMap<Town, Town>): PackedTowns {
+export function packTowns(
+  towns: Town[],
+  citiesByDistrict: ReadonlyMap<Town, Town>,
+): { cells: PackedTable; zones: Zone[] } {
   const zones = uniqBy(towns, getZoneKey).map(({ countryCode, timeZone }) => ({
     countryCode,
     timeZone,
@@ -30,22 +32,33 @@ export function packTowns(towns: Town[], citiesByDistrict: ReadonlyMap<Town, Tow
   const townsByCellId = groupBy(towns, getCellId);
 
   function packTown(town: Town): PackedTown {
-    const { name, lat, lon, weight, radiusKm } = town;
+    const { name, weight, radiusKm } = town;
+    const corner = getSouthwestCorner(getCellId(town));
+    const latOffset = Math.round((town.lat - corner.lat) * OFFSET_UNITS_PER_DEGREE);
+    const lonOffset = Math.round((town.lon - corner.lon) * OFFSET_UNITS_PER_DEGREE);
     const zoneIndex = zoneIndexes[getZoneKey(town)];
     const city = citiesByDistrict.get(town);
     if (!city) {
-      return [name, lat, lon, weight, radiusKm, zoneIndex];
+      return [name, latOffset, lonOffset, weight, radiusKm, zoneIndex];
     }
     const cellId = getCellId(city);
     const index = townsByCellId[cellId].indexOf(city);
-    return [getDistrictName(town, city), lat, lon, weight, radiusKm, zoneIndex, [cellId, index]];
+    return [
+      getDistrictName(town, city),
+      latOffset,
+      lonOffset,
+      weight,
+      radiusKm,
+      zoneIndex,
+      [cellId, index],
+    ];
   }
 
-  const cellIds = Object.keys(townsByCellId)
-    .map(Number)
-    .sort((a, b) => a - b);
-  const cells = cellIds.map(cellId => stringifyAsAscii(townsByCellId[cellId].map(packTown)));
-  const cellOffsets = [0];
-  cells.forEach((cell, index) => cellOffsets.push(cellOffsets[index] + cell.length));
-  return { zones, cellIds, cellOffsets, text: cells.join('') };
+  const cells = packTable(
+    Object.entries(townsByCellId).map(([cellId, cellTowns]) => [
+      Number(cellId),
+      cellTowns.map(packTown),
+    ]),
+  );
+  return { cells, zones };
 }

@@ -1,4 +1,4 @@
-import { getDistanceMeters, getPathLengthMeters } from './distance';
+import { getDistanceMeters, getPathLengthMeters, isWithinDistance } from './distance';
 
 it('measures Paris to Rome as about 1,105 km', () => {
   const distanceMeters = getDistanceMeters(
@@ -22,4 +22,18 @@ it('adds up the legs of a path', () => {
 
 it('gives an empty path a length of 0', () => {
   expect(getPathLengthMeters([])).toBe(0);
+});
+
+describe.each([
+  ['a meridian', { lat: 10, lon: 5 }, { lat: 10.01, lon: 5 }],
+  ['a northern parallel', { lat: 70, lon: 5 }, { lat: 70, lon: 5.01 }],
+  ['the antimeridian', { lat: 0, lon: 179.99 }, { lat: 0.01, lon: -179.99 }],
+])('isWithinDistance on %s', (_, a, b) => {
+  it('accepts a meter more than the distance', () => {
+    expect(isWithinDistance(a, b, getDistanceMeters(a, b) + 1)).toBe(true);
+  });
+
+  it('rejects a meter less than the distance', () => {
+    expect(isWithinDistance(a, b, getDistanceMeters(a, b) - 1)).toBe(false);
+  });
 });

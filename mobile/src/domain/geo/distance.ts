@@ -13,6 +13,25 @@ export function getDistanceMeters(a: Coordinates, b: Coordinates): number {
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(Math.min(haversine, 1)));
 }
 
+/** `getDistanceMeters(a, b) <= maxDistanceMeters`, without trigonometry for most pairs. */
+export function isWithinDistance(
+  a: Coordinates,
+  b: Coordinates,
+  maxDistanceMeters: number,
+): boolean {
+  const maxDegrees = maxDistanceMeters / METERS_PER_LATITUDE_DEGREE;
+  const latDelta = b.lat - a.lat;
+  const lonDelta = b.lon - a.lon;
+  if (latDelta > maxDegrees || latDelta < -maxDegrees) {
+    return false;
+  }
+  // A degree of longitude is never longer than one of latitude.
+  return (
+    latDelta * latDelta + lonDelta * lonDelta <= maxDegrees * maxDegrees ||
+    getDistanceMeters(a, b) <= maxDistanceMeters
+  );
+}
+
 export function getPathLengthMeters(points: readonly Coordinates[]): number {
   let lengthMeters = 0;
   let previousPoint: Coordinates | undefined;

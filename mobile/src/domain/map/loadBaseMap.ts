@@ -1,5 +1,5 @@
 import { loadLandmarks } from '../places/landmarks';
-import { createTownIndex } from '../places/townIndex';
+import { loadTownIndex } from '../places/towns';
 import type { BaseMapData } from './baseMapFormat';
 import type { MajorTown, MapPlaceData } from './mapPlaces';
 
@@ -10,7 +10,7 @@ export async function loadBaseMap(): Promise<BaseMapData> {
 export async function loadMapPlaces(): Promise<MapPlaceData> {
   return {
     majorTowns: (await import('../../generated/majorTowns.json')).default as MajorTown[],
-    townIndex: createTownIndex((await import('../../generated/towns.json')).default),
+    townIndex: await loadTownIndex(),
     landmarks: (await loadLandmarks()).all,
   };
 }

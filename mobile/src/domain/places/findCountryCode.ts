@@ -3,13 +3,15 @@ import { minBy } from 'es-toolkit';
 import type { Coordinates } from '../geo/coordinates';
 import type { BorderIndex } from './borderIndex';
 import { MAX_TOWN_DISTANCE_METERS } from './findCity';
-import type { TownIndex } from './townIndex';
+import type { Town, TownIndex } from './townIndex';
 
-/**
- * The polygons follow actual control, and GeoNames follows ISO 3166. They differ in Crimea (RU),
- * Western Sahara (MA), East Jerusalem and the Golan (IL), and Northern Cyprus (no code).
- */
-const DISPUTED_POLYGON_CODES = new Set(['RU', 'MA', 'IL', null]);
+/** The polygons differ from ISO 3166 in the Golan, the West Bank and Western Sahara. */
+const DISPUTED_POLYGON_CODES = new Set(['IL', 'PS', 'EH']);
+
+function findNearestTown(point: Coordinates, towns: TownIndex): Town | undefined {
+  const nearbyTowns = towns.findNear(point, MAX_TOWN_DISTANCE_METERS);
+  return minBy(nearbyTowns, ({ distanceMeters }) => distanceMeters)?.town;
+}
 
 export function findCountryCode(
   point: Coordinates,
@@ -17,12 +19,10 @@ export function findCountryCode(
   towns: TownIndex,
 ): string | null {
   const polygonCode = borders.findPolygonCode(point);
-  if (!DISPUTED_POLYGON_CODES.has(polygonCode)) {
-    return polygonCode;
+  if (polygonCode === null) {
+    // Some coasts have no territorial waters on the map.
+    return findNearestTown(point, towns)?.countryCode ?? null;
   }
-  const nearbyTowns = towns.findNear(point, MAX_TOWN_DISTANCE_METERS);
-  const nearestTown = minBy(nearbyTowns, ({ distanceMeters }) => distanceMeters)?.town;
-  return nearestTown && borders.findPolygonCode(nearestTown) === polygonCode
-    ? nearestTown.countryCode
-    : polygonCode;
+  const town = DISPUTED_POLYGON_CODES.has(polygonCode) ? findNearestTown(point, towns) : undefined;
+  return town && borders.findPolygonCode(town) === polygonCode ? town.countryCode : polygonCode;
 }

@@ -1,5 +1,11 @@
+import { asyncNoop } from 'es-toolkit';
+
+import borderChunks from '../../generated/borderChunks';
 import type { Coordinates } from '../geo/coordinates';
+import type { Checkpoint } from '../mapInBatches';
+import { createBorderIndex } from './borderIndex';
 import { createGeocoder } from './createGeocoder';
+import { loadTable } from './packedTable';
 import { loadTownIndex } from './towns';
 
 export interface Place {
@@ -15,16 +21,17 @@ export interface Place {
 
 export interface Geocoder {
   geocode(point: Coordinates): Place;
+  /** The `countryCode` of `geocode`, at a fraction of its cost. */
+  findCountryCode(point: Coordinates): string | null;
 }
 
 let geocoder: Geocoder | undefined;
 
 /** Loads the towns and the country polygons on first use, which keeps them out of app start. */
-export async function loadGeocoder(): Promise<Geocoder> {
-  const [towns, territories] = await Promise.all([
-    loadTownIndex(),
-    import('../../generated/territories.json'),
-  ]);
-  geocoder ??= createGeocoder(towns, territories.default);
+export async function loadGeocoder(checkpoint: Checkpoint = asyncNoop): Promise<Geocoder> {
+  geocoder ??= createGeocoder(
+    await loadTownIndex(checkpoint),
+    createBorderIndex(await loadTable(borderChunks, checkpoint)),
+  );
   return geocoder;
 }

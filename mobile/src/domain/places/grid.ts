@@ -1,7 +1,9 @@
 import type { Coordinates } from '../geo/coordinates';
 import { METERS_PER_LATITUDE_DEGREE, RADIANS_PER_DEGREE } from '../geo/distance';
 
-export const CELLS_PER_DEGREE = 4;
+const CELLS_PER_DEGREE = 4;
+export const MAX_CELL_DIAGONAL_METERS =
+  (Math.SQRT2 * METERS_PER_LATITUDE_DEGREE) / CELLS_PER_DEGREE;
 const COLUMN_COUNT = 360 * CELLS_PER_DEGREE;
 
 function getRow(lat: number): number {
@@ -18,6 +20,13 @@ function toCellId(row: number, column: number): number {
 
 export function getCellId({ lat, lon }: Coordinates): number {
   return toCellId(getRow(lat), getColumn(lon));
+}
+
+export function getSouthwestCorner(cellId: number): Coordinates {
+  return {
+    lat: Math.floor(cellId / COLUMN_COUNT) / CELLS_PER_DEGREE - 90,
+    lon: (cellId % COLUMN_COUNT) / CELLS_PER_DEGREE - 180,
+  };
 }
 
 /** The cells that overlap the bounding box of a circle, across the antimeridian too. */

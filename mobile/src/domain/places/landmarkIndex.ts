@@ -1,6 +1,8 @@
+import { once } from 'es-toolkit';
+
 import type { Coordinates } from '../geo/coordinates';
-import { getDistanceMeters, METERS_PER_LATITUDE_DEGREE } from '../geo/distance';
-import { getCellId, listCellIds } from './grid';
+import { isWithinDistance } from '../geo/distance';
+import { getCellId, MAX_CELL_DIAGONAL_METERS } from './grid';
 
 export const LANDMARK_KINDS = [
   'ancient',
@@ -56,31 +58,37 @@ export interface LandmarkIndex {
   findNear(point: Coordinates): Landmark[];
 }
 
-function isNear(point: Coordinates, landmark: Landmark): boolean {
-  const maxDistanceMeters = landmark.radiusMeters + MAX_LANDMARK_DISTANCE_METERS;
-  // The latitude alone rejects most landmarks of a cell, without trigonometry.
-  return (
-    Math.abs(point.lat - landmark.lat) * METERS_PER_LATITUDE_DEGREE <= maxDistanceMeters &&
-    getDistanceMeters(point, landmark) <= maxDistanceMeters
+function selectLandmarksWithin(
+  landmarks: readonly Landmark[],
+  point: Coordinates,
+  edgeDistanceMeters: number,
+): Landmark[] {
+  return landmarks.filter(landmark =>
+    isWithinDistance(point, landmark, landmark.radiusMeters + edgeDistanceMeters),
   );
 }
 
+/** Builds nothing up front: a cell's landmarks are selected when a photo first falls into it. */
 export function createLandmarkIndex(landmarks: readonly Landmark[]): LandmarkIndex {
-  const landmarksByTitle = new Map<string, Landmark>();
-  const landmarksByCellId = new Map<number, Landmark[]>();
-  for (const landmark of landmarks) {
-    landmarksByTitle.set(landmark.wikipediaTitle, landmark);
-    const radiusMeters = landmark.radiusMeters + MAX_LANDMARK_DISTANCE_METERS;
-    for (const cellId of listCellIds(landmark, radiusMeters)) {
-      const cellLandmarks = landmarksByCellId.get(cellId) ?? [];
-      cellLandmarks.push(landmark);
-      landmarksByCellId.set(cellId, cellLandmarks);
+  const getLandmarksByTitle = once(
+    () => new Map(landmarks.map(landmark => [landmark.wikipediaTitle, landmark])),
+  );
+  const candidatesByCellId = new Map<number, Landmark[]>();
+
+  function findNear(point: Coordinates): Landmark[] {
+    const cellId = getCellId(point);
+    let candidates = candidatesByCellId.get(cellId);
+    if (!candidates) {
+      const reachMeters = MAX_CELL_DIAGONAL_METERS + MAX_LANDMARK_DISTANCE_METERS;
+      candidates = selectLandmarksWithin(landmarks, point, reachMeters);
+      candidatesByCellId.set(cellId, candidates);
     }
+    return selectLandmarksWithin(candidates, point, MAX_LANDMARK_DISTANCE_METERS);
   }
+
   return {
     all: landmarks,
-    findByTitle: wikipediaTitle => landmarksByTitle.get(wikipediaTitle),
-    findNear: point =>
-      landmarksByCellId.get(getCellId(point))?.filter(landmark => isNear(point, landmark)) ?? [],
+    findByTitle: wikipediaTitle => getLandmarksByTitle().get(wikipediaTitle),
+    findNear,
   };
 }

@@ -1,3 +1,6 @@
+import { asyncNoop } from 'es-toolkit';
+
+import type { Checkpoint } from '../mapInBatches';
 import { type Geocoder, loadGeocoder } from './geocoder';
 import type { LandmarkIndex } from './landmarkIndex';
 import { loadLandmarks } from './landmarks';
@@ -8,7 +11,9 @@ export interface PlaceData {
   landmarks: LandmarkIndex;
 }
 
-export async function loadPlaceData(): Promise<PlaceData> {
-  const [geocoder, landmarks] = await Promise.all([loadGeocoder(), loadLandmarks()]);
+export async function loadPlaceData(checkpoint: Checkpoint = asyncNoop): Promise<PlaceData> {
+  const geocoder = await loadGeocoder(checkpoint);
+  const landmarks = await loadLandmarks();
+  await checkpoint();
   return { geocoder, landmarks };
 }

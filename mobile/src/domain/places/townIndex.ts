@@ -1,8 +1,11 @@
-import sortedIndexOf from 'es-toolkit/compat/sortedIndexOf';
+import { memoize } from 'es-toolkit';
 
 import type { Coordinates } from '../geo/coordinates';
 import { getDistanceMeters, METERS_PER_LATITUDE_DEGREE } from '../geo/distance';
-import { listCellIds } from './grid';
+import { getSouthwestCorner, listCellIds } from './grid';
+import { type PackedTable, readValue } from './packedTable';
+
+export const OFFSET_UNITS_PER_DEGREE = 1000;
 
 /** A populated place of any size, from a hamlet or a city's district to a metropolis. */
 export interface Town extends Coordinates {
@@ -18,28 +21,18 @@ export interface Town extends Coordinates {
 
 export type TownAddress = [cellId: number, index: number];
 
+/** The offsets are from the southwest corner of its cell. */
 export type PackedTown = [
   name: string,
-  lat: number,
-  lon: number,
+  latOffset: number,
+  lonOffset: number,
   weight: number,
   radiusKm: number,
   zoneIndex: number,
   cityAddress?: TownAddress,
 ];
 
-export interface PackedTowns {
-  zones: Pick<Town, 'countryCode' | 'timeZone'>[];
-  /** Ascending. */
-  cellIds: number[];
-  /** Where each of `cellIds` begins in `text`, followed by the length of `text`. */
-  cellOffsets: number[];
-  /**
-   * The JSON of each cell's `PackedTown[]`, in descending weight. Hermes loads one string far
-   * faster than many values, and a trip parses only the cells that it visits.
-   */
-  text: string;
-}
+export type Zone = Pick<Town, 'countryCode' | 'timeZone'>;
 
 export interface NearbyTown {
   town: Town;
@@ -52,32 +45,24 @@ export interface TownIndex {
   getCity(town: Town): Town;
 }
 
-export function createTownIndex({ zones, cellIds, cellOffsets, text }: PackedTowns): TownIndex {
-  const townsByCellId = new Map<number, Town[]>();
-
-  function unpackTown([
-    name,
-    lat,
-    lon,
-    weight,
-    radiusKm,
-    zoneIndex,
-    cityAddress,
-  ]: PackedTown): Town {
-    const { countryCode, timeZone } = zones[zoneIndex];
-    return { name, lat, lon, weight, radiusKm, countryCode, timeZone, cityAddress };
-  }
-
-  function getTowns(cellId: number): Town[] {
-    let towns = townsByCellId.get(cellId);
-    if (!towns) {
-      const index = sortedIndexOf(cellIds, cellId);
-      const json = index < 0 ? '[]' : text.slice(cellOffsets[index], cellOffsets[index + 1]);
-      towns = (JSON.parse(json) as PackedTown[]).map(unpackTown);
-      townsByCellId.set(cellId, towns);
-    }
-    return towns;
-  }
+/** `cells` holds the `PackedTown[]` of each cell of the grid, in descending weight. */
+export function createTownIndex(cells: PackedTable, zones: Zone[]): TownIndex {
+  const getTowns = memoize((cellId: number): Town[] => {
+    const corner = getSouthwestCorner(cellId);
+    const packedTowns = readValue<PackedTown[]>(cells, cellId) ?? [];
+    return packedTowns.map(
+      ([name, latOffset, lonOffset, weight, radiusKm, zoneIndex, cityAddress]) => ({
+        name,
+        lat: corner.lat + latOffset / OFFSET_UNITS_PER_DEGREE,
+        lon: corner.lon + lonOffset / OFFSET_UNITS_PER_DEGREE,
+        weight,
+        radiusKm,
+        countryCode: zones[zoneIndex].countryCode,
+        timeZone: zones[zoneIndex].timeZone,
+        cityAddress,
+      }),
+    );
+  });
 
   function findNear(point: Coordinates, radiusMeters: number, minWeight = 0): NearbyTown[] {
     const latRadius = radiusMeters / METERS_PER_LATITUDE_DEGREE;
