@@ -115,7 +115,11 @@ export interface ScannedAssetRow {
   /** Null, like `lon`, for an asset without a valid location. */
   lat: number | null;
   lon: number | null;
-  isAirborne: boolean;
+  altitudeMeters: number | null;
+  speedMetersPerSecond: number | null;
+  width: number;
+  height: number;
+  isVideo: boolean;
 }
 
 export interface Schema {

@@ -1,9 +1,15 @@
+import { sql } from 'kysely';
+
 import type { SuggestedTrip } from '../domain/suggestions/suggestedTrip';
 import type { CalendarDate, DateRange } from '../domain/time';
 import { splitIntoBatches } from './batches';
 import type { Database } from './schema';
 
-/** Newest first, without those that share a day with a trip or with a dismissed suggestion. */
+const SUGGESTED_DAY_COUNT = sql`julianday(suggestion.endDate) - julianday(suggestion.startDate) + 1`;
+const SHARED_DAY_COUNT = sql`julianday(min(suggestion.endDate, answered.endDate))
+  - julianday(max(suggestion.startDate, answered.startDate)) + 1`;
+
+/** Newest first, without those of which trips and dismissed suggestions cover half the days. */
 export function getOpenSuggestions(database: Database): Promise<SuggestedTrip[]> {
   const answeredDates = database
     .selectFrom('visibleTrips')
@@ -16,7 +22,8 @@ export function getOpenSuggestions(database: Database): Promise<SuggestedTrip[]>
         .onRef('answered.startDate', '<=', 'suggestion.endDate')
         .onRef('answered.endDate', '>=', 'suggestion.startDate'),
     )
-    .where('answered.startDate', 'is', null)
+    .groupBy('suggestion.startDate')
+    .having(sql<boolean>`2 * total(${SHARED_DAY_COUNT}) < ${SUGGESTED_DAY_COUNT}`)
     .selectAll('suggestion')
     .orderBy('suggestion.startDate', 'desc')
     .execute();

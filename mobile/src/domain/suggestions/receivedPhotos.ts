@@ -1,5 +1,5 @@
 import type { Coordinates } from '../geo/coordinates';
-import { getDistanceMeters, getPathLengthMeters } from '../geo/distance';
+import { getDistanceMeters, getPathLengthMeters, isWithinDistance } from '../geo/distance';
 import { groupConsecutive } from '../groupConsecutive';
 import { measureLeg } from '../trips/leg';
 import { countPhotoDays, countPhotos, type StayPoint } from './stayPoints';
@@ -23,7 +23,7 @@ function isImpossibleLeg(origin: StayPoint, destination: StayPoint): boolean {
 }
 
 function isJump(origin: StayPoint, destination: StayPoint): boolean {
-  return getDistanceMeters(origin, destination) > MIN_JUMP_DISTANCE_KM * 1000;
+  return !isWithinDistance(origin, destination, MIN_JUMP_DISTANCE_KM * 1000);
 }
 
 function splitAtJumps(stayPoints: readonly StayPoint[]): StayPoint[][] {

@@ -1,49 +1,40 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { sumBy } from 'es-toolkit';
 
+import type { LibraryAsset } from '../assets';
 import type { Coordinates } from '../geo/coordinates';
-import { getDistanceMeters } from '../geo/distance';
+import { isWithinDistance } from '../geo/distance';
 import type { TimeRange } from '../time';
-import type { TimedPoint } from '../trips/outliers';
+import { isTagged } from '../trips/photoDraft';
 
 const STAY_POINT_RADIUS_METERS = 5000;
-
-export interface PhotoLocation extends TimedPoint {
-  /** Its altitude and speed are those of an aircraft. */
-  isAirborne?: boolean;
-}
 
 /** Consecutive photos of one day within 5 km of the first, which gives the location. */
 export interface StayPoint extends Coordinates, TimeRange {
   /** Days since the epoch in solar time, which is near local time and needs no geocoding. */
   day: number;
   photoCount: number;
-  isAirborne: boolean;
 }
 
 /**
- * Condenses `photos`, oldest first and with valid locations, to what trip detection needs.
- * The results for consecutive batches can be concatenated.
+ * Condenses the tagged ones of `assets`, oldest first, to what trip detection needs. The results
+ * for consecutive batches can be concatenated.
  */
-export function toStayPoints(photos: readonly PhotoLocation[]): StayPoint[] {
+export function toStayPoints(assets: readonly LibraryAsset[]): StayPoint[] {
   const stayPoints: StayPoint[] = [];
   let stayPoint: StayPoint | undefined;
-  for (const photo of photos) {
-    const { lat, lon, takenAt, isAirborne = false } = photo;
+  for (const asset of assets) {
+    if (!isTagged(asset)) {
+      continue;
+    }
+    const { location, takenAt } = asset;
+    const { lat, lon } = location;
     const day = Math.floor(takenAt / millisecondsInDay + lon / 360);
-    if (stayPoint?.day === day && getDistanceMeters(stayPoint, photo) <= STAY_POINT_RADIUS_METERS) {
+    if (stayPoint?.day === day && isWithinDistance(stayPoint, location, STAY_POINT_RADIUS_METERS)) {
       stayPoint.endTime = takenAt;
       stayPoint.photoCount++;
     } else {
-      stayPoint = {
-        lat,
-        lon,
-        startTime: takenAt,
-        endTime: takenAt,
-        day,
-        photoCount: 1,
-        isAirborne,
-      };
+      stayPoint = { lat, lon, startTime: takenAt, endTime: takenAt, day, photoCount: 1 };
       stayPoints.push(stayPoint);
     }
   }

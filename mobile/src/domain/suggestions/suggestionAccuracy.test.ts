@@ -3,9 +3,7 @@ import { intersection, range } from 'es-toolkit';
 import { generateLibrary, type LibraryOptions } from '../../../../dev/synthetic/generateLibrary';
 import { loadPlaceData } from '../places/placeData';
 import type { DateRange } from '../time';
-import { isTagged, toPhotoDraft } from '../trips/photoDraft';
-import { toStayPoints } from './stayPoints';
-import { suggestTrips } from './suggestTrips';
+import { TripSuggester } from './TripSuggester';
 
 /** A suggestion is correct only when both of its dates are. */
 async function measureAccuracy(options: Partial<LibraryOptions>) {
@@ -14,8 +12,9 @@ async function measureAccuracy(options: Partial<LibraryOptions>) {
   for (const seed of range(8)) {
     const toKey = ({ startDate, endDate }: DateRange) => `${seed} ${startDate} ${endDate}`;
     const { assets, trips } = generateLibrary({ ...options, seed });
-    const stayPoints = toStayPoints(assets.filter(isTagged).map(toPhotoDraft));
-    const suggestions = await suggestTrips(stayPoints, await loadPlaceData());
+    const suggester = new TripSuggester(await loadPlaceData());
+    suggester.addOlderAssets(assets);
+    const suggestions = await suggester.suggestTrips();
     expectedKeys.push(...trips.map(toKey));
     suggestedKeys.push(...suggestions.map(toKey));
   }

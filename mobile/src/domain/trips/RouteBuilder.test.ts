@@ -27,54 +27,58 @@ function createAssets(shots: Shot[]) {
   return shots.map(([minute, location]) => createAsset(startTime + minute * 60_000, location));
 }
 
-function buildRouteFromBatches(...batches: LibraryAsset[][]) {
+async function buildRouteFromBatches(...batches: LibraryAsset[][]) {
   const builder = new RouteBuilder(DATES, placeData);
-  batches.forEach(batch => builder.addAssets(batch));
+  for (const batch of batches) {
+    await builder.addAssets(batch);
+  }
   return builder.finishRoute();
 }
 
 const buildRoute = (...shots: Shot[]) => buildRouteFromBatches(createAssets(shots));
-const getPhotoCounts = (...shots: Shot[]) =>
-  buildRoute(...shots).stops.map(stop => stop.photos.length);
-const getTransitFlags = (...shots: Shot[]) =>
-  buildRoute(...shots).stops.map(stop => stop.inTransit);
+const getPhotoCounts = async (...shots: Shot[]) =>
+  (await buildRoute(...shots)).stops.map(stop => stop.photos.length);
+const getTransitFlags = async (...shots: Shot[]) =>
+  (await buildRoute(...shots)).stops.map(stop => stop.inTransit);
 
 describe('clustering', () => {
-  it('makes a stop for each of two cities, in time order', () => {
-    const { stops } = buildRoute([0, PARIS], [5, PARIS], [4320, ROME], [4325, ROME]);
+  it('makes a stop for each of two cities, in time order', async () => {
+    const { stops } = await buildRoute([0, PARIS], [5, PARIS], [4320, ROME], [4325, ROME]);
     expect(stops.map(stop => stop.city)).toEqual(['Paris', 'Rome']);
   });
 
-  it('starts a new stop after a gap above 3 hours', () => {
-    expect(getPhotoCounts([0, PARIS], [180, PARIS], [361, PARIS])).toEqual([2, 1]);
+  it('starts a new stop after a gap above 3 hours', async () => {
+    expect(await getPhotoCounts([0, PARIS], [180, PARIS], [361, PARIS])).toEqual([2, 1]);
   });
 
-  it('measures the 500 m from the centroid', () => {
+  it('measures the 500 m from the centroid', async () => {
     const shots = [0, 490, 740, 920].map((meters, minute): Shot => [
       minute,
       moveNorth(PARIS, meters),
     ]);
-    expect(getPhotoCounts(...shots)).toEqual([3, 1]);
+    expect(await getPhotoCounts(...shots)).toEqual([3, 1]);
   });
 
-  it('keeps a stop on the antimeridian together', () => {
-    const { stops } = buildRoute(
+  it('keeps a stop on the antimeridian together', async () => {
+    const { stops } = await buildRoute(
       [0, { lat: -16.795, lon: 179.999 }],
       [5, { lat: -16.795, lon: -179.999 }],
     );
     expect(stops.map(stop => stop.countryCode)).toEqual(['FJ']);
   });
 
-  it('separates the times of two stops whose photos share a timestamp', () => {
-    const { stops } = buildRoute([0, PARIS], [0, moveNorth(PARIS, 900)]);
+  it('separates the times of two stops whose photos share a timestamp', async () => {
+    const { stops } = await buildRoute([0, PARIS], [0, moveNorth(PARIS, 900)]);
     expect(stops[1].arrivedAt).toBe(stops[0].leftAt + 1);
   });
 
-  it('gives the same route for any batch size', () => {
+  it('gives the same route for any batch size', async () => {
     const assets = createAssets(
       [PARIS, SYDNEY, SYDNEY, null, SYDNEY, PARIS].map((location, minute) => [minute, location]),
     );
-    expect(buildRouteFromBatches(...chunk(assets, 1))).toEqual(buildRouteFromBatches(assets));
+    expect(await buildRouteFromBatches(...chunk(assets, 1))).toEqual(
+      await buildRouteFromBatches(assets),
+    );
   });
 });
 
@@ -85,13 +89,13 @@ describe('skipping', () => {
     { lat: NaN, lon: 2 },
     { lat: 91, lon: 2 },
     { lat: 48, lon: 181 },
-  ])('skips the location %p', location => {
-    const route = buildRoute([0, PARIS], [1, location], [2, PARIS]);
+  ])('skips the location %p', async location => {
+    const route = await buildRoute([0, PARIS], [1, location], [2, PARIS]);
     expect(route).toMatchObject({ skippedCount: 1, stops: [{ photos: [PARIS, PARIS] }] });
   });
 
-  it('keeps a photo on the prime meridian', () => {
-    expect(buildRoute([0, { lat: 51.4779, lon: 0 }])).toMatchObject({
+  it('keeps a photo on the prime meridian', async () => {
+    expect(await buildRoute([0, { lat: 51.4779, lon: 0 }])).toMatchObject({
       skippedCount: 0,
       stops: [{ countryCode: 'GB' }],
     });
@@ -99,32 +103,32 @@ describe('skipping', () => {
 });
 
 describe('outliers', () => {
-  it('moves an impossible photo to the previous position', () => {
-    const { stops } = buildRoute([0, PARIS], [5, SYDNEY], [10, PARIS]);
+  it('moves an impossible photo to the previous position', async () => {
+    const { stops } = await buildRoute([0, PARIS], [5, SYDNEY], [10, PARIS]);
     expect(stops).toMatchObject([{ photos: [PARIS, PARIS, PARIS] }]);
   });
 
-  it('leaves a run of four in place', () => {
+  it('leaves a run of four in place', async () => {
     const run = [1, 2, 3, 4].map((minute): Shot => [minute, SYDNEY]);
-    expect(getPhotoCounts([0, PARIS], ...run, [5, PARIS])).toEqual([1, 4, 1]);
+    expect(await getPhotoCounts([0, PARIS], ...run, [5, PARIS])).toEqual([1, 4, 1]);
   });
 
-  it('leaves a day trip by plane in place', () => {
-    expect(getPhotoCounts([0, PARIS], [300, ROME], [600, PARIS])).toEqual([1, 1, 1]);
+  it('leaves a day trip by plane in place', async () => {
+    expect(await getPhotoCounts([0, PARIS], [300, ROME], [600, PARIS])).toEqual([1, 1, 1]);
   });
 });
 
 describe('transit', () => {
-  it('marks a photo between two legs at flight speed', () => {
-    expect(getTransitFlags([0, HELSINKI], [240, SIBERIA], [600, TOKYO])).toEqual([
+  it('marks a photo between two legs at flight speed', async () => {
+    expect(await getTransitFlags([0, HELSINKI], [240, SIBERIA], [600, TOKYO])).toEqual([
       false,
       true,
       false,
     ]);
   });
 
-  it('marks window photos that are a minute apart', () => {
-    const flags = getTransitFlags(
+  it('marks window photos that are a minute apart', async () => {
+    const flags = await getTransitFlags(
       [0, HELSINKI],
       [240, SIBERIA],
       [241, { lat: 66, lon: 90.32 }],
@@ -133,26 +137,26 @@ describe('transit', () => {
     expect(flags).toEqual([false, true, true, false]);
   });
 
-  it('does not mark a layover of 20 minutes', () => {
+  it('does not mark a layover of 20 minutes', async () => {
     expect(
-      getTransitFlags([0, HELSINKI], [240, SIBERIA], [260, SIBERIA], [600, TOKYO]),
+      await getTransitFlags([0, HELSINKI], [240, SIBERIA], [260, SIBERIA], [600, TOKYO]),
     ).not.toContain(true);
   });
 
-  it('marks a photo that reports the altitude and speed of a plane', () => {
+  it('marks a photo that reports the altitude and speed of a plane', async () => {
     expect(
-      getTransitFlags([0, { ...SIBERIA, altitudeMeters: 11_000, speedMetersPerSecond: 240 }]),
+      await getTransitFlags([0, { ...SIBERIA, altitudeMeters: 11_000, speedMetersPerSecond: 240 }]),
     ).toEqual([true]);
   });
 
-  it('does not mark a mountain top', () => {
+  it('does not mark a mountain top', async () => {
     expect(
-      getTransitFlags([0, { ...SIBERIA, altitudeMeters: 3800, speedMetersPerSecond: 0 }]),
+      await getTransitFlags([0, { ...SIBERIA, altitudeMeters: 3800, speedMetersPerSecond: 0 }]),
     ).toEqual([false]);
   });
 
-  it('recognizes a flight that left the day before the trip', () => {
-    const { stops } = buildRouteFromBatches([
+  it('recognizes a flight that left the day before the trip', async () => {
+    const { stops } = await buildRouteFromBatches([
       createAsset('2026-05-08T16:00:00Z', HELSINKI),
       createAsset('2026-05-08T20:00:00Z', SIBERIA),
       createAsset('2026-05-09T02:00:00Z', TOKYO),
@@ -167,12 +171,13 @@ describe('dates', () => {
     ['2026-05-09T00:00:00+09:00', TOKYO, 1],
     ['2026-05-15T23:59:00-10:00', HONOLULU, 1],
     ['2026-05-16T00:00:00-10:00', HONOLULU, 0],
-  ])('judges a photo at %s by its local date', (time, location, stopCount) => {
-    expect(buildRouteFromBatches([createAsset(time, location)]).stops).toHaveLength(stopCount);
+  ])('judges a photo at %s by its local date', async (time, location, stopCount) => {
+    const { stops } = await buildRouteFromBatches([createAsset(time, location)]);
+    expect(stops).toHaveLength(stopCount);
   });
 
-  it('judges an untagged item by the time zone of the nearest stop', () => {
-    const route = buildRouteFromBatches([
+  it('judges an untagged item by the time zone of the nearest stop', async () => {
+    const route = await buildRouteFromBatches([
       createAsset('2026-05-08T23:30:00+09:00', null),
       createAsset('2026-05-09T00:30:00+09:00', null),
       createAsset('2026-05-09T09:00:00+09:00', TOKYO),

@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import { extendCentroid } from '../geo/centroid';
-import { getDistanceMeters } from '../geo/distance';
+import { isWithinDistance } from '../geo/distance';
 import type { PhotoDraft, StopDraft } from './routeDraft';
 
 export const MAX_STOP_RADIUS_METERS = 500;
@@ -18,7 +18,7 @@ export function createCluster(photo: PhotoDraft): Cluster {
 export function canJoinCluster(cluster: Cluster, photo: PhotoDraft): boolean {
   return (
     photo.takenAt - cluster.leftAt <= MAX_PHOTO_GAP_MS &&
-    getDistanceMeters(cluster, photo) <= MAX_STOP_RADIUS_METERS
+    isWithinDistance(cluster, photo, MAX_STOP_RADIUS_METERS)
   );
 }
 

@@ -7,6 +7,8 @@ import { getUtcOffsetMinutes } from '../places/utcOffset';
 import type { Stop } from '../records';
 import { findStopLandmark } from './stopLandmark';
 
+/** The first stop in a region takes milliseconds, because it unpacks the towns around it. */
+export const NAMING_BATCH_SIZE = 4;
 const IN_TRANSIT_NAME = 'On the way';
 const OPEN_SEA_NAME = 'At sea';
 

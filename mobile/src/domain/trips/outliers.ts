@@ -1,9 +1,10 @@
 import type { Coordinates } from '../geo/coordinates';
+import { isWithinDistance } from '../geo/distance';
 import type { Timestamp } from '../time';
 import { measureLeg } from './leg';
 
 export const MAX_OUTLIER_RUN_LENGTH = 3;
-const MIN_OUTLIER_DISTANCE_KM = 5;
+const MIN_OUTLIER_DISTANCE_METERS = 5000;
 const MAX_PLAUSIBLE_SPEED_KM_PER_HOUR = 1200;
 
 export interface TimedPoint extends Coordinates {
@@ -11,10 +12,11 @@ export interface TimedPoint extends Coordinates {
 }
 
 function isImplausibleLeg(origin: TimedPoint, destination: TimedPoint): boolean {
+  if (isWithinDistance(origin, destination, MIN_OUTLIER_DISTANCE_METERS)) {
+    return false;
+  }
   const leg = measureLeg(origin, destination, destination.takenAt - origin.takenAt);
-  return (
-    leg.distanceKm > MIN_OUTLIER_DISTANCE_KM && leg.speedKmPerHour > MAX_PLAUSIBLE_SPEED_KM_PER_HOUR
-  );
+  return leg.speedKmPerHour > MAX_PLAUSIBLE_SPEED_KM_PER_HOUR;
 }
 
 /** The length of the run of GPS outliers that begins at `startIndex`, or 0 when none does. */

@@ -10,7 +10,7 @@ const MAX_TRANSIT_DURATION_MS = 20 * millisecondsInMinute;
 const MIN_LEG_SPEED_KM_PER_HOUR = 400;
 const MIN_OUTER_LEG_DISTANCE_KM = 100;
 
-export function isAirborne({
+function isAirborne({
   altitudeMeters = 0,
   speedMetersPerSecond = 0,
 }: AssetLocation): boolean {

@@ -1,7 +1,7 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import sortedIndexBy from 'es-toolkit/compat/sortedIndexBy';
 
-import { getDistanceMeters } from '../geo/distance';
+import { isWithinDistance } from '../geo/distance';
 import type { Geocoder } from '../places/geocoder';
 import { getUtcOffsetMinutes } from '../places/utcOffset';
 import type { Stop } from '../records';
@@ -57,7 +57,7 @@ export function createDateFilter(
     if (isInRangeEverywhere(range, photo.takenAt)) {
       return true;
     }
-    if (!lastLookup || getDistanceMeters(lastLookup.point, photo) > MAX_STOP_RADIUS_METERS) {
+    if (!lastLookup || !isWithinDistance(lastLookup.point, photo, MAX_STOP_RADIUS_METERS)) {
       lastLookup = { point: photo, timeZone: geocoder.geocode(photo).timeZone };
     }
     return isInRange(range, photo.takenAt, getUtcOffsetMinutes(lastLookup.timeZone, photo.takenAt));

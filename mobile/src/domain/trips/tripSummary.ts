@@ -19,6 +19,9 @@ export interface Photo extends TripPhoto {
 
 export type PhotoPreview = Pick<Photo, 'id' | 'uri' | 'width' | 'height' | 'isVideo'>;
 
+/** A saved photo, or an asset of the library. */
+type CoverOption = Omit<PhotoPreview, 'id'> & Partial<Pick<Photo, 'hidden' | 'isMissing'>>;
+
 export interface StopWithPhotos extends Stop {
   photos: Photo[];
 }
@@ -69,12 +72,17 @@ export function selectStopsOnRoute(stops: StopWithPhotos[]): StopWithPhotos[] {
     .filter(stop => stop.photos.length > 0);
 }
 
-export function isCoverCandidate(photo: Photo): boolean {
+export function isCoverCandidate(photo: CoverOption): boolean {
   return photo.uri !== null && !photo.isVideo;
 }
 
+/** A trip's automatic cover comes from the first stop with the highest count. */
+export function countCoverCandidates(stop: { inTransit: boolean; photos: CoverOption[] }): number {
+  return stop.inTransit ? 0 : stop.photos.filter(isCoverCandidate).length;
+}
+
 /** Prefers a landscape photo that this phone can show. */
-export function chooseCoverPhoto(photos: Photo[]): Photo | undefined {
+export function chooseCoverPhoto<Option extends CoverOption>(photos: Option[]): Option | undefined {
   const visiblePhotos = photos.filter(photo => !photo.hidden && !photo.isMissing);
   const candidates = visiblePhotos.filter(isCoverCandidate);
   return (

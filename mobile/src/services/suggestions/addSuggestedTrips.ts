@@ -11,13 +11,17 @@ export interface AddTripsProgress {
   totalCount: number;
 }
 
-/** Resolves with the new trips' ids. After a failure or a cancel, the trips added so far stay. */
+/**
+ * Resolves with the new trips' ids. After a failure or a cancel, the trips added so far stay. A
+ * suggestion whose photos were deleted is reported after the others are added.
+ */
 export async function addSuggestedTrips(
   { database, device }: ServiceContext,
   suggestions: SuggestedTrip[],
   { signal, onProgress }: TaskOptions<AddTripsProgress> = {},
 ): Promise<string[]> {
   const tripIds: string[] = [];
+  const emptyTitles: string[] = [];
   for (const suggestion of suggestions) {
     onProgress?.({
       currentSuggestion: suggestion,
@@ -28,12 +32,16 @@ export async function addSuggestedTrips(
     const dates = { startDate, endDate };
     const route = await scanRoute(device.photoLibrary, dates, { signal });
     if (route.stops.length === 0) {
-      throw new UserError(
-        'photos_not_found',
-        `The photos of “${title}” are no longer on this phone.`,
-      );
+      emptyTitles.push(`“${title}”`);
+    } else {
+      tripIds.push(await createTrip(database, { title, dates, route }, signal));
     }
-    tripIds.push(await createTrip(database, { title, dates, route }, signal));
+  }
+  if (emptyTitles.length > 0) {
+    throw new UserError(
+      'photos_not_found',
+      `The photos of ${emptyTitles.join(', ')} are no longer on this phone.`,
+    );
   }
   return tripIds;
 }

@@ -1,21 +1,16 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { throttle } from 'es-toolkit';
-import sortedIndexBy from 'es-toolkit/compat/sortedIndexBy';
 
 import { getDeviceState, updateDeviceState } from '../../database/deviceState';
 import { replaceSuggestions } from '../../database/suggestedTrips';
-import type { AssetReference } from '../../domain/assets';
 import { loadPlaceData } from '../../domain/places/placeData';
-import type { TripSuggestion } from '../../domain/suggestions/describeTrips';
-import { type StayPoint, toStayPoints } from '../../domain/suggestions/stayPoints';
-import type { SuggestedTrip } from '../../domain/suggestions/suggestedTrip';
-import { suggestTrips } from '../../domain/suggestions/suggestTrips';
+import { TripSuggester } from '../../domain/suggestions/TripSuggester';
 import { isScanBlocked } from '../../platform/photoLibrary';
 import type { ServiceContext } from '../context';
 import { UserError } from '../errors';
 import { splitIntoWindows } from '../library/scanLibrary';
 import { createCheckpoint, type TaskOptions } from '../scheduling';
-import { readLocations } from './readLocations';
+import { readCachedAssets } from './readCachedAssets';
 
 const PARTIAL_RESULT_INTERVAL_MS = 1000;
 /** A cached window takes about a millisecond, and each report renders the screen. */
@@ -27,17 +22,6 @@ export interface FindTripsProgress {
   totalCount: number;
   /** Increases whenever the stored suggestions were updated. */
   resultRevision: number;
-}
-
-function toSuggestedTrip(suggestion: TripSuggestion, references: AssetReference[]): SuggestedTrip {
-  const { title, startDate, endDate, photoCount, countryCodes, coverTakenAt } = suggestion;
-  const coverIndex = sortedIndexBy<{ takenAt: number }>(
-    references,
-    { takenAt: coverTakenAt },
-    'takenAt',
-  );
-  const coverUri = references[coverIndex].uri;
-  return { title, startDate, endDate, photoCount, countryCodes, coverUri };
 }
 
 /**
@@ -63,19 +47,15 @@ export async function findTrips(
   if ((await getDeviceState(database)).searchedUntil === null) {
     await updateDeviceState(database, { searchedUntil });
   }
-  const stayPointsByWindow: StayPoint[][] = [];
+  const suggester = new TripSuggester(await loadPlaceData(checkpoint), checkpoint);
   const progress = { scannedCount: 0, totalCount: references.length, resultRevision: 0 };
 
   async function storeSuggestions({ isPartial }: { isPartial: boolean }): Promise<void> {
-    const suggestions = await suggestTrips(stayPointsByWindow.flat(), await loadPlaceData(), {
-      isPartial,
-      checkpoint,
-    });
+    const suggestions = await suggester.suggestTrips({ isPartial });
     // A partial result leaves an earlier scan's older suggestions as they are.
     const sinceDate = isPartial ? suggestions.at(0)?.startDate : EARLIEST_DATE;
     if (sinceDate !== undefined) {
-      const trips = suggestions.map(suggestion => toSuggestedTrip(suggestion, references));
-      await replaceSuggestions(database, trips, sinceDate);
+      await replaceSuggestions(database, suggestions, sinceDate);
       progress.resultRevision++;
     }
   }
@@ -86,11 +66,8 @@ export async function findTrips(
   let lastResultTime = Date.now();
   for (const { assetCount } of splitIntoWindows(references).reverse()) {
     const endIndex = references.length - progress.scannedCount;
-    const locations = await readLocations(
-      context,
-      references.slice(endIndex - assetCount, endIndex),
-    );
-    stayPointsByWindow.unshift(toStayPoints(locations));
+    const windowReferences = references.slice(endIndex - assetCount, endIndex);
+    suggester.addOlderAssets(await readCachedAssets(context, windowReferences));
     progress.scannedCount += assetCount;
     if (Date.now() - lastResultTime >= PARTIAL_RESULT_INTERVAL_MS) {
       await storeSuggestions({ isPartial: true });

@@ -17,9 +17,9 @@ import type { Trip } from '../../domain/records';
 import type { TimeRange } from '../../domain/time';
 import {
   chooseCoverPhoto,
+  countCoverCandidates,
   getStopTotals,
   getTripTotals,
-  isCoverCandidate,
   type Photo,
   selectStopsOnRoute,
 } from '../../domain/trips/tripSummary';
@@ -42,7 +42,7 @@ async function refreshStops(database: Database, tripId: string, range: TimeRange
     lat: stop.lat,
     lon: stop.lon,
     ...getStopTotals(stop, index),
-    coverCandidateCount: stop.inTransit ? 0 : stop.photos.filter(isCoverCandidate).length,
+    coverCandidateCount: countCoverCandidates(stop),
     visitsJson: JSON.stringify(visitsByStop[index]),
   }));
   const arrivalRange = await widenToStops(database, tripId, range);

@@ -4,7 +4,7 @@ import { RouteBuilder } from '../../domain/trips/RouteBuilder';
 import type { RouteDraft } from '../../domain/trips/routeDraft';
 import { getScanRange } from '../../domain/trips/tripDates';
 import { type AssetSource, scanLibrary } from '../library/scanLibrary';
-import type { TaskOptions } from '../scheduling';
+import { createCheckpoint, type TaskOptions } from '../scheduling';
 
 /** Each update copies and redraws the whole route, so a fixed number keeps the scan linear. */
 const MAX_ROUTE_UPDATE_COUNT = 25;
@@ -22,16 +22,17 @@ export async function scanRoute(
   dates: DateRange,
   { signal, onProgress }: TaskOptions<ScanProgress> = {},
 ): Promise<RouteDraft> {
-  const builder = new RouteBuilder(dates, await loadPlaceData());
+  const checkpoint = createCheckpoint(signal);
+  const builder = new RouteBuilder(dates, await loadPlaceData(checkpoint), checkpoint);
   let route: RouteDraft = { stops: [], skippedCount: 0 };
   let nextUpdateCount = 0;
 
   await scanLibrary(photoLibrary, getScanRange(dates), {
     signal,
-    onBatch({ assets, scannedCount, totalCount }) {
-      builder.addAssets(assets);
+    async onBatch({ assets, scannedCount, totalCount }) {
+      await builder.addAssets(assets);
       if (scannedCount === totalCount) {
-        route = builder.finishRoute();
+        route = await builder.finishRoute();
       } else if (onProgress && scannedCount >= nextUpdateCount) {
         route = builder.getRoute();
         nextUpdateCount = scannedCount + totalCount / MAX_ROUTE_UPDATE_COUNT;
