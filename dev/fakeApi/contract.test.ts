@@ -174,6 +174,12 @@ describe.each([
     await expect(request).rejects.toMatchObject({ status: 403, code: 'pro_required' });
   });
 
+  it('refuses feedback that contains NUL', async () => {
+    const request = postFeedback(api, { id: randomUUID(), text: 'a\0b', diagnostics: null });
+
+    await expect(request).rejects.toMatchObject({ status: 422, code: 'validation_failed' });
+  });
+
   it('stores repeated feedback once, with its text and file intact', async () => {
     const message = { id: randomUUID(), text: '--"Grüße"\n東京 🗼', diagnostics: 'trips: 2\n' };
     await postFeedback(api, message);

@@ -74,6 +74,9 @@ export function createFeatureRoutes(state: FakeApiState, liveServer: LiveServer)
     })
     .post('/feedback', raw({ type: 'multipart/form-data' }), async (request, response) => {
       const message = await readFeedbackForm(request);
+      if (message.text.includes('\0')) {
+        throw new HttpError(422, 'validation_failed', 'text must not contain NUL');
+      }
       if (!state.feedback.some(item => item.message.id === message.id)) {
         state.feedback.push({ author: findAccount(state, request), message });
       }

@@ -13,8 +13,6 @@ export interface FeedbackMessage {
   text: string;
   diagnostics: string | null;
   status: FeedbackStatus;
-  /** How often the server has answered with an error since the message was queued. */
-  refusalCount: number;
   createdAt: Timestamp;
 }
 

@@ -40,7 +40,6 @@ export async function queueFeedback(
     text: parseInput(feedbackTextSchema, text),
     diagnostics,
     status: 'queued',
-    refusalCount: 0,
     createdAt: Date.now(),
   };
   await rewriteMessages(storage, messages => [...messages, message]);
@@ -57,7 +56,7 @@ export function updateFeedback(
 }
 
 export function requeueFeedback(storage: KeyValueStorage, id: string): Promise<void> {
-  return updateFeedback(storage, id, { status: 'queued', refusalCount: 0 });
+  return updateFeedback(storage, id, { status: 'queued' });
 }
 
 export function removeFeedback(storage: KeyValueStorage, id: string): Promise<void> {

@@ -4,7 +4,11 @@ import type { FeedbackMessage } from '../../domain/feedback';
 import type { ServiceContext } from '../context';
 import { getFeedbackMessages, updateFeedback } from './feedbackQueue';
 
-const MAX_REFUSAL_COUNT = 3;
+/** The server refused the message itself, so sending it again would get the same reply. */
+function isPermanentFailure(error: unknown): boolean {
+  const status = error instanceof ApiError ? error.status : null;
+  return status !== null && status < 500 && status !== 408 && status !== 429;
+}
 
 async function sendMessage(
   { api, device: { storage } }: ServiceContext,
@@ -14,19 +18,14 @@ async function sendMessage(
     await postFeedback(api, message);
     await updateFeedback(storage, message.id, { status: 'sent' });
   } catch (error) {
-    if (error instanceof ApiError && error.status !== null) {
-      const refusalCount = message.refusalCount + 1;
-      const status = refusalCount < MAX_REFUSAL_COUNT ? 'queued' : 'failed';
-      await updateFeedback(storage, message.id, { refusalCount, status });
+    if (!isPermanentFailure(error)) {
+      throw error;
     }
-    throw error;
+    await updateFeedback(storage, message.id, { status: 'failed' });
   }
 }
 
-/**
- * Sends the queued messages in order, and rejects at the first that does not get through. Without
- * a reply it stays queued. After `MAX_REFUSAL_COUNT` error replies it fails and leaves the queue.
- */
+/** Sends the queued messages in order. A temporary failure rejects, and leaves the rest queued. */
 export async function sendQueuedFeedback(
   context: ServiceContext,
   onAttempt?: () => void,
