@@ -1,3 +1,4 @@
+import { existsSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { type Command, InvalidArgumentError } from 'commander';
@@ -9,6 +10,18 @@ import { type CalendarDate, countDays, type DateRange } from '../../mobile/src/d
 /** npm runs scripts in the project root, and records the caller's directory in `INIT_CWD`. */
 export function resolvePath(value: string): string {
   return path.resolve(process.env.INIT_CWD ?? '', value);
+}
+
+export function parseOutputPath(value: string): string {
+  const outputPath = resolvePath(value);
+  if (!existsSync(path.dirname(outputPath))) {
+    throw new InvalidArgumentError('Its directory does not exist.');
+  }
+  const hasContent = existsSync(outputPath) && statSync(outputPath).size > 0;
+  if (hasContent && path.extname(outputPath).toLowerCase() !== '.pdf') {
+    throw new InvalidArgumentError('It exists, and only a .pdf file is overwritten.');
+  }
+  return outputPath;
 }
 
 function parseDate(value: string): CalendarDate {

@@ -6,14 +6,14 @@ const DECIMAL_PATTERN = /^([+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?|nan|null|)$/i;
 export const decimalField = z
   .string()
   .trim()
-  .regex(DECIMAL_PATTERN, 'must be empty or a decimal number such as -12.345')
+  .regex(DECIMAL_PATTERN, 'must be a decimal number such as -12.345')
   .transform(parseFloat);
 
-/** A time without an offset is UTC. */
+/** A time without an offset is UTC. An offset may lack its colon, as `strftime` writes it. */
 export const utcTimeField = z
   .string()
   .trim()
-  .transform(text => text.replace(' ', 'T'))
+  .transform(text => text.replace(' ', 'T').replace(/(T.*[+-]\d\d)(\d\d)$/, '$1:$2'))
   .pipe(
     z.iso.datetime({
       offset: true,

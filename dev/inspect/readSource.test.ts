@@ -28,14 +28,16 @@ it('reads the optional columns and ignores unknown ones', async () => {
   ]);
 });
 
-it.each(['2026-05-10T08:00:00Z', '2026-05-10 08:00:00', '2026-05-10T10:00:00+02:00'])(
-  'reads the time %s',
-  async time => {
-    expect(await readLines(HEADER, `${time},1,2`)).toMatchObject([
-      { takenAt: Date.UTC(2026, 4, 10, 8) },
-    ]);
-  },
-);
+it.each([
+  '2026-05-10T08:00:00Z',
+  '2026-05-10 08:00:00',
+  '2026-05-10T10:00:00+02:00',
+  '2026-05-10 10:00:00+0200',
+])('reads the time %s', async time => {
+  expect(await readLines(HEADER, `${time},1,2`)).toMatchObject([
+    { takenAt: Date.UTC(2026, 4, 10, 8) },
+  ]);
+});
 
 it('reads an empty coordinate as missing and not as 0', async () => {
   const [asset] = await readLines(HEADER, '2026-05-10T08:00:00Z,48.8,');

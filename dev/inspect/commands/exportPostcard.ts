@@ -1,7 +1,7 @@
 import { Command, Option } from 'commander';
 
 import { PHOTO_STYLES } from '../../../mobile/src/domain/photoStyles';
-import { resolvePath } from '../arguments';
+import { parseOutputPath, resolvePath } from '../arguments';
 import type { PostcardOptions } from '../print/writePostcard';
 
 const SIDES = ['front', 'back', 'both'];
@@ -9,7 +9,7 @@ const SIDES = ['front', 'back', 'both'];
 export const command = new Command('export-postcard')
   .description('write an A4 sheet with two A6 postcards of a photo')
   .argument('<photo>', 'a photo file', resolvePath)
-  .requiredOption('--output-path <path>', 'the PDF to write', resolvePath)
+  .requiredOption('--output-path <path>', 'the PDF to write', parseOutputPath)
   .addOption(new Option('--style <style>', 'photo style').choices(PHOTO_STYLES).default('normal'))
   .addOption(new Option('--side <side>', 'sides to print').choices(SIDES).default('front'))
   .option('--caption <text>', 'the text over the photo', '')
