@@ -1,18 +1,14 @@
 import { getBackendEnvironment } from './environment';
 import { runFlask } from './python';
 
-async function runCreateCodesCommand(databaseUrl: string, count: number): Promise<string> {
-  return runFlask(['pro', 'create-codes', '--count', String(count)], {
-    ...getBackendEnvironment(),
-    DATABASE_URL: databaseUrl,
-  });
-}
-
-/** Creates an unused Pro code with the operator's command. */
-export async function createProCode(databaseUrl: string): Promise<string> {
-  return runCreateCodesCommand(databaseUrl, 1);
-}
-
+/** Creates unused Pro codes with the operator's command. */
 export async function createProCodes(databaseUrl: string, count: number): Promise<string[]> {
-  return (await runCreateCodesCommand(databaseUrl, count)).split('\n');
+  const environment = { ...getBackendEnvironment(), DATABASE_URL: databaseUrl };
+  const output = await runFlask(['pro', 'create-codes', '--count', String(count)], environment);
+  return output.split('\n');
+}
+
+export async function createProCode(databaseUrl: string): Promise<string> {
+  const [code] = await createProCodes(databaseUrl, 1);
+  return code;
 }

@@ -38,7 +38,7 @@ export async function startTemporaryBackend(settings: Environment = {}): Promise
   const server = spawn(executablePath, { cwd: BACKEND_DIRECTORY, env, stdio: 'ignore' });
   const exit = once(server, 'exit');
 
-  async function close(): Promise<void> {
+  async function stopBackend(): Promise<void> {
     server.kill('SIGINT');
     await exit;
     await dropDatabase(databaseUrl);
@@ -48,8 +48,8 @@ export async function startTemporaryBackend(settings: Environment = {}): Promise
     await runFlask(['db', 'upgrade'], env);
     await retry(() => axios.get(`${url}/health`), STARTUP_RETRY_OPTIONS);
   } catch (error) {
-    await close();
+    await stopBackend();
     throw error;
   }
-  return { url, databaseUrl, close };
+  return { url, databaseUrl, close: stopBackend };
 }

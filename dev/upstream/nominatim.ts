@@ -1,9 +1,10 @@
 import { feature } from '@rapideditor/country-coder';
 import { Router } from 'express';
 
+import type { Coordinates } from '../../mobile/src/domain/geo/coordinates';
 import type { SamplePlace } from './places/samplePlace';
 import { getNumbers } from './queryParameters';
-import { findNearestPlace, getWikidataId, type Point } from './samplePlaces';
+import { findNearestPlace, getWikidataId } from './samplePlaces';
 
 const SAME_TOWN_DISTANCE_METERS = 15_000;
 const DEFAULT_ROADS = ['Market Street', 'Station Road', 'Park Avenue'];
@@ -16,7 +17,10 @@ const ROADS_BY_COUNTRY_CODE: Partial<Record<string, string[]>> = {
   pt: ['Rua Direita', 'Rua do Comércio', 'Avenida da República'],
 };
 
-function findCountry({ lat, lon }: Point): { country: string; country_code: string } | undefined {
+function findCountry({
+  lat,
+  lon,
+}: Coordinates): { country: string; country_code: string } | undefined {
   const country = feature([lon, lat])?.properties;
   return country && { country: country.nameEn, country_code: country.iso1A2?.toLowerCase() ?? '' };
 }
@@ -34,7 +38,7 @@ function buildSight(place: SamplePlace): object {
   };
 }
 
-function buildGenericAddress(point: Point): object {
+function buildGenericAddress(point: Coordinates): object {
   const country = findCountry(point);
   if (!country) {
     return { error: 'Unable to geocode' };

@@ -4,8 +4,8 @@ import { getDayOfYear, parseISO } from 'date-fns';
 import { round } from 'es-toolkit';
 import { Router } from 'express';
 
+import type { Coordinates } from '../../mobile/src/domain/geo/coordinates';
 import { getParameter } from './queryParameters';
-import type { Point } from './samplePlaces';
 
 const WARMEST_NORTHERN_DAY_OF_YEAR = 205;
 const WARM_WMO_CODES = [0, 0, 0, 1, 1, 2, 2, 3, 80, 61];
@@ -26,7 +26,7 @@ function selectWmoCodes(meanCelsius: number): number[] {
   return meanCelsius < 14 ? COOL_WMO_CODES : WARM_WMO_CODES;
 }
 
-function buildDailyValues({ lat, lon }: Point, date: string): object {
+function buildDailyValues({ lat, lon }: Coordinates, date: string): object {
   // Whole degrees give the stops of one town the same weather on one day.
   const randomBytes = createHash('sha256')
     .update(`${Math.round(lat)},${Math.round(lon)},${date}`)

@@ -1,5 +1,6 @@
 import { minBy } from 'es-toolkit';
-import { distance } from 'geokdbush';
+import type { Coordinates } from '../../mobile/src/domain/geo/coordinates';
+import { getDistanceMeters } from '../../mobile/src/domain/geo/distance';
 
 import { AMERICAN_WEST_PLACES } from './places/americanWest';
 import { IBERIA_PLACES } from './places/iberia';
@@ -19,17 +20,12 @@ export const SAMPLE_PLACES = [
   ...AMERICAN_WEST_PLACES,
 ];
 
-export interface Point {
-  lat: number;
-  lon: number;
-}
-
-function measureEdgeDistanceMeters(place: SamplePlace, point: Point): number {
-  return distance(place.lon, place.lat, point.lon, point.lat) * 1000 - (place.radiusMeters ?? 0);
+function measureEdgeDistanceMeters(place: SamplePlace, point: Coordinates): number {
+  return getDistanceMeters(place, point) - (place.radiusMeters ?? 0);
 }
 
 export function findNearestPlace(
-  point: Point,
+  point: Coordinates,
   maxDistanceMeters = MATCH_DISTANCE_METERS,
 ): SamplePlace | undefined {
   const nearbyPlaces = SAMPLE_PLACES.filter(
