@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { appendFile, mkdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { appendFile, mkdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve, sep } from 'node:path';
+import { buffer } from 'node:stream/consumers';
 
 import type { FileSystem } from '../../mobile/src/platform/fileSystem';
 
@@ -37,7 +39,10 @@ export function createNodeFileSystem(
     appendBytes: async (path, bytes) => appendFile(await resolvePath(path), bytes),
     writeText: async (path, text) => writeFile(await resolvePath(path), text),
     appendText: async (path, text) => appendFile(await resolvePath(path), text),
-    readText: async path => readFile(await resolvePath(path), 'utf8'),
+    readBytes: async (path, { position, length }) =>
+      buffer(
+        createReadStream(await resolvePath(path), { start: position, end: position + length - 1 }),
+      ),
     getSizeBytes: async path => (await stat(await resolvePath(path))).size,
     moveFile: async (sourcePath, destinationPath) =>
       rename(await resolvePath(sourcePath), await resolvePath(destinationPath)),

@@ -11,7 +11,8 @@ export async function createBrowserFileSystem(): Promise<FileSystem> {
     appendBytes: appendFile,
     writeText: writeFile,
     appendText: appendFile,
-    readText: async path => (await readFile(path)).text(),
+    readBytes: (path, { position, length }) =>
+      fetchBytes('/file/range', { path, position: String(position), length: String(length) }),
     getSizeBytes: path => fetchJson('GET', '/file/size', { path }),
     async moveFile(path, destinationPath) {
       await requestDevice('PUT', '/file/move', { path, destinationPath });

@@ -49,6 +49,14 @@ export function createFileRouter(fileSystem: NodeFileSystem): Router {
       response.end();
     });
 
+  router.get('/file/range', async (request, response) => {
+    const bytes = await fileSystem.readBytes(getPath(request), {
+      position: Number(getQueryValue(request, 'position')),
+      length: Number(getQueryValue(request, 'length')),
+    });
+    response.set('Cache-Control', 'no-store').type('bin').end(bytes);
+  });
+
   router.get('/file/size', async (request, response) => {
     response.json(await fileSystem.getSizeBytes(getPath(request)));
   });

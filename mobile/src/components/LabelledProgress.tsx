@@ -11,15 +11,19 @@ interface LabelledProgressProps {
   completedCount: number;
   /** Without it, and until the first step completes, a spinner replaces the bar. */
   totalCount?: number;
+  /** For counts that mean nothing to the traveller, such as bytes. */
+  showsPercentage?: boolean;
 }
 
 export function LabelledProgress({
   label,
   completedCount,
   totalCount = 0,
+  showsPercentage = false,
 }: LabelledProgressProps): ReactElement {
   const { colors } = useTheme();
   const hasBar = totalCount > 0 && completedCount > 0;
+  const countText = `${formatNumber(completedCount)} ${hasBar ? `of ${formatNumber(totalCount)}` : 'so far'}`;
   return (
     <View style={styles.container}>
       <View style={styles.labels}>
@@ -29,7 +33,7 @@ export function LabelledProgress({
         </AppText>
         {completedCount > 0 && (
           <AppText variant="mono" color="textMuted">
-            {formatNumber(completedCount)} {hasBar ? `of ${formatNumber(totalCount)}` : 'so far'}
+            {showsPercentage ? `${Math.floor((100 * completedCount) / totalCount)}%` : countText}
           </AppText>
         )}
       </View>

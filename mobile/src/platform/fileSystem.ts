@@ -10,7 +10,8 @@ export interface FileSystem {
   writeText(path: string, text: string): Promise<void>;
   /** Creates the file when it does not exist. */
   appendText(path: string, text: string): Promise<void>;
-  readText(path: string): Promise<string>;
+  /** `range` must lie within the file and must not be empty. */
+  readBytes(path: string, range: { position: number; length: number }): Promise<Uint8Array>;
   getSizeBytes(path: string): Promise<number>;
   /** Replaces an existing file at `destinationPath`. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;

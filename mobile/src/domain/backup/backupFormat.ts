@@ -6,6 +6,7 @@ import {
   MAX_PIN_NAME_LENGTH,
   MAX_PIN_NOTE_LENGTH,
   MAX_STOP_NAME_LENGTH,
+  MAX_TRIP_TITLE_LENGTH,
 } from '../records';
 import type { RecordVersion } from '../sync/recordVersion';
 import { tripDatesSchema, tripTitleSchema } from '../trips/tripForm';
@@ -16,18 +17,27 @@ export const MAX_BACKUP_MEGABYTES = 200;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 
 const MAX_UTC_OFFSET_MINUTES = 18 * 60;
+const MAX_ASSET_ID_LENGTH = 255;
+const MAX_CITY_LENGTH = 200;
+const MAX_PLACE_ID_LENGTH = 300;
 
 function createRangeSchema(limit: number): z.ZodMiniType<number> {
   return z.number().check(z.gte(-limit), z.lte(limit));
 }
 
+/** The bounds of texts and integers are the server's, which would reject the record on every sync. */
+function createTextSchema(minLength: number, maxLength: number): z.ZodMiniString<string> {
+  return z.string().check(z.minLength(minLength), z.maxLength(maxLength), z.regex(/^[^\0]*$/));
+}
+
 const id = z.guid();
 const instant = z.iso.datetime({ offset: true });
-const caption = z.string().check(z.maxLength(MAX_CAPTION_LENGTH));
+const caption = createTextSchema(0, MAX_CAPTION_LENGTH);
+const pixelCount = z.int32().check(z.gte(0));
 const coordinates = { lat: createRangeSchema(90), lon: createRangeSchema(180) };
 
 const tripData = z.safeExtend(tripDatesSchema, {
-  title: tripTitleSchema,
+  title: z.pipe(tripTitleSchema, createTextSchema(1, MAX_TRIP_TITLE_LENGTH)),
   coverPhotoId: z.nullable(id),
   createdAt: instant,
 });
@@ -37,23 +47,23 @@ const stopData = z.object({
   tripId: id,
   arrivedAt: instant,
   leftAt: instant,
-  placeId: z.nullable(z.string()),
-  name: z.string().check(z.minLength(1), z.maxLength(MAX_STOP_NAME_LENGTH)),
+  placeId: z.nullable(createTextSchema(0, MAX_PLACE_ID_LENGTH)),
+  name: createTextSchema(1, MAX_STOP_NAME_LENGTH),
   isNameCustom: z.boolean(),
-  city: z.nullable(z.string()),
+  city: z.nullable(createTextSchema(0, MAX_CITY_LENGTH)),
   isInCity: z.boolean(),
   countryCode: z.nullable(z.string().check(z.regex(/^[A-Z]{2}$/))),
-  utcOffsetMinutes: createRangeSchema(MAX_UTC_OFFSET_MINUTES),
+  utcOffsetMinutes: z.int().check(z.gte(-MAX_UTC_OFFSET_MINUTES), z.lte(MAX_UTC_OFFSET_MINUTES)),
   inTransit: z.boolean(),
 });
 
 const tripPhotoData = z.object({
   ...coordinates,
   tripId: id,
-  assetId: z.string(),
+  assetId: createTextSchema(0, MAX_ASSET_ID_LENGTH),
   takenAt: instant,
-  width: z.number(),
-  height: z.number(),
+  width: pixelCount,
+  height: pixelCount,
   isVideo: z.boolean(),
   hidden: z.boolean(),
   caption,
@@ -61,8 +71,8 @@ const tripPhotoData = z.object({
 
 const pinData = z.object({
   ...coordinates,
-  name: z.string().check(z.minLength(1), z.maxLength(MAX_PIN_NAME_LENGTH)),
-  note: z.string().check(z.maxLength(MAX_PIN_NOTE_LENGTH)),
+  name: createTextSchema(1, MAX_PIN_NAME_LENGTH),
+  note: createTextSchema(0, MAX_PIN_NOTE_LENGTH),
 });
 
 const bookPage = z.object({

@@ -4,14 +4,14 @@ import {
   exists,
   mkdir,
   moveFile,
+  read,
   stat,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
-import { fromByteArray } from 'react-native-quick-base64';
+import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 
 import type { FileSystem } from '../fileSystem';
-import { toFileUrl } from './fileUrl';
 
 async function removePath(path: string): Promise<void> {
   if (await exists(path)) {
@@ -31,8 +31,8 @@ export const nativeFileSystem: FileSystem = {
   appendBytes: (path, bytes) => appendFile(path, fromByteArray(bytes), 'base64'),
   writeText: (path, text) => writeFile(path, encodeText(text), 'base64'),
   appendText: (path, text) => appendFile(path, encodeText(text), 'base64'),
-  // React Native decodes the file in native code, which a 40 MB backup needs.
-  readText: async path => (await fetch(toFileUrl(path))).text(),
+  readBytes: async (path, { position, length }) =>
+    toByteArray(await read(path, length, position, 'base64')),
   getSizeBytes: async path => (await stat(path)).size,
   async moveFile(sourcePath, destinationPath) {
     // iOS refuses to move onto an existing file.

@@ -202,6 +202,9 @@ it.each([
   ['an empty file', () => '', 'isn’t a Wayprint backup'],
   ['another app’s JSON', () => '{"version":1,"records":[]}', 'isn’t a Wayprint backup'],
   ['a truncated file', () => backup.slice(0, -40), 'cut short'],
+  ['text after the end', () => `${backup}x`, 'garbled'],
+  ['a fractional width', () => backup.replace(/"width":\d+/, '"width":1.5'), 'no valid “width”'],
+  ['a NUL character', () => backup.replace('Été', '\\u0000'), 'no valid “title”'],
   ['a newer version', () => backup.replace('"version":1', '"version":2'), 'newer version'],
   [
     'an invalid value',

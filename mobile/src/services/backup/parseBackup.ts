@@ -1,9 +1,6 @@
-import { attempt } from 'es-toolkit';
-
 import { decodeRecord } from '../../api/recordCodec';
 import { splitIntoBatches } from '../../database/batches';
 import {
-  BACKUP_FORMAT,
   BACKUP_VERSION,
   backupHeaderSchema,
   backupRecordSchema,
@@ -14,20 +11,12 @@ import type { CountProgress } from '../../domain/progress';
 import type { RecordVersion } from '../../domain/sync/recordVersion';
 import { UserError } from '../errors';
 import { createCheckpoint, type TaskOptions } from '../scheduling';
+import { createDamageError, createForeignFileError } from './backupErrors';
 
-function createDamageError(cause: string): UserError {
-  return new UserError('backup_damaged', `This backup is damaged: ${cause}.`);
-}
-
-function parseRawRecords(text: string): unknown[] {
-  // Trimming also removes the byte order mark that some editors add.
-  const [syntaxError, document] = attempt((): unknown => JSON.parse(text.trimStart()));
-  if (syntaxError && text.includes(`"${BACKUP_FORMAT}"`)) {
-    throw createDamageError('the file is cut short or garbled');
-  }
+function getRawRecords(document: unknown): unknown[] {
   const header = backupHeaderSchema.safeParse(document).data;
   if (!header) {
-    throw new UserError('backup_foreign', 'This file isn’t a Wayprint backup.');
+    throw createForeignFileError();
   }
   if (Number(header.version) > BACKUP_VERSION) {
     throw new UserError(
@@ -42,13 +31,13 @@ function parseRawRecords(text: string): unknown[] {
   return backup.records;
 }
 
-/** Throws a `UserError` that names the cause unless every record in `text` is valid. */
+/** Throws a `UserError` that names the cause unless every record in `document` is valid. */
 export async function parseBackup(
-  text: string,
+  document: unknown,
   { signal, onProgress }: TaskOptions<CountProgress>,
 ): Promise<RecordVersion[]> {
   const checkpoint = createCheckpoint(signal);
-  const rawRecords = parseRawRecords(text);
+  const rawRecords = getRawRecords(document);
   const records: RecordVersion[] = [];
   for (const batch of splitIntoBatches(rawRecords)) {
     onProgress?.({ completedCount: records.length, totalCount: rawRecords.length });

@@ -1,11 +1,13 @@
-import { memoize, partition } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 
-import { splitIntoBatches } from '../../database/batches';
 import { getDeletedTripIds } from '../../database/importTargets';
 import type { Database } from '../../database/schema';
 import { createIdReassigner, createRecoveredTripId } from '../../domain/backup/reassignTripIds';
+import { mapInBatches } from '../../domain/mapInBatches';
 import { findTripId, type RecordVersion } from '../../domain/sync/recordVersion';
 import { createCheckpoint } from '../scheduling';
+
+const RECORD_BATCH_SIZE = 10;
 
 /** The deletion of a trip id is final, so the records of a deleted trip get new ids. */
 export async function recoverDeletedTrips(
@@ -20,15 +22,25 @@ export async function recoverDeletedTrips(
   }
 
   const getReassigner = memoize((tripId: string) => createIdReassigner(findUsableTripId(tripId)));
-  const [photoLinks, otherRecords] = partition(records, record => record.kind === 'tripPhoto');
   const checkpoint = createCheckpoint(signal);
-  const usableRecords: RecordVersion[] = [];
-  for (const batch of splitIntoBatches([...photoLinks, ...otherRecords])) {
-    for (const record of batch) {
-      const tripId = findTripId(record) ?? '';
-      usableRecords.push(deletedTripIds.has(tripId) ? getReassigner(tripId)(record) : record);
-    }
-    await checkpoint();
+
+  function reassignIds(
+    versions: RecordVersion[],
+    isSelected: (record: RecordVersion) => boolean,
+  ): Promise<RecordVersion[]> {
+    return mapInBatches(
+      versions,
+      record => {
+        const tripId = findTripId(record) ?? '';
+        return deletedTripIds.has(tripId) && isSelected(record)
+          ? getReassigner(tripId)(record)
+          : record;
+      },
+      { batchSize: RECORD_BATCH_SIZE, checkpoint },
+    );
   }
-  return usableRecords;
+
+  // The photo links come first, because a trip's cover and its book refer to them.
+  const recordsWithNewLinks = await reassignIds(records, ({ kind }) => kind === 'tripPhoto');
+  return reassignIds(recordsWithNewLinks, ({ kind }) => kind !== 'tripPhoto');
 }

@@ -1,35 +1,16 @@
-import { MAX_BACKUP_BYTES, MAX_BACKUP_MEGABYTES } from '../../domain/backup/backupFormat';
 import type { ImportSummary } from '../../domain/backup/importSummary';
 import type { CountProgress } from '../../domain/progress';
-import type { FileSystem } from '../../platform/fileSystem';
 import { completeOwnerSwitch } from '../account/completeOwnerSwitch';
 import type { ServiceContext } from '../context';
-import { UserError } from '../errors';
 import type { TaskOptions } from '../scheduling';
 import { refreshQueuedTrips } from '../sync/tripJobs';
 import { importRecords } from './importRecords';
 import { parseBackup } from './parseBackup';
+import { readBackupFile } from './readBackupFile';
 import { recoverDeletedTrips } from './recoverDeletedTrips';
 
 export interface RestoreProgress extends CountProgress {
-  step: 'check' | 'merge' | 'refresh';
-}
-
-async function readPickedFile(fileSystem: FileSystem, path: string): Promise<string> {
-  try {
-    if ((await fileSystem.getSizeBytes(path)) > MAX_BACKUP_BYTES) {
-      throw new UserError(
-        'backup_too_large',
-        `This file is too large. A backup can be up to ${MAX_BACKUP_MEGABYTES} MB.`,
-      );
-    }
-    // A phone refuses to read a file that is not UTF-8, such as a photo.
-    return await fileSystem.readText(path).catch(() => {
-      throw new UserError('backup_foreign', 'This file can’t be read as a Wayprint backup.');
-    });
-  } finally {
-    await fileSystem.removePath(path);
-  }
+  step: 'read' | 'check' | 'merge' | 'refresh';
 }
 
 /**
@@ -48,8 +29,11 @@ export async function restoreBackup(
   if (path === null) {
     return null;
   }
-  onProgress?.({ step: 'check', completedCount: 0, totalCount: 0 });
-  const records = await parseBackup(await readPickedFile(device.fileSystem, path), {
+  const document = await readBackupFile(device.fileSystem, path, {
+    signal,
+    onProgress: createReporter('read'),
+  }).finally(() => device.fileSystem.removePath(path));
+  const records = await parseBackup(document, {
     signal,
     onProgress: createReporter('check'),
   });

@@ -13,6 +13,7 @@ import type { RestoreProgress } from '../../../services/backup/restoreBackup';
 import { useRestoreBackupTask } from '../../../store/backupTasks';
 
 const STEP_LABELS: Record<RestoreProgress['step'], string> = {
+  read: 'Reading the file',
   check: 'Checking the file',
   merge: 'Restoring',
   refresh: 'Preparing your trips',
@@ -51,7 +52,11 @@ export function RestoreCard(): ReactElement {
       )}
       {progress ? (
         <>
-          <LabelledProgress label={STEP_LABELS[progress.step]} {...progress} />
+          <LabelledProgress
+            label={STEP_LABELS[progress.step]}
+            showsPercentage={progress.step === 'read'}
+            {...progress}
+          />
           <Button
             label="Cancel"
             variant="secondary"
