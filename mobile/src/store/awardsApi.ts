@@ -6,6 +6,7 @@ export const awardsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getMedals: build.query<MedalSummary[], void>({
       query: () => context => getMedals(context.database),
+      structuralSharing: false,
       providesTags: ['Trips'],
       // The tab unsubscribes when it loses focus. Coming back without an edit should cost nothing.
       keepUnusedDataFor: Infinity,

@@ -1,18 +1,28 @@
-import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
+import { type BaseQueryApi, type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 
 import type { ServiceContext } from '../services/context';
 import { type ServiceError, toServiceError } from './serviceError';
 
 /** What an endpoint's `query` returns: the service call to run. */
-type ServiceCall = (context: ServiceContext, signal: AbortSignal) => Promise<unknown>;
+type ServiceCall = (
+  context: ServiceContext,
+  signal: AbortSignal,
+  cachedResult: unknown,
+) => Promise<unknown>;
+
+function getCachedResult({ getState, queryCacheKey = '' }: BaseQueryApi): unknown {
+  const { api } = getState() as { api: { queries: Partial<Record<string, { data?: unknown }>> } };
+  return api.queries[queryCacheKey]?.data;
+}
 
 const runServiceCall: BaseQueryFn<ServiceCall, unknown, ServiceError> = async (
   serviceCall,
-  { extra, signal },
+  api,
 ) => {
   try {
-    // RTK Query takes undefined for a missing result.
-    return { data: (await serviceCall(extra as ServiceContext, signal)) ?? null };
+    const result = await serviceCall(api.extra as ServiceContext, api.signal, getCachedResult(api));
+    // RTK Query takes undefined for a missing result, and Immer would walk all of an unfrozen one.
+    return { data: Object.freeze(result ?? null) };
   } catch (error) {
     return { error: toServiceError(error) };
   }

@@ -29,6 +29,7 @@ export const editApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getEditableStops: build.query<EditableStop[], string>({
       query: tripId => context => getEditableStops(context.database, tripId),
+      structuralSharing: false,
       providesTags: ['Trips'],
     }),
     getStopWithPhotos: build.query<StopWithPhotos, string>({

@@ -1,5 +1,3 @@
-import { freeze } from '@reduxjs/toolkit';
-
 import { findBookPages } from '../database/books';
 import type { BookDraft } from '../domain/book/bookDraft';
 import type { Postcard } from '../domain/postcard/postcard';
@@ -44,14 +42,12 @@ export const {
     getPrintSource: build.query<PrintSource, string>({
       query: tripId => (context, signal) =>
         getPrintSource(context.database, tripId, createCheckpoint(signal)),
-      transformResponse: (source: PrintSource) => freeze(source),
       structuralSharing: false,
       providesTags: [CAPTIONS_TAG],
     }),
     getBookDraft: build.query<BookDraft, string>({
       query: tripId => (context, signal) =>
         getBookDraft(context.database, tripId, createCheckpoint(signal)),
-      transformResponse: (draft: BookDraft) => freeze(draft),
       structuralSharing: false,
       providesTags: [CAPTIONS_TAG],
     }),

@@ -28,7 +28,8 @@ const API_ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   code_not_found: 'Code not found',
   code_already_used: 'Already used',
   rate_limited: 'Too many tries. Wait a little and try again.',
-  record_limit_exceeded: 'Your account is full, so new photos and trips stay on this phone.',
+  record_limit_exceeded:
+    'An account holds up to 1,000,000 photos, stops and other items. New ones stay on this phone.',
 };
 
 function describeApiError(error: ApiError): ServiceError {

@@ -1,5 +1,3 @@
-import { freeze } from '@reduxjs/toolkit';
-
 import { getVisiblePhotos } from '../database/photos';
 import { getTripSummaries } from '../database/trips';
 import type { DateRange } from '../domain/time';
@@ -15,6 +13,7 @@ import { suggestTripDates } from '../services/trips/suggestTripDates';
 import { baseApi } from './baseApi';
 import { createTaskHook } from './createTaskHook';
 import { CAPTIONS_TAG } from './photosApi';
+import { reuseCachedTrip } from './reuseCachedTrip';
 
 export const tripsApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -23,14 +22,17 @@ export const tripsApi = baseApi.injectEndpoints({
       providesTags: ['Trips'],
     }),
     getTrip: build.query<TripDetail, string>({
-      query: tripId => context => getTripDetail(context.database, tripId),
+      query: tripId => async (context, _signal, cachedDetail) => {
+        const detail = await getTripDetail(context.database, tripId);
+        return cachedDetail ? reuseCachedTrip(cachedDetail as TripDetail, detail) : detail;
+      },
+      structuralSharing: false,
       providesTags: ['Trips'],
     }),
     getTripPhotos: build.query<Photo[], string>({
       query: tripId => (context, signal) =>
         getVisiblePhotos(context.database, tripId, createCheckpoint(signal)),
-      // Immer would freeze each photo of an unfrozen array, and RTK Query would compare each one.
-      transformResponse: (photos: Photo[]) => freeze(photos),
+      // Comparing thousands of items with the cached ones would block the UI.
       structuralSharing: false,
       providesTags: [CAPTIONS_TAG],
     }),
