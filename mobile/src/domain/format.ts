@@ -1,15 +1,19 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { once } from 'es-toolkit';
 
 import type { DistanceUnit } from './settings';
 import type { CalendarDate, DateRange, Timestamp } from './time';
 
 const METERS_PER_UNIT: Record<DistanceUnit, number> = { km: 1000, mi: 1609.344 };
 
+// On Hermes, `toLocaleString` creates a platform formatter on every call.
+const getNumberFormat = once(() => new Intl.NumberFormat('en-US'));
+
 /** "2,410" */
 export function formatNumber(value: number): string {
-  return value.toLocaleString('en-US');
+  return getNumberFormat().format(value);
 }
 
 export function pluralize(count: number, singular: string, plural = `${singular}s`): string {
