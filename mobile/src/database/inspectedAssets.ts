@@ -1,11 +1,23 @@
+import { sql } from 'kysely';
+
 import { splitIntoBatches } from './batches';
 import type { Database, InspectedAssetRow } from './schema';
 
+export interface AssetSelection {
+  tripId: string;
+  assetIds: string[];
+}
+
 export function getInspectedAssets(
   database: Database,
-  tripId: string,
+  { tripId, assetIds }: AssetSelection,
 ): Promise<InspectedAssetRow[]> {
-  return database.selectFrom('inspectedAssets').selectAll().where('tripId', '=', tripId).execute();
+  return database
+    .selectFrom('inspectedAssets')
+    .selectAll()
+    .where('tripId', '=', tripId)
+    .where('assetId', 'in', sql<string>`(select value from json_each(${assetIds}))`)
+    .execute();
 }
 
 export async function saveInspectedAssets(
@@ -15,11 +27,6 @@ export async function saveInspectedAssets(
   for (const batch of splitIntoBatches(rows)) {
     await database.replaceInto('inspectedAssets').values(batch).execute();
   }
-}
-
-export interface AssetSelection {
-  tripId: string;
-  assetIds: string[];
 }
 
 export async function dismissAssets(

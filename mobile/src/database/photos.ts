@@ -1,11 +1,12 @@
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 
 import type { StoredLink } from '../domain/library/matchAssets';
 import type { Checkpoint } from '../domain/mapInBatches';
-import type { TimeRange, Timestamp } from '../domain/time';
+import type { TimeRange } from '../domain/time';
 import type { PhotoLink } from '../domain/trips/photoLinks';
 import type { Photo } from '../domain/trips/tripSummary';
 import { splitIntoBatches } from './batches';
+import { readInPages } from './readInPages';
 import { saveScannedRecords } from './records';
 import type { Database, LocalAssetRow } from './schema';
 
@@ -14,43 +15,14 @@ export const ALL_TIME: TimeRange = {
   endTime: Number.MAX_SAFE_INTEGER,
 };
 
-const PHOTOS_PER_PAGE = 500;
-
-type PageKey = Pick<Photo, 'takenAt' | 'id'>;
-
-/**
- * Reads the rows of `query` from `startTime` on, in time order. Converting the rows of a long trip
- * at once would block the UI, so it awaits `checkpoint` between pages.
- */
-async function readInPages<Tables, Table extends keyof Tables, Row extends PageKey>(
-  query: SelectQueryBuilder<Tables, Table, Row>,
-  startTime: Timestamp,
-  checkpoint?: Checkpoint,
-): Promise<Row[]> {
-  const rows: Row[] = [];
-  let page: Row[];
-  do {
-    await checkpoint?.();
-    const { takenAt, id } = rows.at(-1) ?? { takenAt: startTime, id: '' };
-    page = await query
-      .where(sql<boolean>`(takenAt, id) > (${takenAt}, ${id})`)
-      .orderBy(sql`takenAt, id`)
-      .limit(PHOTOS_PER_PAGE)
-      .execute();
-    rows.push(...page);
-  } while (page.length === PHOTOS_PER_PAGE);
-  return rows;
-}
-
 /** In time order, with hidden and missing photos. */
 export function getPhotosInDates(
   database: Database,
   tripId: string,
   { startTime, endTime }: TimeRange = ALL_TIME,
-  checkpoint?: Checkpoint,
 ): Promise<Photo[]> {
   const photos = database.selectFrom('photosInDates').selectAll().where('tripId', '=', tripId);
-  return readInPages(photos.where('takenAt', '<=', endTime), startTime, checkpoint);
+  return readInPages(photos.where('takenAt', '<=', endTime), { timeColumn: 'takenAt', startTime });
 }
 
 /** In time order: the photos of the blog, the book, the TV show and shares. */
@@ -60,7 +32,7 @@ export function getVisiblePhotos(
   checkpoint?: Checkpoint,
 ): Promise<Photo[]> {
   const photos = database.selectFrom('visiblePhotos').selectAll().where('tripId', '=', tripId);
-  return readInPages(photos, ALL_TIME.startTime, checkpoint);
+  return readInPages(photos, { timeColumn: 'takenAt', checkpoint });
 }
 
 /** The visible photos that have no asset on this phone. */
@@ -100,7 +72,7 @@ export function getStoredLinks(
     .select('localAssets.assetId as localAssetId')
     .where('tripId', '=', tripId)
     .$narrowType<{ isMissing: boolean }>();
-  return readInPages(links, ALL_TIME.startTime, checkpoint);
+  return readInPages(links, { timeColumn: 'takenAt', checkpoint });
 }
 
 export async function saveLocalAssets(

@@ -1,9 +1,8 @@
+import { METERS_PER_LATITUDE_DEGREE } from '../domain/geo/distance';
 import { SAME_PLACE_RADIUS_METERS } from '../domain/placeCard/visitedPlace';
 import type { Stop } from '../domain/records';
 import type { StopTotals } from '../domain/trips/tripSummary';
 import type { Database } from './schema';
-
-const MIN_METERS_PER_LATITUDE_DEGREE = 110_000;
 
 export type CandidateStop = Stop &
   Pick<StopTotals, 'number' | 'photoCount'> & { tripTitle: string };
@@ -19,7 +18,7 @@ export function findVisibleStop(database: Database, stopId: string): Promise<Sto
 
 /** The stops of all trips that share the `placeId` or the latitude of `stop`, oldest first. */
 export function getCandidateStops(database: Database, stop: Stop): Promise<CandidateStop[]> {
-  const margin = SAME_PLACE_RADIUS_METERS / MIN_METERS_PER_LATITUDE_DEGREE;
+  const margin = SAME_PLACE_RADIUS_METERS / METERS_PER_LATITUDE_DEGREE;
   return database
     .selectFrom('stops')
     .innerJoin('stopTotals', 'stopTotals.stopId', 'stops.id')

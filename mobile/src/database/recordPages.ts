@@ -6,8 +6,8 @@ import type { RecordVersion } from '../domain/sync/recordVersion';
 import { SYNCED_TABLES, type SyncedTable, TABLE_BY_KIND } from './recordTables';
 import type { Database, SyncColumns } from './schema';
 
-/** The most that the server takes in one request. */
-export const PAGE_SIZE = 1000;
+/** Converting this many records leaves the UI responsive. */
+export const PAGE_SIZE = 250;
 
 const KIND_BY_TABLE = invert(TABLE_BY_KIND);
 
@@ -31,20 +31,21 @@ function toStoredRecord(table: SyncedTable, row: Row): StoredRecord {
  */
 export function createPageReader(
   filter: RecordFilter,
+  pageSize = PAGE_SIZE,
 ): (database: Database) => Promise<StoredRecord[]> {
   let tableIndex = 0;
   let lastRowNumber = 0;
 
   return async database => {
     const records: StoredRecord[] = [];
-    while (records.length < PAGE_SIZE && tableIndex < SYNCED_TABLES.length) {
+    while (records.length < pageSize && tableIndex < SYNCED_TABLES.length) {
       const table = SYNCED_TABLES[tableIndex];
       const { rows } = await sql<Row>`
         select rowid as rowNumber, * from ${sql.table(table)}
         where (${filter}) and rowid > ${lastRowNumber}
-        order by rowid limit ${PAGE_SIZE - records.length}`.execute(database);
+        order by rowid limit ${pageSize - records.length}`.execute(database);
       records.push(...rows.map(row => toStoredRecord(table, row)));
-      if (records.length < PAGE_SIZE) {
+      if (records.length < pageSize) {
         tableIndex += 1;
         lastRowNumber = 0;
       } else {

@@ -1,27 +1,24 @@
 import { groupBy } from 'es-toolkit';
 
 import type { EditableStop } from '../domain/edit/editableStop';
-import type { Checkpoint } from '../domain/mapInBatches';
 import type { Stop } from '../domain/records';
-import type { TimeRange } from '../domain/time';
+import type { TimeRange, Timestamp } from '../domain/time';
 import type { RouteStop, StopWithPhotos } from '../domain/trips/tripSummary';
 import { ALL_TIME, getPhotosInDates } from './photos';
+import { readInPages } from './readInPages';
 import type { Database } from './schema';
 
 /** Every stop of the trip in time order, also those that are hidden or outside its dates. */
 export function getStops(
   database: Database,
   tripId: string,
-  arrivalRange: TimeRange = ALL_TIME,
+  { startTime, endTime }: TimeRange = ALL_TIME,
 ): Promise<Stop[]> {
-  return database
-    .selectFrom('stops')
-    .selectAll()
-    .where('tripId', '=', tripId)
-    .where('arrivedAt', '>=', arrivalRange.startTime)
-    .where('arrivedAt', '<=', arrivalRange.endTime)
-    .orderBy('arrivedAt')
-    .execute();
+  const stops = database.selectFrom('stops').selectAll().where('tripId', '=', tripId);
+  return readInPages(stops.where('arrivedAt', '<=', endTime), {
+    timeColumn: 'arrivedAt',
+    startTime,
+  });
 }
 
 export function findStop(database: Database, stopId: string): Promise<Stop | undefined> {
@@ -58,24 +55,38 @@ export async function getStopsWithPhotos(
   database: Database,
   tripId: string,
   range: TimeRange,
-  checkpoint?: Checkpoint,
 ): Promise<StopWithPhotos[]> {
   const stopsRange = await widenToStops(database, tripId, range);
-  const photos = await getPhotosInDates(database, tripId, stopsRange, checkpoint);
+  const photos = await getPhotosInDates(database, tripId, stopsRange);
   const photosByStopId = groupBy(photos, photo => photo.stopId);
   const stops = await getStops(database, tripId, stopsRange);
   return stops.map(stop => ({ ...stop, photos: photosByStopId[stop.id] ?? [] }));
 }
 
+export async function getArrivalTimes(
+  database: Database,
+  tripId: string,
+  { startTime, endTime }: TimeRange,
+): Promise<Timestamp[]> {
+  const stops = await database
+    .selectFrom('stops')
+    .select('arrivedAt')
+    .distinct()
+    .where('tripId', '=', tripId)
+    .where(builder => builder.between('arrivedAt', startTime, endTime))
+    .orderBy('arrivedAt')
+    .execute();
+  return stops.map(stop => stop.arrivedAt);
+}
+
 export function getRouteStops(database: Database, tripId: string): Promise<RouteStop[]> {
-  return database
-    .selectFrom('stopTotals')
-    .innerJoin('stops', 'stops.id', 'stopTotals.stopId')
+  const stops = database
+    .selectFrom('stops')
+    .innerJoin('stopTotals', 'stopTotals.stopId', 'stops.id')
     .selectAll('stops')
     .select(['number', 'photoCount', 'previewPhotos'])
-    .where('stopTotals.tripId', '=', tripId)
-    .orderBy('number')
-    .execute();
+    .where('stops.tripId', '=', tripId);
+  return readInPages(stops, { timeColumn: 'arrivedAt' });
 }
 
 /** The stops on the route and the hidden ones, in time order. */

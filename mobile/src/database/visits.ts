@@ -1,16 +1,14 @@
-import { uniqBy } from 'es-toolkit';
 import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Coordinates } from '../domain/geo/coordinates';
 import type { AwardKind } from '../domain/records';
-import { getAwardId } from '../domain/trips/recordIds';
 import { splitIntoBatches } from './batches';
 import type { Database, Schema, VisitRow } from './schema';
 
 const RECENT_TRIP_COUNT = 20;
 const MAX_RECENT_AREA_COUNT = 60;
 
-function selectVisibleVisits(
+export function selectVisibleVisits(
   database: Database,
 ): SelectQueryBuilder<Schema, 'visits' | 'visibleTrips', object> {
   return database
@@ -69,14 +67,24 @@ export function getRecentAreas(database: Database): Promise<Coordinates[]> {
  * The earliest visit to each country, city and landmark across the visible trips. When two trips
  * share that visit, it is credited to the trip that was created first.
  */
-export async function getFirstVisits(database: Database): Promise<VisitRow[]> {
-  const visits = await selectVisibleVisits(database)
-    .selectAll('visits')
+export function selectFirstVisits(
+  database: Database,
+): SelectQueryBuilder<
+  Schema & { firstVisits: VisitRow & { rank: number } },
+  'firstVisits',
+  object
+> {
+  const rank = sql<number>`row_number() over (partition by kind, key order by visitedAt, createdAt, tripId)`;
+  const rankedVisits = selectVisibleVisits(database).selectAll('visits').select(rank.as('rank'));
+  return database.selectFrom(rankedVisits.as('firstVisits')).where('rank', '=', 1);
+}
+
+/** In time order. */
+export function getFirstVisits(database: Database): Promise<VisitRow[]> {
+  return selectFirstVisits(database)
+    .select(['tripId', 'kind', 'key', 'visitedAt', 'utcOffsetMinutes'])
     .orderBy('visitedAt')
-    .orderBy('createdAt')
-    .orderBy('tripId')
     .execute();
-  return uniqBy(visits, getAwardId);
 }
 
 export async function replaceVisits(

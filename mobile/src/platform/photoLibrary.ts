@@ -10,8 +10,12 @@ export interface PhotoPermission {
   canReadLocation: boolean;
 }
 
-export function isScanBlocked({ access, canReadLocation }: PhotoPermission): boolean {
-  return access === 'undetermined' || access === 'denied' || !canReadLocation;
+export function canListPhotos({ access }: PhotoPermission): boolean {
+  return access === 'full' || access === 'limited';
+}
+
+export function isScanBlocked(permission: PhotoPermission): boolean {
+  return !canListPhotos(permission) || !permission.canReadLocation;
 }
 
 export interface PhotoLibrary {

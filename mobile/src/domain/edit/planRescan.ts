@@ -1,5 +1,12 @@
 import type { Coordinates } from '../geo/coordinates';
 import { getDistanceMeters } from '../geo/distance';
+import {
+  type BatchOptions,
+  type Checkpoint,
+  filterInBatches,
+  forEachInBatches,
+  mapInBatches,
+} from '../mapInBatches';
 import type { PlaceData } from '../places/placeData';
 import type { Stop, Trip } from '../records';
 import type { Timestamp } from '../time';
@@ -31,15 +38,33 @@ export interface RescanPlan {
   newStops: Stop[];
 }
 
-function correctOutliers(newPhotos: PhotoDraft[], links: TimedPoint[]): void {
-  const linkPoints = links.map(({ lat, lon, takenAt }) => ({ lat, lon, takenAt }));
+const PHOTO_BATCH_SIZE = 250;
+
+async function correctOutliers(
+  newPhotos: PhotoDraft[],
+  links: TimedPoint[],
+  batching: BatchOptions,
+): Promise<void> {
+  const linkPoints = await mapInBatches(
+    links,
+    ({ lat, lon, takenAt }) => ({ lat, lon, takenAt }),
+    batching,
+  );
   const points = [...linkPoints, ...newPhotos].sort((a, b) => a.takenAt - b.takenAt);
-  for (let index = 1; index < points.length; index++) {
-    for (const outlier of points.slice(index, index + countOutliersAt(points, index))) {
-      outlier.lat = points[index - 1].lat;
-      outlier.lon = points[index - 1].lon;
-    }
-  }
+  await forEachInBatches(
+    points.slice(0, -1),
+    (point, index) => {
+      const nextIndex = index + 1;
+      for (const outlier of points.slice(
+        nextIndex,
+        nextIndex + countOutliersAt(points, nextIndex),
+      )) {
+        outlier.lat = point.lat;
+        outlier.lon = point.lon;
+      }
+    },
+    batching,
+  );
 }
 
 /** Element 0 holds the points before the first stop, and element N those from stop N - 1 on. */
@@ -75,9 +100,18 @@ function dropCoveredPhotos(photos: PhotoDraft[], stop: Stop, lastLink?: TimedPoi
   return [];
 }
 
-function clusterPhotos(photos: PhotoDraft[]): Cluster[] {
+function findUncoveredRuns(photos: PhotoDraft[], { stops, links }: SavedRoute): PhotoDraft[][] {
+  const [leadingPhotos, ...photosByStop] = splitAtArrivals(photos, stops);
+  const [, ...linksByStop] = splitAtArrivals(links, stops);
+  const uncoveredRuns = stops.map((stop, index) =>
+    dropCoveredPhotos(photosByStop[index], stop, linksByStop[index].at(-1)),
+  );
+  return [leadingPhotos, ...uncoveredRuns].filter(run => run.length > 0);
+}
+
+async function clusterPhotos(photos: PhotoDraft[], batching: BatchOptions): Promise<Cluster[]> {
   const clusters: Cluster[] = [];
-  for (const photo of photos) {
+  function addPhoto(photo: PhotoDraft): void {
     const cluster = clusters.at(-1);
     // A photo finds its stop by time alone, so photos of one millisecond stay together.
     if (cluster && (photo.takenAt === cluster.leftAt || canJoinCluster(cluster, photo))) {
@@ -86,37 +120,40 @@ function clusterPhotos(photos: PhotoDraft[]): Cluster[] {
       clusters.push(createCluster(photo));
     }
   }
+  await forEachInBatches(photos, addPhoto, batching);
   return clusters;
 }
 
-function clusterUncoveredPhotos(photos: PhotoDraft[], { stops, links }: SavedRoute): Cluster[] {
-  const [leadingPhotos, ...photosByStop] = splitAtArrivals(photos, stops);
-  const [, ...linksByStop] = splitAtArrivals(links, stops);
-  const uncoveredRuns = stops.map((stop, index) =>
-    dropCoveredPhotos(photosByStop[index], stop, linksByStop[index].at(-1)),
-  );
-  return [leadingPhotos, ...uncoveredRuns].flatMap(clusterPhotos);
-}
-
 /** What adding `assets`, in time order, takes. No saved stop or link changes. */
-export function planRescan(
+export async function planRescan(
   route: SavedRoute,
   assets: TaggedAsset[],
   placeData: PlaceData,
-): RescanPlan {
+  checkpoint: Checkpoint,
+): Promise<RescanPlan> {
   const { trip, stops, links } = route;
-  const drafts = assets.map(toPhotoDraft);
-  correctOutliers(drafts, links);
-  const newPhotos = drafts.filter(createDateFilter(trip, placeData.geocoder));
+  const batching = { batchSize: PHOTO_BATCH_SIZE, checkpoint };
+  const drafts = await mapInBatches(assets, toPhotoDraft, batching);
+  await correctOutliers(drafts, links, batching);
+  const newPhotos = await filterInBatches(
+    drafts,
+    createDateFilter(trip, placeData.geocoder),
+    batching,
+  );
 
-  const clusters = clusterUncoveredPhotos(newPhotos, route);
+  const clusters: Cluster[] = [];
+  for (const run of findUncoveredRuns(newPhotos, route)) {
+    clusters.push(...(await clusterPhotos(run, batching)));
+  }
   const allStops = [...stops, ...clusters].sort((a, b) => a.arrivedAt - b.arrivedAt);
   const overflownStops = new Set(findOverflownStops(allStops));
-  const newStops = clusters.map((cluster): Stop => {
+  function toStop(cluster: Cluster): Stop {
     const inTransit = overflownStops.has(cluster) || hasAirbornePhotos(cluster);
     const stop = { ...cluster, inTransit, isNameCustom: false };
     const id = createStopId(trip.id, stop.arrivedAt);
     return { ...stop, ...describeStop(stop, placeData), id, tripId: trip.id };
-  });
+  }
+  // Naming one stop can parse the towns of a new region.
+  const newStops = await mapInBatches(clusters, toStop, { batchSize: 1, checkpoint });
   return { newPhotos, newStops };
 }

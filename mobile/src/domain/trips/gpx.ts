@@ -1,6 +1,9 @@
 import { XMLBuilder } from 'fast-xml-parser';
 
+import { type Checkpoint, mapInBatches } from '../mapInBatches';
 import type { Stop } from '../records';
+
+const STOP_BATCH_SIZE = 100;
 
 type Waypoint = Pick<Stop, 'lat' | 'lon' | 'arrivedAt' | 'name'>;
 
@@ -20,18 +23,26 @@ function toPointElement({ lat, lon, arrivedAt, name }: Waypoint): Record<string,
 }
 
 /** A GPX 1.1 document with a waypoint per stop, and a track through them in order. */
-export function buildGpx(title: string, stops: Waypoint[]): string {
-  const name = toXmlText(title);
-  const points = stops.map(toPointElement);
-  return new XMLBuilder({ ignoreAttributes: false, format: true }).build({
-    '?xml': { '@_version': '1.0', '@_encoding': 'UTF-8' },
-    gpx: {
-      '@_version': '1.1',
-      '@_creator': 'Wayprint',
-      '@_xmlns': 'http://www.topografix.com/GPX/1/1',
-      metadata: { name },
-      wpt: points,
-      trk: { name, trkseg: { trkpt: points } },
-    },
-  });
+export async function buildGpx(
+  title: string,
+  stops: Waypoint[],
+  checkpoint: Checkpoint,
+): Promise<string> {
+  const builder = new XMLBuilder({ ignoreAttributes: false });
+  const buildPoints = (tagName: string): Promise<string[]> =>
+    mapInBatches(stops, stop => builder.build({ [tagName]: toPointElement(stop) }), {
+      batchSize: STOP_BATCH_SIZE,
+      checkpoint,
+    });
+  const name = builder.build({ name: toXmlText(title) });
+  return [
+    '<?xml version="1.0" encoding="UTF-8"?>',
+    '<gpx version="1.1" creator="Wayprint" xmlns="http://www.topografix.com/GPX/1/1">',
+    `<metadata>${name}</metadata>`,
+    ...(await buildPoints('wpt')),
+    `<trk>${name}<trkseg>`,
+    ...(await buildPoints('trkpt')),
+    '</trkseg></trk>',
+    '</gpx>\n',
+  ].join('\n');
 }

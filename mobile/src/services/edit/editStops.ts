@@ -16,6 +16,7 @@ import { type DateRange, toLocalDate } from '../../domain/time';
 import type { Photo, StopWithPhotos } from '../../domain/trips/tripSummary';
 import { UserError } from '../errors';
 import { parseInput } from '../parseInput';
+import { createCheckpoint } from '../scheduling';
 import { refreshTripAndAwards } from '../trips/refreshTrip';
 import { requireStop, requireStopWithPhotos, requireTrip } from '../trips/requireRecords';
 
@@ -99,7 +100,7 @@ export function mergeStops(database: Database, merge: StopMerge): Promise<StopEd
 }
 
 export async function splitStop(database: Database, split: StopSplit): Promise<StopEdit> {
-  const placeData = await loadPlaceData();
+  const placeData = await loadPlaceData(createCheckpoint());
   return database.transaction().execute(async transaction => {
     const stop = await requireStopWithPhotos(transaction, split.stopId);
     const photo = stop.photos.find(({ id }) => id === split.photoId);
@@ -115,7 +116,7 @@ async function updateStop(
   stopId: string,
   changes: Partial<Stop>,
 ): Promise<StopEdit> {
-  const placeData = await loadPlaceData();
+  const placeData = await loadPlaceData(createCheckpoint());
   return database.transaction().execute(async transaction => {
     const oldStop = await requireStopWithPhotos(transaction, stopId);
     const { photos, ...stop } = { ...oldStop, ...changes };

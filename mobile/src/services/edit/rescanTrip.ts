@@ -10,6 +10,7 @@ import type { AssetReference } from '../../domain/assets';
 import { getChangedRange } from '../../domain/edit/getChangedRange';
 import { planRescan } from '../../domain/edit/planRescan';
 import { matchByFingerprint, matchById } from '../../domain/library/matchAssets';
+import { flatMapSegments, type Segment } from '../../domain/library/segments';
 import { loadPlaceData } from '../../domain/places/placeData';
 import type { CountProgress } from '../../domain/progress';
 import type { DateRange } from '../../domain/time';
@@ -39,10 +40,10 @@ export interface RescanResult {
 interface LibraryScan {
   listing: AssetReference[];
   /** The assets with a location that no link named by id when the scan began. */
-  assets: TaggedAsset[];
+  assetsById: ReadonlyMap<string, TaggedAsset>;
 }
 
-const EMPTY_SCAN: LibraryScan = { listing: [], assets: [] };
+const EMPTY_SCAN: LibraryScan = { listing: [], assetsById: new Map() };
 
 async function scanUnlinkedAssets(
   { database, device: { photoLibrary } }: LibraryContext,
@@ -54,11 +55,23 @@ async function scanUnlinkedAssets(
     return EMPTY_SCAN;
   }
   const listing = await photoLibrary.listAssets(getScanRange(dates));
-  const links = await getStoredLinks(database, tripId, createCheckpoint(options.signal));
-  const { unmatchedAssets } = matchById(links, listing);
-  const selection = unmatchedAssets.filter(isSelected);
+  const checkpoint = createCheckpoint(options.signal);
+  const links = await getStoredLinks(database, tripId, checkpoint);
+  const selection = await flatMapSegments({ links, listing }, checkpoint, segment =>
+    matchById(segment.links, segment.listing).unmatchedAssets.filter(isSelected),
+  );
   const assets = await readSelectedAssets(photoLibrary, { listing, selection }, options);
-  return { listing, assets: assets.filter(isTagged) };
+  return { listing, assetsById: new Map(assets.filter(isTagged).map(asset => [asset.id, asset])) };
+}
+
+function selectNewAssets(
+  tripId: string,
+  { links, listing }: Segment,
+  scan: LibraryScan,
+): TaggedAsset[] {
+  const { unmatchedLinks, unmatchedAssets } = matchById(links, listing);
+  const candidates = unmatchedAssets.flatMap(asset => scan.assetsById.get(asset.id) ?? []);
+  return matchByFingerprint(tripId, unmatchedLinks, candidates).newAssets;
 }
 
 /** Resolves with the photos that it added, in time order. */
@@ -68,20 +81,24 @@ async function saveNewAssets(
   scan: LibraryScan,
   signal?: AbortSignal,
 ): Promise<PhotoDraft[]> {
-  if (scan.assets.length === 0) {
+  if (scan.assetsById.size === 0) {
     return [];
   }
   const checkpoint = createCheckpoint(signal);
   // The links are matched again, because a pull can add some while the library is read.
   const links = await getStoredLinks(transaction, tripId, checkpoint);
-  const { unmatchedLinks, unmatchedAssets } = matchById(links, scan.listing);
-  const unmatchedIds = new Set(unmatchedAssets.map(asset => asset.id));
-  const candidates = scan.assets.filter(asset => unmatchedIds.has(asset.id));
-  const { newAssets } = matchByFingerprint(tripId, unmatchedLinks, candidates);
+  const newAssets = await flatMapSegments({ links, listing: scan.listing }, checkpoint, segment =>
+    selectNewAssets(tripId, segment, scan),
+  );
 
   const trip = await requireTrip(transaction, tripId);
   const route = { trip, stops: await getStops(transaction, tripId), links };
-  const { newPhotos, newStops } = planRescan(route, newAssets, await loadPlaceData());
+  const { newPhotos, newStops } = await planRescan(
+    route,
+    newAssets,
+    await loadPlaceData(checkpoint),
+    checkpoint,
+  );
   const linkPhoto = createPhotoLinker(tripId, new Set(links.map(link => link.id)));
   await saveScannedRecords(transaction, 'stop', newStops);
   for (const photos of splitIntoBatches(newPhotos)) {
@@ -152,7 +169,7 @@ export async function addNewPhotos(
     offeredIds.has(asset.id),
   );
   return context.database.transaction().execute(async transaction => {
-    await dismissAssets(transaction, { tripId, assetIds: scan.assets.map(asset => asset.id) });
+    await dismissAssets(transaction, { tripId, assetIds: [...scan.assetsById.keys()] });
     return saveRescan(transaction, { tripId }, scan, options.signal);
   });
 }

@@ -5,9 +5,10 @@ import { loadGeocoder } from '../../domain/places/geocoder';
 import type { Trip } from '../../domain/records';
 import { createDateFilter } from '../../domain/trips/tripDates';
 import type { PhotoPermission } from '../../platform/photoLibrary';
+import { createCheckpoint } from '../scheduling';
 import { requireTrip } from '../trips/requireRecords';
 import { type LibraryContext, locateAssets } from './locateAssets';
-import { type Resolution, resolveLinks } from './resolveTripPhotos';
+import { type ResolvedSegment, resolveLinks } from './resolveTripPhotos';
 
 export interface LibraryCheck {
   tripId: string;
@@ -26,9 +27,9 @@ export interface LibraryStatus {
 async function findNewAssets(
   context: LibraryContext,
   trip: Trip,
-  { permission, listing, unmatchedLinks, unmatchedAssets }: Resolution,
+  { listing, unmatchedLinks, unmatchedAssets }: ResolvedSegment,
 ): Promise<AssetReference[]> {
-  if (!permission.canReadLocation || unmatchedAssets.length === 0) {
+  if (unmatchedAssets.length === 0) {
     return [];
   }
   const assets = await locateAssets(context, trip.id, { listing, selection: unmatchedAssets });
@@ -37,7 +38,7 @@ async function findNewAssets(
   if (candidates.length === 0) {
     return [];
   }
-  const isInDates = createDateFilter(trip, await loadGeocoder());
+  const isInDates = createDateFilter(trip, await loadGeocoder(createCheckpoint()));
   return candidates.filter(({ location, takenAt }) => isInDates({ ...location, takenAt }));
 }
 
@@ -47,14 +48,20 @@ export async function checkTripLibrary(
   { tripId, onPhotosChanged }: LibraryCheck,
 ): Promise<LibraryStatus> {
   const trip = await requireTrip(context.database, tripId);
-  const resolution = await resolveLinks(context, trip);
-  if (resolution.hasChanged) {
+  const { hasChanged, permission, segments } = await resolveLinks(context, trip);
+  if (hasChanged) {
     onPhotosChanged?.();
   }
-  const isFullyResolved = resolution.unmatchedLinks.length === 0;
+  const checkpoint = createCheckpoint();
+  const newAssetsBySegment: AssetReference[][] = [];
+  for (const segment of permission.canReadLocation ? segments : []) {
+    await checkpoint();
+    newAssetsBySegment.push(await findNewAssets(context, trip, segment));
+  }
+  const isFullyResolved = segments.every(segment => segment.unmatchedLinks.length === 0);
   return {
-    permission: resolution.permission,
+    permission,
     placeholderCount: isFullyResolved ? 0 : await countPlaceholders(context.database, tripId),
-    newAssets: await findNewAssets(context, trip, resolution),
+    newAssets: newAssetsBySegment.flat(),
   };
 }

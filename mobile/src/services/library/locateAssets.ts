@@ -27,7 +27,8 @@ export async function locateAssets(
   tripId: string,
   { listing, selection }: { listing: AssetReference[]; selection: AssetReference[] },
 ): Promise<InspectedAsset[]> {
-  const savedRows = await getInspectedAssets(database, tripId);
+  const assetIds = selection.map(reference => reference.id);
+  const savedRows = await getInspectedAssets(database, { tripId, assetIds });
   const rowsByAssetId = new Map(savedRows.map(row => [row.assetId, row]));
   const assets = await readSelectedAssets(device.photoLibrary, {
     listing,

@@ -25,20 +25,23 @@ export async function readSelectedAssets(
   { listing, selection }: { listing: AssetReference[]; selection: AssetReference[] },
   { signal, onProgress }: TaskOptions<CountProgress> = {},
 ): Promise<LibraryAsset[]> {
-  const selectedIds = new Set(selection.map(reference => reference.id));
-  const scanWindows = findSelectedRuns(listing, selectedIds).flatMap(splitIntoWindows);
-  const totalCount = sumBy(scanWindows, scanWindow => scanWindow.assetCount);
   const checkpoint = createCheckpoint(signal);
-  // Two runs can share a timestamp, and then each reads the other's assets too.
-  const assetsById = new Map<string, LibraryAsset>();
+  const unreadIds = new Set(selection.map(reference => reference.id));
+  await checkpoint();
+  const scanWindows = findSelectedRuns(listing, unreadIds).flatMap(splitIntoWindows);
+  const totalCount = sumBy(scanWindows, scanWindow => scanWindow.assetCount);
+  const assets: LibraryAsset[] = [];
   let completedCount = 0;
   for (const { range, assetCount } of scanWindows) {
     for (const asset of await photoLibrary.readAssets(range)) {
-      assetsById.set(asset.id, asset);
+      // Two runs can share a timestamp, and then each reads the other's assets too.
+      if (unreadIds.delete(asset.id)) {
+        assets.push(asset);
+      }
     }
     completedCount += assetCount;
     onProgress?.({ completedCount, totalCount });
     await checkpoint();
   }
-  return [...assetsById.values()].filter(asset => selectedIds.has(asset.id));
+  return assets;
 }

@@ -9,27 +9,29 @@ import {
   matchById,
   type StoredLink,
 } from '../../domain/library/matchAssets';
+import { flatMapSegments, type Segment } from '../../domain/library/segments';
 import type { Trip } from '../../domain/records';
 import type { DateRange, TimeRange } from '../../domain/time';
 import { getCaptureSecond } from '../../domain/trips/recordIds';
 import { getScanRange } from '../../domain/trips/tripDates';
-import type { PhotoPermission } from '../../platform/photoLibrary';
+import { canListPhotos, type PhotoPermission } from '../../platform/photoLibrary';
 import { createCheckpoint } from '../scheduling';
 import { changePhotos } from '../trips/refreshTrip';
 import { type LibraryContext, locateAssets } from './locateAssets';
 
-export interface Resolution {
-  hasChanged: boolean;
-  permission: PhotoPermission;
-  /** Every asset that the library shows around the trip's dates and links. */
+export interface ResolvedSegment {
   listing: AssetReference[];
   /** What `matchById` left over. */
   unmatchedLinks: StoredLink[];
   unmatchedAssets: AssetReference[];
+  changedRows: LocalAssetRow[];
 }
 
-function canListPhotos({ access }: PhotoPermission): boolean {
-  return access === 'full' || access === 'limited';
+interface Resolution {
+  hasChanged: boolean;
+  permission: PhotoPermission;
+  /** Together they list every asset that the library shows around the trip's dates and links. */
+  segments: ResolvedSegment[];
 }
 
 /** Links outside the dates are included, because widening the dates shows them again. */
@@ -67,16 +69,12 @@ function getUnresolvedRows(
   });
 }
 
-/** Writes only rows that are local to this phone, and nothing at all if a library query rejects. */
-export async function resolveLinks(context: LibraryContext, trip: Trip): Promise<Resolution> {
-  const { database, device } = context;
-  const permission = await device.photoLibrary.getPermission();
-  const checkpoint = createCheckpoint();
-  const links = await getStoredLinks(database, trip.id, checkpoint);
-  const listing = canListPhotos(permission)
-    ? await device.photoLibrary.listAssets(getListingRange(trip, links))
-    : [];
-
+async function resolveSegment(
+  context: LibraryContext,
+  trip: Trip,
+  permission: PhotoPermission,
+  { links, listing }: Segment,
+): Promise<ResolvedSegment> {
   const { matches: idMatches, unmatchedLinks, unmatchedAssets } = matchById(links, listing);
   const unmatchedSeconds = new Set(unmatchedLinks.map(getCaptureSecond));
   const selection = unmatchedAssets.filter(asset => unmatchedSeconds.has(getCaptureSecond(asset)));
@@ -100,10 +98,28 @@ export async function resolveLinks(context: LibraryContext, trip: Trip): Promise
 
   const matchedLinks = new Set(matches.map(match => match.link));
   const unresolvedLinks = unmatchedLinks.filter(link => !matchedLinks.has(link));
-  const rows = [
+  const changedRows = [
     ...getResolvedRows([...idMatches, ...matches]),
     ...getUnresolvedRows(unresolvedLinks, isLinkMissing),
   ];
+  return { listing, unmatchedLinks, unmatchedAssets, changedRows };
+}
+
+/** Writes only rows that are local to this phone, and nothing at all if a library query rejects. */
+export async function resolveLinks(context: LibraryContext, trip: Trip): Promise<Resolution> {
+  const { database, device } = context;
+  const permission = await device.photoLibrary.getPermission();
+  const checkpoint = createCheckpoint();
+  const links = await getStoredLinks(database, trip.id, checkpoint);
+  const listing = canListPhotos(permission)
+    ? await device.photoLibrary.listAssets(getListingRange(trip, links))
+    : [];
+
+  const segments = await flatMapSegments({ links, listing }, checkpoint, async segment => [
+    await resolveSegment(context, trip, permission, segment),
+  ]);
+
+  const rows = segments.flatMap(segment => segment.changedRows);
   if (rows.length > 0) {
     const photoIds = rows.map(row => row.photoId);
     await changePhotos(database, { tripId: trip.id, photoIds }, async transaction => {
@@ -113,7 +129,7 @@ export async function resolveLinks(context: LibraryContext, trip: Trip): Promise
       }
     });
   }
-  return { hasChanged: rows.length > 0, permission, listing, unmatchedLinks, unmatchedAssets };
+  return { hasChanged: rows.length > 0, permission, segments };
 }
 
 /** Finds this phone's asset for each photo link. Resolves with whether anything changed. */

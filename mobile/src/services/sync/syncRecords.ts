@@ -15,6 +15,7 @@ import type { ServiceContext } from '../context';
 import { UserError } from '../errors';
 import { exchangePage } from './exchangePage';
 
+const MAX_REQUEST_RECORD_COUNT = 1000;
 /** A character takes at most 3 bytes, which keeps a request below the server's 5 MB. */
 const MAX_REQUEST_CHARACTER_COUNT = 1_500_000;
 
@@ -55,7 +56,7 @@ async function pushRecords(
 ): Promise<number> {
   const dirtyFilter = createDirtyFilter(userId);
   const totalCount = await countRecords(database, dirtyFilter);
-  const readPage = createPageReader(dirtyFilter);
+  const readPage = createPageReader(dirtyFilter, MAX_REQUEST_RECORD_COUNT);
   let completedCount = 0;
   let rejectedCount = 0;
 

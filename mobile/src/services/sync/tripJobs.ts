@@ -4,6 +4,7 @@ import { clearAwardMarks } from '../../database/dirtyMarks';
 import type { Database } from '../../database/schema';
 import { getTripJobs, removeTripJob } from '../../database/tripJobs';
 import type { CountProgress } from '../../domain/progress';
+import { canListPhotos } from '../../platform/photoLibrary';
 import { refreshAwards } from '../awards/refreshAwards';
 import type { ServiceContext } from '../context';
 import { resolveTripPhotos } from '../library/resolveTripPhotos';
@@ -52,8 +53,7 @@ export async function resolveQueuedPhotos(
     await getTripJobs(database, 'refresh'),
     job => job.tripId,
   ).filter(job => job.isTripVisible);
-  const { access } = await device.photoLibrary.getPermission();
-  if (access === 'undetermined' || access === 'denied') {
+  if (!canListPhotos(await device.photoLibrary.getPermission())) {
     return;
   }
   const checkpoint = createCheckpoint();

@@ -1,7 +1,9 @@
+import { chunk } from 'es-toolkit';
+
 import { findVisiblePhoto } from '../../database/photoRanges';
 import { ALL_TIME, findCaptureRange, getPhotosInDates } from '../../database/photos';
-import type { Database } from '../../database/schema';
-import { getStopsWithPhotos, widenToStops } from '../../database/stops';
+import type { Database, StopTotalsRow } from '../../database/schema';
+import { getArrivalTimes, getStopsWithPhotos, widenToStops } from '../../database/stops';
 import {
   findHighlightStop,
   getFirstStopVisits,
@@ -11,7 +13,6 @@ import {
 import { findTrip, replaceTripTotals } from '../../database/trips';
 import { replaceVisits } from '../../database/visits';
 import { findVisits } from '../../domain/awards/findVisits';
-import { mapInBatches } from '../../domain/mapInBatches';
 import { loadLandmarks } from '../../domain/places/landmarks';
 import type { Trip } from '../../domain/records';
 import type { TimeRange } from '../../domain/time';
@@ -26,26 +27,31 @@ import {
 import { refreshAwards } from '../awards/refreshAwards';
 import { createCheckpoint } from '../scheduling';
 
-const STOP_BATCH_SIZE = 50;
+const STOP_BATCH_SIZE = 200;
 
 async function refreshStops(database: Database, tripId: string, range: TimeRange): Promise<void> {
   const landmarks = await loadLandmarks();
   const checkpoint = createCheckpoint();
-  const stops = selectStopsOnRoute(await getStopsWithPhotos(database, tripId, range, checkpoint));
-  const visitsByStop = await mapInBatches(stops, stop => findVisits([stop], landmarks), {
-    batchSize: STOP_BATCH_SIZE,
-    checkpoint,
-  });
-  const rows = stops.map((stop, index) => ({
-    tripId,
-    stopId: stop.id,
-    lat: stop.lat,
-    lon: stop.lon,
-    ...getStopTotals(stop, index),
-    coverCandidateCount: countCoverCandidates(stop),
-    visitsJson: JSON.stringify(visitsByStop[index]),
-  }));
   const arrivalRange = await widenToStops(database, tripId, range);
+  const rows: StopTotalsRow[] = [];
+  for (const times of chunk(
+    await getArrivalTimes(database, tripId, arrivalRange),
+    STOP_BATCH_SIZE,
+  )) {
+    const batchRange = { startTime: times[0], endTime: times[times.length - 1] };
+    for (const stop of selectStopsOnRoute(await getStopsWithPhotos(database, tripId, batchRange))) {
+      await checkpoint();
+      rows.push({
+        tripId,
+        stopId: stop.id,
+        lat: stop.lat,
+        lon: stop.lon,
+        ...getStopTotals(stop, rows.length),
+        coverCandidateCount: countCoverCandidates(stop),
+        visitsJson: JSON.stringify(findVisits([stop], landmarks)),
+      });
+    }
+  }
   await replaceStopTotals(database, tripId, arrivalRange, rows, checkpoint);
   await checkpoint();
 }
