@@ -8,7 +8,7 @@ import {
 import { openProfileRow, openTab, unlockPro } from '../support/accounts';
 import { test } from '../support/fixtures';
 import { goBack, openApp, pickDates } from '../support/trips';
-import { printDuration, timeClick, waitForText } from './stopwatch';
+import { printDuration, measureClick, waitForText } from './stopwatch';
 
 /** The screens behind a button of Trip detail, each with a text that shows once it has its data. */
 const TRIP_SCREENS = [
@@ -28,17 +28,17 @@ function getButton(page: Page, name: string | RegExp): Locator {
 for (const tripCount of [20, 200]) {
   test(`${tripCount} trips of 500 photos`, async ({ page, phone }) => {
     await openApp(phone, { library: generateTripLibrary(tripCount), isDatabaseSaved: false });
-    await timeClick('Find my trips', getButton(page, 'Find my trips'), 'trips found');
+    await measureClick('Find my trips', getButton(page, 'Find my trips'), 'trips found');
     await goBack(phone);
-    await timeClick('Find my trips again', getButton(page, 'Find my trips'), 'trips found');
-    await timeClick('Add all', getButton(page, `Add all ${tripCount} trips`), 'trips added');
-    await timeClick('World', page.getByRole('tab', { name: 'World' }), 'countries');
-    await timeClick('Awards', page.getByRole('tab', { name: 'Awards' }), 'Earned');
+    await measureClick('Find my trips again', getButton(page, 'Find my trips'), 'trips found');
+    await measureClick('Add all', getButton(page, `Add all ${tripCount} trips`), 'trips added');
+    await measureClick('World', page.getByRole('tab', { name: 'World' }), 'countries');
+    await measureClick('Awards', page.getByRole('tab', { name: 'Awards' }), 'Earned');
     await openTab(phone, 'Trips');
-    await timeClick('Trip detail', getButton(page, /500 photos$/), 'day 1 · ');
+    await measureClick('Trip detail', getButton(page, /500 photos$/), 'day 1 · ');
     await goBack(phone);
     await openProfileRow(phone, 'Back up');
-    await timeClick('Backup', getButton(page, 'Create backup'), '.json');
+    await measureClick('Backup', getButton(page, 'Create backup'), '.json');
   });
 }
 
@@ -53,24 +53,24 @@ for (const photoCount of [2000, 20_000]) {
     await pickDates(phone, LONG_TRIP_DATES);
     const scanStartTime = await page.evaluate(() => performance.now());
     printDuration('Scan', (await waitForText(page, 'Your route is ready')) - scanStartTime);
-    await timeClick('Create trip', getButton(page, 'Create trip'), 'Show on TV');
+    await measureClick('Create trip', getButton(page, 'Create trip'), 'Show on TV');
     await goBack(phone);
-    await timeClick('Trip detail', getButton(page, /,000 photos$/), 'day 1 · ');
+    await measureClick('Trip detail', getButton(page, /,000 photos$/), 'day 1 · ');
 
     for (const { button, readyText } of TRIP_SCREENS) {
-      await timeClick(button, getButton(page, button), readyText);
+      await measureClick(button, getButton(page, button), readyText);
       await getButton(page, /^(Back|Close)$/).click();
     }
 
     await getButton(page, 'More actions').click();
-    await timeClick('Export route', getButton(page, /^Export route/), '.gpx');
+    await measureClick('Export route', getButton(page, /^Export route/), '.gpx');
     await phone.readShare();
     await getButton(page, 'More actions').click();
-    await timeClick('Edit trip', getButton(page, 'Edit trip'), 'Merge these stops');
-    await timeClick('Merge stops', getButton(page, /^Merge/), 'Stops merged');
+    await measureClick('Edit trip', getButton(page, 'Edit trip'), 'Merge these stops');
+    await measureClick('Merge stops', getButton(page, /^Merge/), 'Stops merged');
     await goBack(phone);
     await getButton(page, 'More actions').click();
     await getButton(page, 'Delete trip').click();
-    await timeClick('Delete trip', getButton(page, 'Delete'), 'Trip deleted');
+    await measureClick('Delete trip', getButton(page, 'Delete'), 'Trip deleted');
   });
 }

@@ -17,7 +17,11 @@ export function printDuration(label: string, durationMs: number): void {
 }
 
 /** Prints the time from a click on `target` until the page shows `readyText`, by the page's clock. */
-export async function timeClick(label: string, target: Locator, readyText: string): Promise<void> {
+export async function measureClick(
+  label: string,
+  target: Locator,
+  readyText: string,
+): Promise<void> {
   const page = target.page();
   const click = await page.evaluateHandle(() => {
     const record = { time: 0 };
