@@ -46,6 +46,36 @@ it('lists every trip that visited a place', async () => {
   expect(cluster.tripIds.sort()).toEqual(tripIds.sort());
 });
 
+describe('a photo taken in flight', () => {
+  const ABOVE_THE_ALPS = { lat: 47, lon: 10, altitudeMeters: 11_000, speedMetersPerSecond: 240 };
+
+  it.each([
+    ['outbound', '2026-05-10T08:00:00Z'],
+    ['return', '2026-05-14T08:00:00Z'],
+  ])('counts at the destination of the %s flight', async (_direction, takenAtIso) => {
+    const context = await createTestContext({
+      assets: [
+        createTestAsset(takenAtIso, ABOVE_THE_ALPS),
+        createTestAsset('2026-05-12T08:00:00Z', COLOSSEUM),
+      ],
+    });
+    await createTestTrip(context);
+
+    expect(await getClusters(context, 4)).toMatchObject([
+      { stop: { name: 'Colosseum' }, stopCount: 2, photoCount: 2 },
+    ]);
+  });
+
+  it('keeps its own marker in a trip without another stop', async () => {
+    const context = await createTestContext({
+      assets: [createTestAsset('2026-05-10T08:00:00Z', ABOVE_THE_ALPS)],
+    });
+    await createTestTrip(context);
+
+    expect(await getClusters(context, 4)).toMatchObject([{ stop: { name: 'On the way' } }]);
+  });
+});
+
 it('leaves out hidden photos', async () => {
   const context = await createTestContext();
   const tripId = await createTestTrip(context);
