@@ -40,15 +40,13 @@ function createMap(container: HTMLElement, { center, zoom }: MapCamera): MapLibr
   return map.addControl(new AttributionControl({ compact: true }), 'bottom-left');
 }
 
-function moveCamera(map: MapLibreMap, { center, zoom, durationMs, easing }: MapCamera): void {
+function moveCamera(map: MapLibreMap, { center, zoom, durationMs }: MapCamera): void {
   // The camera is computed for the container's current size, which the map may not have seen yet.
   if (map.getCanvas().clientHeight !== map.getContainer().clientHeight) {
     map.resize();
   }
   if (!durationMs) {
     map.jumpTo({ center, zoom });
-  } else if (easing === 'linear') {
-    map.easeTo({ center, zoom, duration: durationMs, easing: progress => progress });
   } else {
     map.flyTo({ center, zoom, duration: durationMs });
   }

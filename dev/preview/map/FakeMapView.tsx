@@ -6,7 +6,7 @@ import type { MapCamera, MapViewProps } from '../../../mobile/src/platform/mapVi
 /** A map for Jest: it renders the markers, and reaches each camera at once. */
 export function FakeMapView({ markers, camera, onRegionChange }: MapViewProps): ReactElement {
   const reportRegion = useEffectEvent(({ center, zoom }: MapCamera) =>
-    onRegionChange?.({ center, zoom, bounds: [-180, -85, 180, 85] }),
+    onRegionChange?.({ center, zoom }),
   );
   useEffect(() => reportRegion(camera), [camera]);
 

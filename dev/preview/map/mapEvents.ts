@@ -1,7 +1,8 @@
 import type { LngLat, Map as MapLibreMap, MapMouseEvent, MapTouchEvent } from 'maplibre-gl';
 
 import type { Coordinates } from '../../../mobile/src/domain/geo/coordinates';
-import type { MapRegion, MapViewProps } from '../../../mobile/src/platform/mapView';
+import type { Camera } from '../../../mobile/src/domain/map/camera';
+import type { MapViewProps } from '../../../mobile/src/platform/mapView';
 
 const LONG_PRESS_DELAY_MS = 500;
 
@@ -10,21 +11,16 @@ function toCoordinates(lngLat: LngLat): Coordinates {
   return { lat, lon: lng };
 }
 
-function getRegion(map: MapLibreMap): MapRegion {
-  const [[west, south], [east, north]] = map.getBounds().toArray();
-  const center = toCoordinates(map.getCenter());
-  return { center, zoom: map.getZoom(), bounds: [west, south, east, north] };
+function getRegion(map: MapLibreMap): Camera {
+  return { center: toCoordinates(map.getCenter()), zoom: map.getZoom() };
 }
 
 export function forwardMapEvents(map: MapLibreMap, getProps: () => MapViewProps): void {
   let longPressTimer: number | undefined;
-  let wasLongPress = false;
 
   function startPress(event: MapMouseEvent | MapTouchEvent): void {
     window.clearTimeout(longPressTimer);
-    wasLongPress = false;
     longPressTimer = window.setTimeout(() => {
-      wasLongPress = true;
       getProps().onLongPress?.(toCoordinates(event.lngLat));
     }, LONG_PRESS_DELAY_MS);
   }
@@ -34,11 +30,6 @@ export function forwardMapEvents(map: MapLibreMap, getProps: () => MapViewProps)
   for (const type of ['mouseup', 'touchend', 'touchcancel', 'movestart', 'remove'] as const) {
     map.on(type, () => window.clearTimeout(longPressTimer));
   }
-  map.on('click', event => {
-    if (!wasLongPress && event.originalEvent.target === map.getCanvas()) {
-      getProps().onPress?.(toCoordinates(event.lngLat));
-    }
-  });
   map.on('moveend', () => getProps().onRegionChange?.(getRegion(map)));
 }
 

@@ -42,12 +42,6 @@ export interface MapMarker {
 export interface MapCamera extends Camera {
   /** The length of the move to this camera. Defaults to 0. */
   durationMs?: number;
-  /** Defaults to `fly`, which zooms out on the way. `linear` suits following a moving point. */
-  easing?: 'fly' | 'linear';
-}
-
-export interface MapRegion extends Camera {
-  bounds?: [west: number, south: number, east: number, north: number];
 }
 
 /** A north-up Web Mercator map that fills its parent. */
@@ -63,8 +57,7 @@ export interface MapViewProps {
   /** The distance of the tile provider's credit from the bottom edge, in points. */
   attributionInset: number;
   /** Called when a gesture or a camera move has ended. */
-  onRegionChange?: (region: MapRegion) => void;
-  onPress?: (coordinates: Coordinates) => void;
+  onRegionChange?: (region: Camera) => void;
   onLongPress?: (coordinates: Coordinates) => void;
   /** Called when `mapStyle` cannot be loaded. */
   onLoadError?: () => void;

@@ -122,7 +122,7 @@ describe('RouteMap', () => {
     await renderRouteMap();
     const { camera, onRegionChange } = getMapProps();
 
-    act(() => onRegionChange?.({ center: VENICE, zoom: 8, bounds: [12, 45, 13, 46] }));
+    act(() => onRegionChange?.({ center: VENICE, zoom: 8 }));
 
     expect(getMapProps().camera).toBe(camera);
   });

@@ -13,20 +13,22 @@ import {
 } from '../../../../dev/testing/testMapPlaces';
 import type { Coordinates } from '../geo/coordinates';
 import { loadBaseMap } from './loadBaseMap';
-import { layOutSketch, type SketchLayout, type SketchOptions } from './sketchLayout';
+import { layOutSketchLand, type SketchLand } from './sketchLand';
+import { layOutSketchRoute, type SketchOptions, type SketchRoute } from './sketchLayout';
 import { projectToScreen } from './viewport';
 
 const SIZE = 300;
 const KYIV = { lat: 50.45, lon: 30.52 };
 const CRIMEA = { lat: 45.2, lon: 34.1 };
 
-async function createSketch(options: Partial<SketchOptions>) {
-  const defaults = { points: [COLOSSEUM, FLORENCE, VENICE], countryCodes: ['IT'] };
-  return layOutSketch(await loadBaseMap(), { ...defaults, width: SIZE, height: SIZE, ...options });
+async function createSketch({ countryCodes = ['IT'], ...options }: Partial<SketchOptions>) {
+  const points = [COLOSSEUM, FLORENCE, VENICE];
+  const route = layOutSketchRoute({ points, width: SIZE, height: SIZE, ...options });
+  return { ...route, ...layOutSketchLand(await loadBaseMap(), route.viewport, countryCodes) };
 }
 
 /** Rasterizes the sketch's fills, one color channel each, and reads the pixel at `coordinates`. */
-async function getSurface(sketch: SketchLayout, coordinates: Coordinates) {
+async function getSurface(sketch: SketchLand & SketchRoute, coordinates: Coordinates) {
   const { width, height } = sketch.viewport;
   const svg = `<svg width="${width}" height="${height}">
     <rect width="100%" height="100%" fill="#00f"/>
@@ -41,7 +43,7 @@ async function getSurface(sketch: SketchLayout, coordinates: Coordinates) {
   return ['land', 'visitedLand', 'water'][pixel.indexOf(255)];
 }
 
-describe('layOutSketch', () => {
+describe('a sketch', () => {
   it.each([
     ['Florence', 'visitedLand', FLORENCE],
     ['Corsica', 'land', { lat: 42.2, lon: 9.1 }],

@@ -1,12 +1,10 @@
 import type { Coordinates } from '../geo/coordinates';
-import type { BaseMapData } from './baseMapFormat';
 import { fitBounds, isSinglePlace } from './camera';
 import { type Label, layOutLabel } from './labelLayout';
 import { groupMarkers, type MarkerGroup } from './markerGroups';
 import { getZoom } from './mercator';
 import { expandRect, getCenteredRect, getFrame, type Point, type Size } from './plane';
 import { buildMarkerRouteLines, getRouteBounds, type RouteLine } from './routeLines';
-import { layOutSketchLand, type SketchLand } from './sketchLand';
 import { buildLinePath } from './svgPaths';
 import {
   createViewport,
@@ -39,8 +37,6 @@ export interface SketchRoute {
   dotRadius: number;
   labels: Label[];
 }
-
-export type SketchLayout = SketchLand & SketchRoute;
 
 /** In world coordinates, about 900 km. */
 const REGION_EXTENT = 0.022;
@@ -116,10 +112,4 @@ export function layOutSketchRoute(options: Omit<SketchOptions, 'countryCodes'>):
     dotRadius,
     labels: showLabels ? layOutLabels(groups, lines, viewport, dotRadius) : [],
   };
-}
-
-/** Everything that SVG, PDF or Skia needs to draw a route on its map. */
-export function layOutSketch(baseMap: BaseMapData, options: SketchOptions): SketchLayout {
-  const route = layOutSketchRoute(options);
-  return { ...layOutSketchLand(baseMap, route.viewport, options.countryCodes), ...route };
 }
