@@ -18,13 +18,15 @@
     background: var(--background);
   }
 
-  /* Blending keeps both legible on whatever the app draws behind them. */
   .status-bar,
   .home-indicator {
     position: absolute;
-    color: white;
-    mix-blend-mode: difference;
     pointer-events: none;
+  }
+
+  .contrasting-shape,
+  .home-indicator {
+    backdrop-filter: grayscale(1) brightness(0.8) invert(1) contrast(100);
   }
 
   .status-bar {
@@ -37,8 +39,8 @@
       16px BricolageGrotesque-SemiBold,
       sans-serif;
 
-    svg {
-      height: 0.85em;
+    .contrasting-shape {
+      height: 14px;
     }
   }
 
@@ -58,7 +60,6 @@
     width: 134px;
     height: 5px;
     border-radius: 3px;
-    background: currentColor;
     translate: -50%;
   }
 
@@ -66,8 +67,11 @@
     --screen-radius: 18px;
 
     .status-bar {
-      padding: 0 14px;
-      font-size: 12px;
+      padding: 0 4px 0 12px;
+    }
+
+    .contrasting-shape {
+      scale: 0.75;
     }
   }
 }
