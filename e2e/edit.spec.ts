@@ -6,14 +6,19 @@ test.beforeEach(async ({ page, phone }) => {
   await openEditor(page);
 });
 
-test('a new title is saved, and an empty one is refused', async ({ page }) => {
-  const titleField = page.getByRole('textbox', { name: 'Title' });
+test('an empty title is refused', async ({ page }) => {
   await pressButton(page, /^Rename trip/);
-  await titleField.clear();
-  await pressButton(page, 'Save');
-  await expect(page.getByText('Give your trip a title.')).toBeVisible();
 
-  await titleField.fill('Grand tour');
+  await page.getByRole('textbox', { name: 'Title' }).clear();
+  await pressButton(page, 'Save');
+
+  await expect(page.getByText('Give your trip a title.')).toBeVisible();
+});
+
+test('a new title is saved', async ({ page }) => {
+  await pressButton(page, /^Rename trip/);
+
+  await page.getByRole('textbox', { name: 'Title' }).fill('Grand tour');
   await pressButton(page, 'Save');
   await pressButton(page, 'Done');
 

@@ -95,6 +95,18 @@ test('selecting a stop moves the map to it', async ({ page, phone }) => {
   await expect(page.getByTestId('map')).toHaveAttribute('data-center', /^41\.\d+,12\.\d+$/);
 });
 
+test('showing the whole route scrolls the stop list back to the title', async ({ page, phone }) => {
+  await openApp(phone, { library: TWO_CITIES });
+  await createTrip(phone, { ...DATES, title: 'Two capitals' });
+  const title = page.getByRole('heading', { name: 'Two capitals' });
+  await page.getByRole('button', { name: /^2\. Colosseum/ }).click();
+  await expect(title).not.toBeInViewport();
+
+  await page.getByRole('button', { name: 'Show the whole route' }).click();
+
+  await expect(title).toBeInViewport();
+});
+
 test('a trip is still there after a restart', async ({ page, phone }) => {
   await openApp(phone);
   await createTrip(phone, SAMPLE_TRIPS.italy);

@@ -34,10 +34,17 @@ test('each trip shows its photo count', { tag: '@acceptance' }, async ({ page, p
   await expect(page.getByRole('button', { name: 'Summer, Jul 2026' })).toContainText('4 photos');
 });
 
-test('a cluster zooms in to its trips, and a trip opens', async ({ page, phone }) => {
+test('a cluster zooms in to its trips', async ({ page, phone }) => {
   await openWorldWithTwoTrips(phone, TREVI_FOUNTAIN);
 
   await getMarker(page, 'Rome, 14 photos').click();
+
+  await expect(getMarker(page, 'Summer, 4 photos')).toBeVisible();
+});
+
+test('the marker of a whole trip opens it', async ({ page, phone }) => {
+  await openWorldWithTwoTrips(phone, EIFFEL_TOWER);
+
   await getMarker(page, 'Summer, 4 photos').click();
 
   await expect(page.getByRole('heading', { name: 'Summer' })).toBeVisible();

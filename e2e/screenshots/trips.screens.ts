@@ -1,3 +1,4 @@
+import { pressButton } from '../support/editing';
 import { expect, test } from '../support/fixtures';
 import { createTrip, goBack, openApp, pickDates, SAMPLE_TRIPS } from '../support/trips';
 
@@ -31,6 +32,29 @@ test('new trip', async ({ page, phone, captureScreen }) => {
   await pickDates(phone, { startDate: '2020-01-02', endDate: '2020-01-03' });
   await expect(page.getByText('No photo here has a location')).toBeVisible();
   await captureScreen('new-trip-no-locations');
+});
+
+test('new trip before its route is ready', async ({ page, phone, captureScreen }) => {
+  await openApp(phone, { permission: 'undetermined', libraryFault: 'stalled' });
+  await pressButton(page, 'New trip');
+  await captureScreen('new-trip-no-access');
+  await pressButton(page, 'Allow photo access');
+  await captureScreen('new-trip-loading');
+  await phone.updateSettings({ libraryFault: 'none' });
+  await pickDates(phone, { startDate: '2020-01-02', endDate: '2020-01-03' });
+  await expect(page.getByText('No photos on these dates')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Title' }).fill(`${LONG_TITLE}!`);
+  await captureScreen('new-trip-invalid-title');
+  await phone.updateSettings({ libraryFault: 'stalled' });
+  await pickDates(phone, SAMPLE_TRIPS.italy);
+  await pressButton(page, 'Cancel');
+  await captureScreen('new-trip-cancelled');
+  await phone.updateSettings({ libraryFault: 'failing' });
+  await pressButton(page, 'Search again');
+  await expect(page.getByText('We couldn’t read your photos')).toBeVisible();
+  await captureScreen('new-trip-failed');
+  await pressButton(page, 'Close');
+  await captureScreen('new-trip-discard');
 });
 
 test('trips', async ({ page, phone, captureScreen }) => {

@@ -23,7 +23,7 @@ const MAX_SCREENSHOT_ATTEMPT_COUNT = 5;
 const getDevToolsSession = memoize((page: Page) => page.context().newCDPSession(page));
 
 /** Gives `page` the viewport and the safe-area insets of a phone. */
-export async function setScreenSize(page: Page, sizeName: ScreenSizeName): Promise<void> {
+async function setScreenSize(page: Page, sizeName: ScreenSizeName): Promise<void> {
   const { width, height, insets } = SCREEN_SIZES[sizeName];
   const session = await getDevToolsSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });

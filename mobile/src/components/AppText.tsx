@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
-import { type ColorName, MAX_FONT_SCALE, type TextVariant, textVariants, useTheme } from '../theme';
+import {
+  type ColorName,
+  MAX_FONT_SCALE,
+  MAX_HEADING_FONT_SCALES,
+  type TextVariant,
+  textVariants,
+  useTheme,
+} from '../theme';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -22,7 +29,7 @@ export function AppText({
   const { lineHeight, ...fontStyle } = textVariants[variant];
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_HEADING_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       // Unlike View, Text ignores aria-live.
       accessibilityLiveRegion={liveRegion}
       style={[

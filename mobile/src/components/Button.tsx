@@ -4,6 +4,8 @@ import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native'
 import {
   type ColorName,
   createThemedStyles,
+  MAX_COMPACT_FONT_SCALE,
+  MAX_FONT_SCALE,
   MIN_TOUCH_TARGET,
   radii,
   spacing,
@@ -20,6 +22,8 @@ const LABEL_COLORS = {
   text: 'accentText',
   danger: 'dangerText',
 } as const satisfies Record<string, ColorName>;
+
+const MAX_LABEL_FONT_SCALES = { regular: MAX_FONT_SCALE, compact: MAX_COMPACT_FONT_SCALE };
 
 interface ButtonProps {
   label: string;
@@ -57,7 +61,12 @@ export function Button({
       style={[styles.button, styles[size], styles[variant], isDisabled && styles.disabled, style]}>
       {isLoading && <ActivityIndicator aria-hidden size="small" color={colors[labelColor]} />}
       {icon && !isLoading && <Icon glyph={icon} size={18} color={labelColor} />}
-      <AppText variant="bodyStrong" color={labelColor} align="center" style={styles.label}>
+      <AppText
+        variant="bodyStrong"
+        color={labelColor}
+        align="center"
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALES[size]}
+        style={styles.label}>
         {label}
       </AppText>
     </Touchable>

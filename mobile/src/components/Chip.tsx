@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { radii, spacing, useTheme } from '../theme';
+import { MAX_COMPACT_FONT_SCALE, radii, spacing, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconGlyph } from './Icon';
 import { type Tone, TONE_COLORS } from './tones';
@@ -19,7 +19,11 @@ export function Chip({ label, icon, tone = 'accent', style }: ChipProps): ReactE
   return (
     <View style={[styles.chip, { backgroundColor: colors[background] }, style]}>
       {icon && <Icon glyph={icon} size={15} color={foreground} />}
-      <AppText variant="label" color={foreground} style={styles.label}>
+      <AppText
+        variant="label"
+        color={foreground}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.label}>
         {label}
       </AppText>
     </View>

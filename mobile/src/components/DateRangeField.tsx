@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { formatDate } from '../domain/format';
 import type { CalendarDate, DateRange } from '../domain/time';
 import { useIsCompactWidth } from '../hooks/useIsCompactWidth';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { usePlatform } from '../hooks/usePlatform';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
@@ -62,10 +63,11 @@ interface DateRangeFieldProps {
 }
 
 export function DateRangeField({ value, error, onChange }: DateRangeFieldProps): ReactElement {
+  const isStacked = useIsLargeText();
   const isInvalid = error !== undefined;
   return (
     <View style={styles.range}>
-      <View style={styles.row}>
+      <View style={[styles.fields, !isStacked && styles.inlineFields]}>
         <DateField
           label="From"
           pickerTitle="Start date"
@@ -91,8 +93,9 @@ export function DateRangeField({ value, error, onChange }: DateRangeFieldProps):
 
 const styles = StyleSheet.create({
   range: { gap: 6 },
-  row: { flexDirection: 'row', gap: spacing.md },
-  field: { flex: 1 },
+  fields: { gap: spacing.md },
+  inlineFields: { flexDirection: 'row' },
+  field: { flexGrow: 1, flexShrink: 1, minWidth: '47%' },
   frame: { paddingRight: 0 },
   date: { flexShrink: 1 },
 });

@@ -35,8 +35,8 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
+  container: { flexGrow: 1, justifyContent: 'center', gap: 20 },
   text: { gap: spacing.sm, paddingHorizontal: spacing.md },
   title: { fontSize: 22, lineHeight: 28 },
-  actions: { gap: 10, paddingHorizontal: spacing.xl },
+  actions: { gap: 10, paddingHorizontal: spacing.md },
 });

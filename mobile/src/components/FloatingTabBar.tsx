@@ -18,6 +18,7 @@ import { AppText } from './AppText';
 import { Icon, type IconGlyph } from './Icon';
 import { Touchable } from './Touchable';
 
+const BAR_HEIGHT = 56;
 const TAB_WIDTH = 52;
 const SELECTED_TAB_WIDTH = 108;
 
@@ -68,7 +69,7 @@ export function FloatingTabBar({
   return (
     <View
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
+      style={[styles.container, { height: BAR_HEIGHT + Math.max(insets.bottom, spacing.lg) }]}>
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => (
           <Tab
@@ -97,8 +98,10 @@ const useStyles = createThemedStyles(colors => ({
     pointerEvents: 'box-none',
   },
   bar: {
+    height: BAR_HEIGHT,
     flexDirection: 'row',
-    padding: 5,
+    alignItems: 'center',
+    paddingHorizontal: 5,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,28 +1,31 @@
 import Camera from 'lucide-react-native/icons/camera';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { useLayoutSize } from '../hooks/useLayoutSize';
 import { createThemedStyles, radii, shadows, useTheme } from '../theme';
 import { Icon, type IconGlyph } from './Icon';
 
 const CANVAS = { width: 300, height: 240 };
-const MAX_WINDOW_SHARE = 0.28;
+/** The height of the canvas without its empty margins. */
+const DRAWING_HEIGHT = 190;
 
-/** Three tiles along a dotted route, with `icon` on the middle one. */
+/** Three tiles along a dotted route, with `icon` on the middle one. It takes the spare height. */
 export function RouteIllustration({ icon }: { icon: IconGlyph }): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
-  const height = Math.min(CANVAS.height, useWindowDimensions().height * MAX_WINDOW_SHARE);
+  const { size, onLayout } = useLayoutSize();
+  const scale = Math.min(1, (size ?? CANVAS).height / DRAWING_HEIGHT);
   const tiles = [
     { glyph: Camera, left: 12, top: 136, rotate: '-8deg' },
     { glyph: icon, left: 120, top: 84, rotate: '5deg' },
     { glyph: MapPin, left: 226, top: 46, rotate: '-4deg' },
   ];
   return (
-    <View aria-hidden style={[styles.panel, { height }]}>
-      <View style={[CANVAS, { transform: [{ scale: height / CANVAS.height }] }]}>
+    <View aria-hidden onLayout={onLayout} style={styles.panel}>
+      <View style={[styles.canvas, { transform: [{ scale }] }]}>
         <Svg {...CANVAS}>
           <Path
             d="M44 166C72 72 112 44 152 116S232 170 258 78"
@@ -45,12 +48,16 @@ export function RouteIllustration({ icon }: { icon: IconGlyph }): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   panel: {
+    flexGrow: 1,
+    minHeight: 96,
+    maxHeight: CANVAS.height,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.sheet,
     backgroundColor: colors.accentSurface,
   },
+  canvas: { position: 'absolute', ...CANVAS },
   tile: {
     position: 'absolute',
     width: 62,

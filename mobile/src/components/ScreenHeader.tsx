@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Title } from './Title';
@@ -37,7 +37,11 @@ export function ScreenHeader({
           {title}
         </Title>
         {subtitle !== undefined && (
-          <AppText variant="mono" color="textMuted" numberOfLines={1}>
+          <AppText
+            variant="mono"
+            color="textMuted"
+            numberOfLines={variant === 'tab' ? 2 : 1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {subtitle}
           </AppText>
         )}

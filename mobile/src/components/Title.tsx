@@ -14,12 +14,7 @@ interface TitleProps extends Omit<AppTextProps, 'variant' | 'children'> {
 export function Title({ variant = 'title', children, ...textProps }: TitleProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <AppText
-      role="heading"
-      aria-label={children}
-      variant={variant}
-      maxFontSizeMultiplier={1.4}
-      {...textProps}>
+    <AppText role="heading" aria-label={children} variant={variant} {...textProps}>
       {children}
       <Text style={{ color: colors.accent }}>{getTitleSuffix(children)}</Text>
     </AppText>

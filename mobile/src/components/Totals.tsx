@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatNumber } from '../domain/format';
-import { createThemedStyles, spacing } from '../theme';
+import { createThemedStyles, MAX_COMPACT_FONT_SCALE, spacing } from '../theme';
 import { AppText } from './AppText';
 
 export interface Total {
@@ -17,10 +17,19 @@ export function Totals({ totals }: { totals: Total[] }): ReactElement {
     <View style={styles.row}>
       {totals.map(({ value, label }, index) => (
         <View key={label} accessible style={[styles.cell, index > 0 && styles.divided]}>
-          <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText
+            variant="figure"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            adjustsFontSizeToFit>
             {formatNumber(value)}
           </AppText>
-          <AppText variant="mono" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText
+            variant="mono"
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            adjustsFontSizeToFit>
             {label}
           </AppText>
         </View>

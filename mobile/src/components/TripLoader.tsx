@@ -14,17 +14,22 @@ interface TripLoaderProps {
   tripId: string;
   /** The screen's title until the trip is loaded. */
   title: string;
+  /** A whole screen that replaces the default skeleton. */
+  skeleton?: ReactElement;
   children: (detail: TripDetail) => ReactElement;
 }
 
 /** The loading, failed and deleted states that every screen about one trip shares. */
-export function TripLoader({ tripId, title, children }: TripLoaderProps): ReactElement {
+export function TripLoader({ tripId, title, skeleton, children }: TripLoaderProps): ReactElement {
   const navigation = useRootNavigation();
   const tripQuery = useGetTripQuery(tripId);
   const isDeleted = tripQuery.error?.code === 'trip_not_found';
 
   if (tripQuery.currentData && !isDeleted) {
     return children(tripQuery.currentData);
+  }
+  if (skeleton && !tripQuery.error) {
+    return skeleton;
   }
   return (
     <Screen header={<ScreenHeader title={title} />}>

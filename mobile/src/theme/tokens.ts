@@ -17,6 +17,8 @@ export const durationsMs = { press: 120, tabIndicator: 280 } as const;
 export const MIN_TOUCH_TARGET = 44;
 export const ICON_STROKE_WIDTH = 1.9;
 export const MAX_FONT_SCALE = 2;
+/** For text that shares a row with other content, or lies over a map or a photo. */
+export const MAX_COMPACT_FONT_SCALE = 1.4;
 
 export const textVariants = {
   largeTitle: { fontFamily: fonts.bold, fontSize: 30, lineHeight: 36, letterSpacing: -0.9 },
@@ -32,3 +34,11 @@ export const textVariants = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textVariants;
+
+/** Headings grow less than `MAX_FONT_SCALE`, so that their words still fit a line. */
+export const MAX_HEADING_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  largeTitle: 1.4,
+  title: 1.4,
+  figure: 1.55,
+  heading: 1.8,
+};

@@ -23,7 +23,7 @@ interface CarouselCardProps {
 export function CarouselCard({ trip, onLocate }: CarouselCardProps): ReactElement {
   const styles = useStyles();
   const navigation = useRootNavigation();
-  const separator = useIsCompactWidth() ? '\n' : ' · ';
+  const isCompactWidth = useIsCompactWidth();
   const facts = listTripFacts(trip);
   return (
     <View style={styles.card}>
@@ -33,15 +33,18 @@ export function CarouselCard({ trip, onLocate }: CarouselCardProps): ReactElemen
         style={styles.link}>
         <AssetImage uri={trip.coverUri} style={styles.cover} />
         <View style={styles.text}>
-          <AppText variant="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}>
+          <AppText
+            variant="heading"
+            numberOfLines={isCompactWidth ? 1 : 2}
+            maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}>
             {trip.title}
           </AppText>
           <AppText
             variant="mono"
             color="textMuted"
-            numberOfLines={2}
+            numberOfLines={isCompactWidth ? 2 : 1}
             maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}>
-            {facts.join(separator)}
+            {facts.join(isCompactWidth ? '\n' : ' · ')}
           </AppText>
         </View>
       </Touchable>

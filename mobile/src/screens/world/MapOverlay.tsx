@@ -17,7 +17,7 @@ interface MapOverlayProps {
   header: ReactNode;
   /** Round buttons in the corners above the footer. */
   leadingButton?: ReactNode;
-  trailingButton: ReactNode;
+  trailingButton?: ReactNode;
   footer: ReactNode;
 }
 

@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Title } from '../../components/Title';
 import { useRootNavigation } from '../../navigation/routes';
-import { spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
 import { FloatingCard } from './FloatingCard';
 
 export function NoTripsCard(): ReactElement {
@@ -14,7 +14,7 @@ export function NoTripsCard(): ReactElement {
   return (
     <FloatingCard style={styles.card}>
       <Title>Your world awaits</Title>
-      <AppText color="textSecondary">
+      <AppText color="textSecondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         Each trip puts its photos on this map and turns its countries green.
       </AppText>
       <Button

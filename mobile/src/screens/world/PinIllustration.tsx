@@ -12,7 +12,7 @@ const STREET_PATH = 'M0 60 270 8M0 128 270 96M0 176 270 214M46 0l52 270M136 0l46
 const RIVER_PATH = 'M-10 96C60 90 80 170 140 160s70 70 150 84';
 const PINS = [
   { name: 'Best gelato', left: 22, top: 22 },
-  { name: 'Sunset spot', left: 150, top: 76 },
+  { name: 'Sunset spot', left: 136, top: 76 },
   { name: 'For next time', left: 52, top: 166 },
 ];
 

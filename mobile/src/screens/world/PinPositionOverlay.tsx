@@ -8,7 +8,7 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { IconButton } from '../../components/IconButton';
 import { useBackButton } from '../../hooks/useBackButton';
-import { spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
 import { FloatingCard } from './FloatingCard';
 import { MapOverlay } from './MapOverlay';
 import { PIN_SIZE, PinMarker } from './PinMarker';
@@ -34,10 +34,17 @@ export function PinPositionOverlay({
       <MapOverlay
         header={
           <FloatingCard role="status" style={styles.hint}>
-            <AppText variant="bodyStrong" align="center">
+            <AppText
+              variant="bodyStrong"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              align="center">
               Move the map under the pin
             </AppText>
-            <AppText variant="footnote" color="textMuted" align="center">
+            <AppText
+              variant="footnote"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              color="textMuted"
+              align="center">
               Or press and hold any spot.
             </AppText>
           </FloatingCard>

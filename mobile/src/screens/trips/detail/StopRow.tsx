@@ -11,6 +11,7 @@ import { Touchable } from '../../../components/Touchable';
 import { formatCount, formatLocalTime } from '../../../domain/format';
 import type { RouteStop } from '../../../domain/trips/tripSummary';
 import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useRootNavigation } from '../../../navigation/routes';
 import { createThemedStyles, radii, spacing } from '../../../theme';
 
@@ -23,11 +24,16 @@ interface StopRowProps {
   onPress: () => void;
 }
 
+function useThumbnailCount(): number {
+  const regularCount = useIsCompactWidth() ? 2 : 3;
+  return useIsLargeText() ? 1 : regularCount;
+}
+
 /** The name selects the stop on the map, and the thumbnails open it in the blog. */
 export function StopRow({ stops, isSelected, onPress }: StopRowProps): ReactElement {
   const styles = useStyles();
   const navigation = useRootNavigation();
-  const thumbnailCount = useIsCompactWidth() ? 2 : 3;
+  const thumbnailCount = useThumbnailCount();
   const [stop] = stops;
   const photoCount = sumBy(stops, rowStop => rowStop.photoCount);
   const previewPhotos = stops.flatMap(rowStop => rowStop.previewPhotos).slice(0, thumbnailCount);

@@ -11,7 +11,9 @@ import { getStopListItems } from '../../../domain/trips/groupStopsByDay';
 import type { RouteStop, TripDetail } from '../../../domain/trips/tripSummary';
 import { spacing } from '../../../theme';
 import { collapseRepeatedStops, type StopListRow } from './collapseRepeatedStops';
-import { SheetBackground, SheetHandle, SNAP_INDEX } from './SheetChrome';
+import { SheetBackground } from './SheetBackground';
+import { SheetHandle } from './SheetHandle';
+import { SNAP_INDEX } from './sheetLayout';
 import { StopRow } from './StopRow';
 import { useSheetScrollHandlers } from './useSheetScrollHandlers';
 
@@ -62,6 +64,8 @@ export function StopSheet({
   useEffect(() => {
     if (selectedIndex >= 0) {
       void revealRow(selectedIndex);
+    } else {
+      listRef.current?.scrollToTop();
     }
   }, [selectedIndex, revealRow]);
 

@@ -2,26 +2,24 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Play from 'lucide-react-native/icons/play';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useMemo, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../../components/IconButton';
 import { RouteMap } from '../../../components/map/RouteMap';
 import { TripLoader } from '../../../components/TripLoader';
 import type { TripDetail } from '../../../domain/trips/tripSummary';
-import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { createThemedStyles, MIN_TOUCH_TARGET, spacing } from '../../../theme';
 import { NewMedalsCard } from '../../awards/NewMedalsCard';
 import { LibraryNotices } from '../library/LibraryNotices';
 import { SkippedNotice } from '../SkippedNotice';
+import { useRestingSheetHeight } from './sheetLayout';
 import { StopSheet } from './StopSheet';
 import { TripActions } from './TripActions';
+import { TripDetailSkeleton } from './TripDetailSkeleton';
 import { TripHeading } from './TripHeading';
 import { TripMenu } from './TripMenu';
-
-const SHEET_HEIGHT_RATIO = 0.54;
-const COMPACT_SHEET_HEIGHT_RATIO = 0.47;
 
 type ScreenProps = StackScreenProps<'TripDetail'>;
 
@@ -31,8 +29,7 @@ function TripOverview({ trip, stops, route, navigation }: TripDetail & ScreenPro
   const [selectedStopId, setSelectedStopId] = useState<string | null>(null);
   const toolbarTop = useSafeAreaInsets().top + spacing.md;
   const toolbarBottom = toolbarTop + MIN_TOUCH_TARGET;
-  const sheetHeightRatio = useIsCompactWidth() ? COMPACT_SHEET_HEIGHT_RATIO : SHEET_HEIGHT_RATIO;
-  const sheetHeight = Math.round(useWindowDimensions().height * sheetHeightRatio);
+  const sheetHeight = useRestingSheetHeight();
 
   const mapStops = useMemo(
     () => stops.map(stop => ({ ...stop, photoUri: stop.previewPhotos.at(0)?.uri ?? null })),
@@ -102,7 +99,7 @@ function TripOverview({ trip, stops, route, navigation }: TripDetail & ScreenPro
 
 export function TripDetailScreen(props: ScreenProps): ReactElement {
   return (
-    <TripLoader tripId={props.route.params.tripId} title="Trip">
+    <TripLoader tripId={props.route.params.tripId} title="Trip" skeleton={<TripDetailSkeleton />}>
       {detail => <TripOverview {...detail} {...props} />}
     </TripLoader>
   );

@@ -4,7 +4,13 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon, type IconGlyph } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
-import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '../../../theme';
+import {
+  createThemedStyles,
+  MAX_COMPACT_FONT_SCALE,
+  MIN_TOUCH_TARGET,
+  radii,
+  spacing,
+} from '../../../theme';
 
 interface PillButtonProps {
   icon: IconGlyph;
@@ -29,7 +35,7 @@ export function PillButton(props: PillButtonProps): ReactElement {
       style={styles.target}>
       <View style={[styles.pill, styles[tone]]}>
         <Icon glyph={icon} size={15} color={color} />
-        <AppText variant="label" color={color}>
+        <AppText variant="label" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {label}
         </AppText>
       </View>

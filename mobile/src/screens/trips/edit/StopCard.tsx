@@ -64,7 +64,7 @@ export function StopCard({ tripId, stop }: StopCardProps): ReactElement {
               </AppText>
               <Icon glyph={ChevronRight} size={16} color="textMuted" />
             </View>
-            <AppText variant="mono" color="textMuted" numberOfLines={1}>
+            <AppText variant="mono" color="textMuted">
               {photos.length > 0 ? details : arrivalTime}
             </AppText>
           </View>

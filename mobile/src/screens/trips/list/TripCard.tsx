@@ -30,9 +30,11 @@ export function TripCard({ trip }: { trip: TripSummary }): ReactElement {
         placeholderIconSize={36}
         style={StyleSheet.absoluteFill}
       />
-      <Scrim height="62%" />
-      <FlagRow countryCodes={trip.countryCodes} size={24} />
+      <View style={styles.flags}>
+        <FlagRow countryCodes={trip.countryCodes} size={24} />
+      </View>
       <View style={styles.footer}>
+        <Scrim height="100%" />
         <View style={styles.text}>
           <AppText variant={isCompactWidth ? 'figure' : 'title'} color="onPhoto" numberOfLines={2}>
             {trip.title}
@@ -59,18 +61,18 @@ export function TripCard({ trip }: { trip: TripSummary }): ReactElement {
 const useStyles = createThemedStyles(colors => ({
   card: {
     minHeight: 236,
-    alignItems: 'flex-start',
-    padding: spacing.lg,
+    justifyContent: 'space-between',
     overflow: 'hidden',
     borderRadius: radii.card,
   },
+  flags: { padding: spacing.lg },
   footer: {
-    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: spacing.md,
-    marginTop: 'auto',
-    paddingTop: spacing.xxl,
+    padding: spacing.lg,
+    // The scrim fades in over this space, however tall the text is.
+    paddingTop: 72,
   },
   text: { flex: 1, gap: spacing.xs },
   sketch: {

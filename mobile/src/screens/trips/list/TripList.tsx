@@ -5,9 +5,8 @@ import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
 import { LimitedAccessBanner } from '../../../components/LimitedAccessBanner';
-import { ListGroup } from '../../../components/ListGroup';
-import { ListRow } from '../../../components/ListRow';
 import { useBottomClearance } from '../../../components/Screen';
 import { formatDate } from '../../../domain/format';
 import type { TripSummary } from '../../../domain/trips/tripSummary';
@@ -41,24 +40,24 @@ export function TripList({ trips }: { trips: TripSummary[] }): ReactElement {
           <LatestSuggestionCard />
         </View>
       }
-      ListFooterComponent={
-        <View style={styles.item}>
-          <ListGroup>
-            <ListRow
-              icon={Sparkles}
-              label="Find my trips"
-              description="Search all your photos for more"
-              onPress={() => navigation.navigate('FindTrips')}
-            />
-          </ListGroup>
-        </View>
-      }
       renderItem={({ item: trip, index }) => (
         <View style={styles.item}>
           {(index === 0 || getYear(trips[index - 1]) !== getYear(trip)) && (
-            <AppText role="heading" variant="mono" color="accentText" style={styles.year}>
-              {getYear(trip)}
-            </AppText>
+            <View style={styles.yearRow}>
+              <AppText role="heading" variant="mono" color="accentText">
+                {getYear(trip)}
+              </AppText>
+              {index === 0 && (
+                <Button
+                  label="Find my trips"
+                  icon={Sparkles}
+                  variant="text"
+                  size="compact"
+                  onPress={() => navigation.navigate('FindTrips')}
+                  style={styles.findButton}
+                />
+              )}
+            </View>
           )}
           <TripCard trip={trip} />
         </View>
@@ -70,5 +69,12 @@ export function TripList({ trips }: { trips: TripSummary[] }): ReactElement {
 const styles = StyleSheet.create({
   notices: { gap: spacing.sm, paddingVertical: 2 },
   item: { gap: spacing.sm, paddingVertical: 7 },
-  year: { paddingHorizontal: spacing.xs },
+  yearRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.xs,
+  },
+  // The touch target reaches into the gaps above and below the row.
+  findButton: { flexShrink: 1, marginVertical: -7, paddingHorizontal: 0 },
 });

@@ -12,6 +12,7 @@ import { formatCount, formatDistance, formatNumber } from '../../../domain/forma
 import { getPathLengthMeters } from '../../../domain/geo/distance';
 import type { RouteDraft, StopDraft } from '../../../domain/trips/routeDraft';
 import { getVisitedCountryCodes } from '../../../domain/trips/tripSummary';
+import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
 import { useSettings } from '../../../hooks/useSettings';
 import type { ScanProgress } from '../../../services/trips/scanRoute';
 import { spacing } from '../../../theme';
@@ -72,6 +73,7 @@ interface RouteDraftCardProps {
 
 export function RouteDraftCard({ route, progress }: RouteDraftCardProps): ReactElement {
   const { stops, skippedCount } = route;
+  const isCompactWidth = useIsCompactWidth();
   const countryCodes = useMemo(() => getVisitedCountryCodes(stops), [stops]);
   const mapStops = useMemo(
     () =>
@@ -85,7 +87,7 @@ export function RouteDraftCard({ route, progress }: RouteDraftCardProps): ReactE
   );
   return (
     <>
-      <Card isPadded={false} style={styles.card}>
+      <Card isPadded={false} style={[styles.card, isCompactWidth && styles.statusFirst]}>
         <View style={styles.map}>
           {stops.length > 0 ? (
             <RouteMap
@@ -111,6 +113,8 @@ export function RouteDraftCard({ route, progress }: RouteDraftCardProps): ReactE
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
+  // Below the map, the progress would be off a small screen.
+  statusFirst: { flexDirection: 'column-reverse' },
   map: { flexGrow: 1, height: 170 },
   status: { gap: spacing.sm, padding: spacing.lg },
   statusRow: {

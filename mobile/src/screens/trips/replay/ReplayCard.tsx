@@ -1,3 +1,4 @@
+import Slider from '@react-native-community/slider';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -17,10 +18,17 @@ import { toLocalDate } from '../../../domain/time';
 import { getDayNumber } from '../../../domain/trips/groupStopsByDay';
 import type { TripDetail } from '../../../domain/trips/tripSummary';
 import { useSettings } from '../../../hooks/useSettings';
-import { radii, shadows, spacing } from '../../../theme';
+import {
+  MAX_COMPACT_FONT_SCALE,
+  MIN_TOUCH_TARGET,
+  radii,
+  shadows,
+  spacing,
+  useTheme,
+} from '../../../theme';
 import type { Replay } from './useReplay';
 
-const PHOTO_HEIGHT_RATIO = 0.25;
+const PHOTO_HEIGHT_RATIO = 0.23;
 
 const PLAYBACK_BUTTONS = {
   playing: { icon: Pause, label: 'Pause' },
@@ -29,6 +37,7 @@ const PLAYBACK_BUTTONS = {
 };
 
 export function ReplayCard({ trip, stops, replay }: TripDetail & { replay: Replay }): ReactElement {
+  const { colors } = useTheme();
   const { distanceUnit } = useSettings();
   const photoHeight = useWindowDimensions().height * PHOTO_HEIGHT_RATIO;
   const { stopIndex, status, togglePlayback, seekToStop } = replay;
@@ -38,6 +47,14 @@ export function ReplayCard({ trip, stops, replay }: TripDetail & { replay: Repla
     () => getPathLengthMeters(stops.slice(0, stopIndex + 1)),
     [stops, stopIndex],
   );
+  const position = `${formatNumber(stop.number)} of ${formatNumber(stops.length)}`;
+
+  function handleSliderChange(value: number): void {
+    if (Math.round(value) !== stopIndex) {
+      seekToStop(Math.round(value));
+    }
+  }
+
   return (
     <Card isPadded={false} style={styles.card}>
       <View style={[styles.photo, { minHeight: photoHeight }]}>
@@ -47,7 +64,7 @@ export function ReplayCard({ trip, stops, replay }: TripDetail & { replay: Repla
           style={StyleSheet.absoluteFill}
         />
         <Scrim height="85%" />
-        <AppText variant="mono" color="onPhoto">
+        <AppText variant="mono" color="onPhoto" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {`day ${getDayNumber(trip.startDate, date)} · ${formatDate(date, 'EEE d MMM')}`}
         </AppText>
         <AppText
@@ -59,13 +76,29 @@ export function ReplayCard({ trip, stops, replay }: TripDetail & { replay: Repla
           {stop.name}
         </AppText>
       </View>
+      <Slider
+        accessibilityLabel="Position on the route"
+        accessibilityValue={{ text: position }}
+        aria-valuemin={0}
+        aria-valuemax={stops.length - 1}
+        aria-valuenow={stopIndex}
+        maximumValue={stops.length - 1}
+        value={stopIndex}
+        tapToSeek
+        thumbSize={12}
+        thumbTintColor={colors.accent}
+        minimumTrackTintColor={colors.accent}
+        maximumTrackTintColor={colors.border}
+        onValueChange={handleSliderChange}
+        style={styles.slider}
+      />
       <View style={styles.controls}>
         <View style={styles.totals}>
           <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
             {formatDistance(distanceMeters, distanceUnit)}
           </AppText>
-          <AppText variant="mono" color="textMuted">
-            {`${formatNumber(stop.number)} of ${formatNumber(stops.length)}`}
+          <AppText variant="mono" color="textMuted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            {position}
           </AppText>
         </View>
         <IconButton
@@ -91,11 +124,13 @@ export function ReplayCard({ trip, stops, replay }: TripDetail & { replay: Repla
 const styles = StyleSheet.create({
   card: { borderRadius: radii.sheet, boxShadow: shadows.floating },
   photo: { justifyContent: 'flex-end', paddingHorizontal: spacing.gutter, paddingVertical: 14 },
+  slider: { height: MIN_TOUCH_TARGET, marginHorizontal: 14, marginBottom: -6 },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     padding: 14,
+    paddingTop: 0,
     paddingLeft: spacing.gutter,
   },
   totals: { flex: 1 },

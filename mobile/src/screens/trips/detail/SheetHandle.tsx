@@ -1,15 +1,9 @@
-import { type BottomSheetBackgroundProps, useBottomSheet } from '@gorhom/bottom-sheet';
+import { useBottomSheet } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { createThemedStyles, radii, shadows } from '../../../theme';
-
-export const SNAP_INDEX = { collapsed: 0, resting: 1, expanded: 2 } as const;
-
-export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
-  const styles = useStyles();
-  return <View style={[style, styles.background]} />;
-}
+import { createThemedStyles, radii } from '../../../theme';
+import { SNAP_INDEX } from './sheetLayout';
 
 /** A tap does what a drag does, for those who cannot drag. */
 export function SheetHandle(): ReactElement {
@@ -34,12 +28,6 @@ export function SheetHandle(): ReactElement {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  background: {
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.floating,
-  },
   handle: { height: 24, alignItems: 'center', justifyContent: 'center' },
   indicator: { width: 44, height: 4, borderRadius: radii.pill, backgroundColor: colors.disabled },
 }));
