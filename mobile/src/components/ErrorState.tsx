@@ -13,7 +13,7 @@ interface ErrorStateProps {
 export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
   return (
     <EmptyState icon={TriangleAlert} title="We couldn’t open this" message={getErrorMessage(error)}>
-      <Button label="Try again" variant="secondary" onPress={onRetry} />
+      <Button label="Try again" onPress={onRetry} />
     </EmptyState>
   );
 }

@@ -9,15 +9,16 @@ import { createThemedStyles, radii, shadows, useTheme } from '../theme';
 import { Icon, type IconGlyph } from './Icon';
 
 const CANVAS = { width: 300, height: 240 };
-/** The height of the canvas without its empty margins. */
-const DRAWING_HEIGHT = 190;
+/** In a smaller panel, the drawing is scaled down. */
+const MIN_UNSCALED_SIZE = { width: 330, height: 200 };
 
 /** Three tiles along a dotted route, with `icon` on the middle one. It takes the spare height. */
 export function RouteIllustration({ icon }: { icon: IconGlyph }): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const { size, onLayout } = useLayoutSize();
-  const scale = Math.min(1, (size ?? CANVAS).height / DRAWING_HEIGHT);
+  const { width, height } = size ?? MIN_UNSCALED_SIZE;
+  const scale = Math.min(1, width / MIN_UNSCALED_SIZE.width, height / MIN_UNSCALED_SIZE.height);
   const tiles = [
     { glyph: Camera, left: 12, top: 136, rotate: '-8deg' },
     { glyph: icon, left: 120, top: 84, rotate: '5deg' },

@@ -6,9 +6,9 @@ import { loadBaseMap } from '../domain/map/loadBaseMap';
 import { layOutSketchLand } from '../domain/map/sketchLand';
 import { layOutSketchRoute, type SketchOptions } from '../domain/map/sketchLayout';
 import { projectToScreen } from '../domain/map/viewport';
+import { useBundledData } from '../hooks/useBundledData';
 import { fonts, useTheme } from '../theme';
 import { HaloText } from './map/HaloText';
-import { useBundledData } from './map/useBundledData';
 
 interface RouteSketchProps extends SketchOptions {
   /** The index in `points` of the point to highlight. */

@@ -1,4 +1,4 @@
-import { useBundledData } from '../components/map/useBundledData';
+import { useBundledData } from './useBundledData';
 
 async function loadFlags(): Promise<Record<string, string | undefined>> {
   return (await import('../generated/flags.json')).default;

@@ -2,12 +2,13 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { loadMapPlaces } from '../../domain/map/loadBaseMap';
+import { loadMapPlaces } from '../../domain/map/loadMapPlaces';
 import { layOutMapLabels } from '../../domain/map/mapLabels';
 import { findMapPlaces } from '../../domain/map/mapPlaces';
 import { expandRect, getFrame, type Padding, type Rect } from '../../domain/map/plane';
 import type { RouteLine } from '../../domain/map/routeLines';
 import { getScreenSegments, type Viewport } from '../../domain/map/viewport';
+import { useBundledData } from '../../hooks/useBundledData';
 import { useNetworkStatus } from '../../hooks/useNetworkStatus';
 import { usePlatform } from '../../hooks/usePlatform';
 import type { MapViewProps } from '../../platform/mapView';
@@ -17,7 +18,6 @@ import type { BaseMapMarker } from './baseMapMarker';
 import { createBaseMapStyle } from './baseMapStyle';
 import { createLabelMarker } from './labelMarker';
 import { useBaseMapSources } from './useBaseMapSources';
-import { useBundledData } from './useBundledData';
 import { useStreetStyle } from './useStreetStyle';
 
 interface BaseMapProps extends Omit<MapViewProps, 'mapStyle' | 'attributionInset' | 'onLoadError'> {

@@ -12,10 +12,10 @@ import {
 import { getWorldSize } from '../../domain/map/mercator';
 import { expandRect, type Rect } from '../../domain/map/plane';
 import type { Viewport } from '../../domain/map/viewport';
+import { useBundledData } from '../../hooks/useBundledData';
 import type { MapSource } from '../../platform/mapView';
 import { useTheme } from '../../theme';
 import { createGridLayer, createLandLayers, MIN_GRID_ZOOM } from './baseMapStyle';
-import { useBundledData } from './useBundledData';
 
 const NO_FEATURES = createFeatureCollection([]);
 const WORLD_BOUNDS: Rect = { left: 0, top: 0, right: 1, bottom: 1 };

@@ -1,16 +1,5 @@
-import { loadLandmarks } from '../places/landmarks';
-import { loadTownIndex } from '../places/towns';
 import type { BaseMapData } from './baseMapFormat';
-import type { MajorTown, MapPlaceData } from './mapPlaces';
 
 export async function loadBaseMap(): Promise<BaseMapData> {
   return (await import('../../generated/baseMap.json')).default;
-}
-
-export async function loadMapPlaces(): Promise<MapPlaceData> {
-  return {
-    majorTowns: (await import('../../generated/majorTowns.json')).default as MajorTown[],
-    townIndex: await loadTownIndex(),
-    landmarks: (await loadLandmarks()).all,
-  };
 }

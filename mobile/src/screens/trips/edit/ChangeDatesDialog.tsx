@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { DateRangeField } from '../../../components/DateRangeField';
 import { Dialog } from '../../../components/Dialog';
 import { FieldError } from '../../../components/Field';
@@ -60,7 +61,23 @@ export function ChangeDatesDialog({ trip, onClose }: ChangeDatesDialogProps): Re
   }
 
   return (
-    <Dialog isVisible title="Change dates" onClose={onClose}>
+    <Dialog
+      isVisible
+      title="Change dates"
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          <Button label="Cancel" variant="secondary" onPress={onClose} />
+          {rescan.status !== 'running' && (
+            <Button
+              label={hasChanged ? 'Save dates' : 'Look for new photos'}
+              variant={hasChanged ? 'primary' : 'tonal'}
+              isDisabled={datesError !== undefined}
+              onPress={saveDates}
+            />
+          )}
+        </ButtonRow>
+      }>
       <AppText color="textSecondary">
         Your captions and edits are kept, even on days that you leave out.
       </AppText>
@@ -75,15 +92,8 @@ export function ChangeDatesDialog({ trip, onClose }: ChangeDatesDialogProps): Re
             <LimitedAccessBanner />
           )}
           {rescan.status === 'failed' && <FieldError message={rescan.error.message} />}
-          <Button
-            label={hasChanged ? 'Save dates' : 'Look for new photos'}
-            variant={hasChanged ? 'primary' : 'tonal'}
-            isDisabled={datesError !== undefined}
-            onPress={saveDates}
-          />
         </>
       )}
-      <Button label="Cancel" variant="secondary" onPress={onClose} />
     </Dialog>
   );
 }

@@ -47,7 +47,8 @@ export function SearchStatus({ search, tripCount }: SearchStatusProps): ReactEle
       <Banner
         icon={TriangleAlert}
         tone="danger"
-        title={state.error.message}
+        title="The search stopped."
+        message={state.error.message}
         action={{ label: 'Try again', onPress: start }}
       />
     );

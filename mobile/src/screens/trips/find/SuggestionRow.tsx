@@ -8,6 +8,7 @@ import { Card } from '../../../components/Card';
 import { FlagRow } from '../../../components/FlagRow';
 import { formatCount, formatDateRange } from '../../../domain/format';
 import type { SuggestedTrip } from '../../../domain/suggestions/suggestedTrip';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { spacing } from '../../../theme';
 import { DismissButton } from './DismissButton';
 
@@ -24,13 +25,14 @@ export function SuggestionRow({
   isDisabled,
   onAdd,
 }: SuggestionRowProps): ReactElement {
+  const isStacked = useIsLargeText();
   return (
-    <Card isPadded={false} style={styles.card}>
-      <View style={styles.cover}>
+    <Card isPadded={false} style={[styles.card, !isStacked && styles.row]}>
+      <View style={[styles.cover, isStacked ? styles.stackedCover : styles.inlineCover]}>
         <AssetImage uri={suggestion.coverUri} style={StyleSheet.absoluteFill} />
         <FlagRow countryCodes={suggestion.countryCodes} size={18} />
       </View>
-      <View style={styles.content}>
+      <View style={[styles.content, !isStacked && styles.inlineContent]}>
         <View style={styles.row}>
           <View style={styles.heading}>
             <AppText variant="heading" numberOfLines={2}>
@@ -62,9 +64,12 @@ export function SuggestionRow({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', marginBottom: spacing.md },
-  cover: { width: '38%', padding: 10, overflow: 'hidden' },
-  content: { flex: 1, gap: spacing.xs, paddingLeft: 14 },
+  card: { marginBottom: spacing.md },
+  cover: { padding: 10, overflow: 'hidden' },
+  inlineCover: { width: '38%' },
+  stackedCover: { height: 140 },
+  content: { gap: spacing.xs, paddingLeft: 14 },
+  inlineContent: { flex: 1 },
   row: { flexDirection: 'row' },
   heading: { flex: 1, gap: 2, paddingTop: spacing.md },
   footer: { alignItems: 'center', paddingRight: spacing.md, paddingBottom: spacing.md },

@@ -75,6 +75,25 @@ export function TripSearch({ header }: { header: ReactNode }): ReactElement {
     );
   }
 
+  const notices = (
+    <>
+      <LimitedAccessBanner />
+      <SearchStatus search={search} tripCount={suggestions.length} />
+    </>
+  );
+  if (suggestions.length === 0) {
+    return (
+      <Screen header={header}>
+        {notices}
+        <EmptyState
+          icon={Search}
+          title="Your trips will appear here"
+          message="We look for days spent well away from home."
+        />
+      </Screen>
+    );
+  }
+
   const additionProgress = addition.state.status === 'running' ? addition.state.progress : null;
   return (
     <Screen
@@ -95,19 +114,7 @@ export function TripSearch({ header }: { header: ReactNode }): ReactElement {
         keyExtractor={suggestion => suggestion.startDate}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
-        ListHeaderComponent={
-          <View style={styles.status}>
-            <LimitedAccessBanner />
-            <SearchStatus search={search} tripCount={suggestions.length} />
-          </View>
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon={Search}
-            title="Your trips will appear here"
-            message="We look for days spent well away from home."
-          />
-        }
+        ListHeaderComponent={<View style={styles.status}>{notices}</View>}
         renderItem={({ item }) => (
           <SuggestionRow
             suggestion={item}

@@ -27,7 +27,7 @@ export function TripsScreen({ navigation }: TabScreenProps<'Trips'>): ReactEleme
   if (!trips) {
     return (
       <Screen header={<ScreenHeader variant="tab" title="Trips" />}>
-        <QueryFallback query={tripsQuery} skeletonHeights={[240, 240]} />
+        <QueryFallback query={tripsQuery} skeletonHeights={[236, 236, 236]} />
       </Screen>
     );
   }
