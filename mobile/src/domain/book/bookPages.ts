@@ -1,36 +1,10 @@
-import * as z from 'zod/mini';
-
-import { PHOTO_STYLES } from '../photoStyles';
 import type { PrintPhoto } from '../print/printPhoto';
 import { findCoverPhoto, type PrintSource } from '../print/printSource';
-import { type BookPage, MAX_BOOK_PAGE_COUNT, MAX_CAPTION_LENGTH, type Stop } from '../records';
+import { type BookPage, MAX_BOOK_PAGE_COUNT, type Stop } from '../records';
 
 export const PHOTO_COUNT_BY_LAYOUT = { one: 1, two: 2, four: 4, map: 0 } as const;
 export const COVER_INDEX = 0;
 export const PAGE_LIMIT_MESSAGE = `A book holds up to ${MAX_BOOK_PAGE_COUNT} pages.`;
-
-/** A folded sheet carries four pages. */
-const PAGES_PER_SHEET = 4;
-
-export const printCaptionSchema = z
-  .string()
-  .check(
-    z.maxLength(MAX_CAPTION_LENGTH, `A caption can have up to ${MAX_CAPTION_LENGTH} characters.`),
-  );
-
-export const bookPagesSchema = z
-  .array(
-    z.object({
-      layout: z.enum(['one', 'two', 'four', 'map']),
-      photoIds: z.array(z.string()).check(z.maxLength(PHOTO_COUNT_BY_LAYOUT.four)),
-      caption: printCaptionSchema,
-      style: z.enum(PHOTO_STYLES),
-    }),
-  )
-  .check(
-    z.minLength(1, 'A book needs a cover.'),
-    z.maxLength(MAX_BOOK_PAGE_COUNT, PAGE_LIMIT_MESSAGE),
-  );
 
 /** A page as this phone shows and prints it. */
 export interface VisiblePage extends BookPage {
@@ -70,11 +44,6 @@ export function getVisiblePages(pages: BookPage[], source: PrintSource): Visible
     const coverPhoto = isCover ? findCoverPhoto(source) : undefined;
     return coverPhoto ? { ...page, recordIndex, photos: [coverPhoto] } : [];
   });
-}
-
-/** The pages that a print shop needs after `pageCount` pages to complete the last sheet. */
-export function countClosingPages(pageCount: number): number {
-  return Math.ceil(pageCount / PAGES_PER_SHEET) * PAGES_PER_SHEET - pageCount;
 }
 
 /** "Cover", "Page 2" */

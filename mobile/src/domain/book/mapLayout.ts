@@ -20,6 +20,7 @@ const POINTS_PER_UNIT = 0.7;
 const ROUTE_SIZE = { width: 362 / POINTS_PER_UNIT, height: 470 / POINTS_PER_UNIT };
 const LAND_MARGIN = 40 / POINTS_PER_UNIT;
 const ROUTE_WIDTH = 2.4 / POINTS_PER_UNIT;
+const BORDER_WIDTH = 1;
 const ALIGNMENTS = { start: 'left', middle: 'center', end: 'right' } as const;
 
 /** Is laid out once for a book. Each map page shows as much of it as its frame holds. */
@@ -70,6 +71,12 @@ function createLabel({ text, fontSize, textAnchor, rect }: Label, mapFrame: Fram
   };
 }
 
+/** The projection ends within Antarctica, and a world map on an upright page shows that edge. */
+function buildPolarCapPath({ viewport }: SketchRoute, landViewBox: Frame): string {
+  const worldBottom = (1 - viewport.bounds.top) * viewport.worldSize + LAND_MARGIN;
+  return buildRectanglePath({ ...landViewBox, y: worldBottom - BORDER_WIDTH });
+}
+
 function buildHighlightShapes(
   { viewport, dotRadius }: SketchRoute,
   stop: Stop,
@@ -96,7 +103,8 @@ export function layOutMap(
   };
   const landShapes = [
     { path: buildRectanglePath(landViewBox), color: palette.water },
-    ...buildLandShapes(land, palette, 0.7),
+    ...buildLandShapes(land, palette, BORDER_WIDTH),
+    { path: buildPolarCapPath(route, landViewBox), color: palette.land },
   ];
   const routeShapes = [
     ...buildRouteShapes(route, palette.accent, printColors.paper),

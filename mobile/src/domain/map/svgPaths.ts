@@ -3,12 +3,12 @@ import { noop } from 'es-toolkit';
 
 import { clipRing } from './clipRing';
 import type { LandPolygon } from './landGeometry';
-import type { Point, Rect } from './plane';
+import { containsPoint, type Point, type Rect } from './plane';
 import type { Viewport } from './viewport';
 
-function clipLines(lines: readonly Point[][], { left, top, right, bottom }: Rect): Point[][] {
+function clipLines(lines: readonly Point[][], rect: Rect): Point[][] {
   const clippedLines: Point[][] = [];
-  const clip = geoClipRectangle(left, top, right, bottom);
+  const clip = geoClipRectangle(rect.left, rect.top, rect.right, rect.bottom);
   const stream = clip({
     lineStart: () => clippedLines.push([]),
     point: (x, y) => clippedLines[clippedLines.length - 1].push({ x, y }),
@@ -17,6 +17,10 @@ function clipLines(lines: readonly Point[][], { left, top, right, bottom }: Rect
     polygonEnd: noop,
   });
   for (const line of lines) {
+    if (line.every(point => containsPoint(rect, point))) {
+      clippedLines.push(line);
+      continue;
+    }
     stream.lineStart();
     line.forEach(({ x, y }) => stream.point(x, y));
     stream.lineEnd();

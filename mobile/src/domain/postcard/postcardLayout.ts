@@ -18,6 +18,7 @@ const SCRIM_FADE_HEIGHT = 60;
 
 const BACK_FRAME = getInsetFrame(A6_LANDSCAPE, convertMillimeters(8));
 const COLUMN_WIDTH = BACK_FRAME.width / 2 - 14;
+const MAX_HEADING_HEIGHT = 68;
 const STAMP_SIZE = { width: convertMillimeters(21), height: convertMillimeters(26) };
 const ADDRESS_LINE_COUNT = 4;
 const ADDRESS_LINE_SPACING = convertMillimeters(10);
@@ -70,10 +71,15 @@ function layOutPostcardFront({ photo, style, caption }: Postcard): PrintPage {
 function layOutMessageColumn({ photo, caption, message }: Postcard): PageElement[] {
   const { x, y } = BACK_FRAME;
   const width = COLUMN_WIDTH;
-  const heading = fitText(caption, HEADING_STYLE, { width, height: 52 });
+  const heading = fitText(caption, HEADING_STYLE, { width, height: MAX_HEADING_HEIGHT });
   const messageTop = caption.trim() === '' ? y : y + heading.height + 9;
   const noteTop = y + BACK_FRAME.height - 18;
-  const body = fitText(message, MESSAGE_STYLE, { width, height: noteTop - 8 - messageTop });
+  const fontSize = Math.min(MESSAGE_STYLE.fontSize, heading.appearance.fontSize);
+  const body = fitText(
+    message,
+    { ...MESSAGE_STYLE, fontSize },
+    { width, height: noteTop - 8 - messageTop },
+  );
   const stopNameStyle = { ...NOTE_STYLE, color: printColors.accent };
   return [
     ...positionText(heading, { x, y }),

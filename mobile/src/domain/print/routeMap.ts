@@ -1,18 +1,37 @@
+import { compact, countBy, uniq } from 'es-toolkit';
+
 import { getDistanceMeters } from '../geo/distance';
 import { thinRoute } from '../geo/thinRoute';
 import { groupConsecutive } from '../groupConsecutive';
 import { labelStops } from '../map/labelStops';
 import { loadBaseMap } from '../map/loadBaseMap';
 import { expandRect, type Size } from '../map/plane';
-import { layOutSketchLand, type SketchLand } from '../map/sketchLand';
+import {
+  buildLandFills,
+  buildLandLines,
+  findSketchGeometry,
+  type SketchLand,
+} from '../map/sketchLand';
 import { layOutSketchRoute, type SketchPoint, type SketchRoute } from '../map/sketchLayout';
 import type { Checkpoint } from '../mapInBatches';
 import type { Stop } from '../records';
 
 /** A share of the route's extent that is smaller than a dot on any map. */
 const MIN_POINT_SPACING_SHARE = 1 / 200;
+const MAX_LABEL_COUNT = 30;
 
-/** Drops the points that would share a dot anyway. One in transit never replaces a labelled one. */
+/** Only the places with the most stops keep their labels. */
+function dropMinorLabels(points: SketchPoint[]): SketchPoint[] {
+  const labels = compact(points.map(point => point.label));
+  const stopCounts = countBy(labels, label => label);
+  const rankedLabels = uniq(labels).sort((first, second) => stopCounts[second] - stopCounts[first]);
+  const majorLabels = new Set<string | undefined>(rankedLabels.slice(0, MAX_LABEL_COUNT));
+  return points.map(point =>
+    majorLabels.has(point.label) ? point : { lat: point.lat, lon: point.lon },
+  );
+}
+
+/** Drops the points that would share a dot anyway. No unlabelled one replaces a labelled one. */
 function dropOverlappingPoints(points: SketchPoint[]): SketchPoint[] {
   const extentMeters = points.reduce(
     (maxMeters, point) => Math.max(maxMeters, getDistanceMeters(points[0], point)),
@@ -28,7 +47,9 @@ export async function layOutRoute(
   checkpoint: Checkpoint,
 ): Promise<SketchRoute> {
   await checkpoint();
-  const points = dropOverlappingPoints(labelStops(stops));
+  const labelledPoints = dropMinorLabels(labelStops(stops));
+  await checkpoint();
+  const points = dropOverlappingPoints(labelledPoints);
   await checkpoint();
   return layOutSketchRoute({ ...options, points });
 }
@@ -48,7 +69,11 @@ export async function layOutLand(
   await checkpoint();
   const baseMap = await loadBaseMap();
   await checkpoint();
-  const land = layOutSketchLand(baseMap, landViewport, countryCodes);
+  const geometry = findSketchGeometry(baseMap, landViewport);
   await checkpoint();
-  return land;
+  const fills = buildLandFills(geometry, landViewport, countryCodes);
+  await checkpoint();
+  const lines = buildLandLines(geometry, landViewport);
+  await checkpoint();
+  return { ...fills, ...lines };
 }

@@ -32,11 +32,31 @@ describe('fitText', () => {
     expect(fitText(character.repeat(200), STYLE, BOX).lines.join('')).toBe(character.repeat(200));
   });
 
+  it('keeps a Latin word whole within Japanese', () => {
+    expect(fitText('朝早く起きて歩いたKyoto駅', STYLE, BOX).lines[1]).toBe('Kyoto駅');
+  });
+
+  it('starts no line with Japanese punctuation', () => {
+    expect(fitText('朝早く竹林を歩きました。', STYLE, { ...BOX, width: 176 }).lines[1]).toBe(
+      'た。',
+    );
+  });
+
+  it('aligns Arabic to the right', () => {
+    expect(fitText('رحلة إلى القاهرة', STYLE, BOX).appearance.align).toBe('right');
+  });
+
+  it('fits more on a line with tighter tracking', () => {
+    const { lines } = fitText('We stayed until the lights', { ...STYLE, tracking: -0.12 }, BOX);
+
+    expect(lines).toHaveLength(1);
+  });
+
   it('keeps any text inside the box', () => {
     fc.assert(
       fc.property(fc.string({ unit: 'grapheme', maxLength: 200, size: 'max' }), text => {
         const { lines, height, appearance } = fitText(text, STYLE, BOX);
-        const widthsEm = lines.map(line => measureTextWidth(line, STYLE.fontFamily));
+        const widthsEm = lines.map(line => measureTextWidth(line, STYLE));
 
         expect(height).toBeLessThanOrEqual(BOX.height);
         expect(Math.max(...widthsEm) * appearance.fontSize).toBeLessThan(BOX.width + 0.001);

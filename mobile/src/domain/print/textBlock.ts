@@ -1,7 +1,7 @@
-import type { FontFamily } from '../../theme/fonts';
 import type { Point, Size } from '../map/plane';
 import type { Frame, TextAppearance, TextElement } from './printPage';
-import { measureTextWidth, splitGraphemes } from './textMetrics';
+import { isRightToLeft, measureTextWidth } from './textMetrics';
+import { measureWords, wrapWords } from './wrapText';
 
 const DEFAULT_LEADING = 1.22;
 const SHRINK_FACTOR = 0.95;
@@ -21,26 +21,6 @@ export interface TextBlock extends Size {
   appearance: TextAppearance;
 }
 
-function wrapParagraph(paragraph: string, fontFamily: FontFamily, maxWidthEm: number): string[] {
-  // A space may extend past the end of a line.
-  const fitsAt = (offsetEm: number, text: string): boolean =>
-    offsetEm + measureTextWidth(text.trimEnd(), fontFamily) <= maxWidthEm;
-  const words = paragraph.match(/\S+ ?/g) ?? [];
-  // Chinese, Japanese and Thai have no spaces, so their sentences are split as long words are.
-  const segments = words.flatMap(word => (fitsAt(0, word) ? word : splitGraphemes(word)));
-  const lines = [''];
-  let lineWidthEm = 0;
-  for (const segment of segments) {
-    if (!fitsAt(lineWidthEm, segment)) {
-      lines.push('');
-      lineWidthEm = 0;
-    }
-    lines[lines.length - 1] += segment;
-    lineWidthEm += measureTextWidth(segment, fontFamily);
-  }
-  return lines.map(line => line.trim());
-}
-
 function splitParagraphs(text: string): string[] {
   const paragraphs = text.normalize('NFC').trim().split('\n');
   return paragraphs.map(paragraph => paragraph.replace(/[\s\p{Control}]+/gu, ' '));
@@ -49,18 +29,20 @@ function splitParagraphs(text: string): string[] {
 /** Wraps `text` at the largest font size at which all of it fits in `box`. Nothing is cut off. */
 export function fitText(text: string, style: TextStyle, box: Size): TextBlock {
   const { leading = DEFAULT_LEADING, ...appearance } = style;
+  const align = style.align ?? (isRightToLeft(text) ? 'right' : 'left');
   const paragraphs = splitParagraphs(text);
-  const fullStopWidthEm = style.fullStopColor ? measureTextWidth('.', style.fontFamily) : 0;
+  const wordsByParagraph = paragraphs.map(paragraph => measureWords(paragraph, style));
+  const fullStopWidthEm = style.fullStopColor ? measureTextWidth('.', style) : 0;
 
   for (let { fontSize } = style; ; fontSize *= SHRINK_FACTOR) {
     if (fontSize < MIN_LEGIBLE_FONT_SIZE && paragraphs.length > 1) {
       return fitText(paragraphs.join(' '), style, box);
     }
     const maxWidthEm = box.width / fontSize - fullStopWidthEm;
-    const lines = paragraphs.flatMap(line => wrapParagraph(line, style.fontFamily, maxWidthEm));
+    const lines = wordsByParagraph.flatMap(words => wrapWords(words, maxWidthEm));
     const height = lines.length * fontSize * leading;
     if (height <= box.height) {
-      return { lines, appearance: { ...appearance, fontSize }, width: box.width, height };
+      return { lines, appearance: { ...appearance, fontSize, align }, width: box.width, height };
     }
   }
 }
@@ -97,9 +79,9 @@ export function layOutLine(
   appearance: TextAppearance,
   { x, y, width }: Point & { width: number },
 ): TextElement {
-  const { fontFamily, fontSize } = appearance;
-  const maxWidthEm = width / fontSize - measureTextWidth('…', fontFamily);
-  const lines = wrapParagraph(splitParagraphs(text).join(' '), fontFamily, maxWidthEm);
+  const { fontSize } = appearance;
+  const maxWidthEm = width / fontSize - measureTextWidth('…', appearance);
+  const lines = wrapWords(measureWords(splitParagraphs(text).join(' '), appearance), maxWidthEm);
   return {
     ...appearance,
     kind: 'text',

@@ -1,11 +1,8 @@
-import { uniqBy } from 'es-toolkit';
-
 import { darkColors } from '../../theme/colors';
 import { fonts } from '../../theme/fonts';
 import { travelCardColors as colors } from '../../theme/printColors';
-import { formatDateRange, formatNumber, pluralize } from '../format';
+import { formatDateRange, formatNumber } from '../format';
 import type { Checkpoint } from '../mapInBatches';
-import { countDays } from '../time';
 import type { PhotoPreview, TripDetail, TripSummary } from '../trips/tripSummary';
 import { getInsetFrame } from './paper';
 import type { Frame, GradientElement, PageElement, PrintPage } from './printPage';
@@ -13,6 +10,7 @@ import { layOutLand, layOutRoute } from './routeMap';
 import { buildRouteShapes } from './routeShapes';
 import { buildVerticalPath } from './shapes';
 import { fitText, layOutLine, positionText, type TextStyle } from './textBlock';
+import { getTravelTotals, type TravelTotal } from './travelTotals';
 
 /** 9:16, the format of a phone's screen and of stories. */
 const TRAVEL_CARD_SIZE = { width: 360, height: 640 };
@@ -40,30 +38,10 @@ const TITLE_STYLE: TextStyle = {
 const LABEL_STYLE: TextStyle = { fontFamily: fonts.mono, fontSize: 12, color: colors.mutedText };
 const FIGURE_STYLE: TextStyle = { fontFamily: fonts.bold, fontSize: 24, color: colors.text };
 
-export interface TravelTotal {
-  value: number;
-  label: string;
-}
-
 export interface TravelCardDraft {
   trip: TripSummary;
   totals: TravelTotal[];
   layout: PrintPage;
-}
-
-export function getTravelTotals({ trip, stops }: TripDetail): TravelTotal[] {
-  const visitedStops = stops.filter(stop => !stop.inTransit);
-  const cityStops = visitedStops.filter(stop => stop.isInCity);
-  const countryCount = trip.countryCodes.length;
-  const cityCount = uniqBy(cityStops, stop => `${stop.countryCode}:${stop.city}`).length;
-  const dayCount = countDays(trip);
-  const placeCount = uniqBy(visitedStops, stop => stop.placeId ?? stop.id).length;
-  return [
-    { value: countryCount, label: pluralize(countryCount, 'country', 'countries') },
-    { value: cityCount, label: pluralize(cityCount, 'city', 'cities') },
-    { value: dayCount, label: pluralize(dayCount, 'day') },
-    { value: placeCount, label: pluralize(placeCount, 'place') },
-  ];
 }
 
 function createFade(y: number, height: number, opacities: number[]): GradientElement {

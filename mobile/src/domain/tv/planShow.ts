@@ -118,10 +118,12 @@ export async function planShow(
   );
   await checkpoint();
   const stopsById = new Map(stops.map(stop => [stop.id, stop]));
+  await checkpoint();
   // During a sync, a photo can belong to a stop that is not on the route yet.
   const localPhotos = photos.filter(
     (photo): photo is LocalPhoto => photo.uri !== null && stopsById.has(photo.stopId),
   );
+  await checkpoint();
   const cover = findCoverPhoto(trip, localPhotos);
   await checkpoint();
 

@@ -1,32 +1,22 @@
-import type { FilterMode, MipmapMode, SkImage } from '@shopify/react-native-skia';
+import type { ClipOp, FilterMode, MipmapMode, SkImage } from '@shopify/react-native-skia';
 
 import type { Size } from '../../domain/map/plane';
 import { PHOTO_STYLE_MATRICES } from '../../domain/photoStyles';
+import type { Frame } from '../../domain/print/printPage';
 import type { PhotoStyle } from '../../domain/records';
 import type { Graphics, ImageSource } from '../../platform/graphics';
-import { runWithDisposal } from './disposal';
-import { fitInside, getFitScale, type PhotoFit, type Rectangle, roundRectangle } from './geometry';
+import { fitInside, getFitScale, type PhotoFit, roundFrame } from './geometry';
 import type { DrawingContext } from './renderImage';
 
+const INTERSECT: ClipOp.Intersect = 1;
 const LINEAR_FILTER: FilterMode.Linear = 1;
 const NEAREST_MIPMAP: MipmapMode.Nearest = 1;
+/** A decoder rounds each side of an image to whole pixels. */
+const MAX_ROUNDING_PIXELS = 2;
 
 export interface PhotoAppearance {
   fit: PhotoFit;
   style?: PhotoStyle;
-}
-
-/** Draws a library photo centred in `box`, never stretched. Rejects when it cannot be decoded. */
-export function drawPhoto(
-  context: DrawingContext,
-  source: ImageSource,
-  box: Rectangle,
-  appearance: PhotoAppearance,
-): Promise<void> {
-  return runWithDisposal(async track => {
-    const image = track(await decodeForBox(context.graphics, source, box, appearance.fit));
-    drawImage(context, image, box, appearance);
-  });
 }
 
 /** Decodes no more pixels than `box` shows. The caller disposes of the image. */
@@ -42,22 +32,31 @@ export function decodeForBox(
     longSidePixels > 0
       ? longSidePixels * Math.min(1, getFitScale(source, box, fit))
       : Math.max(box.width, box.height);
-  return graphics.decodeImage(source, Math.max(1, Math.round(maxSidePixels)));
+  return graphics.decodeImage(source, Math.ceil(maxSidePixels));
 }
 
-export function drawImage(
+/** Draws `image` centred in `box`, never stretched. */
+export function drawPhoto(
   { skia, canvas, track }: DrawingContext,
   image: SkImage,
-  box: Rectangle,
+  box: Frame,
   { fit, style = 'normal' }: PhotoAppearance,
 ): void {
   const bounds = { x: 0, y: 0, width: image.width(), height: image.height() };
-  // A crop between pixels would resample, and blur, a photo that is drawn at its own scale.
-  const crop = fit === 'cover' ? roundRectangle(fitInside(box, bounds)) : bounds;
-  const destination = fit === 'cover' ? box : fitInside(bounds, box);
+  const crop = fit === 'cover' ? roundFrame(fitInside(box, bounds)) : bounds;
+  const destination = fit === 'cover' ? box : roundFrame(fitInside(bounds, box));
   const paint = track(skia.Paint());
   if (style !== 'normal') {
     paint.setColorFilter(track(skia.ColorFilter.MakeMatrix(PHOTO_STYLE_MATRICES[style])));
   }
-  canvas.drawImageRectOptions(image, crop, destination, LINEAR_FILTER, NEAREST_MIPMAP, paint);
+  const excessPixels = Math.min(crop.width - destination.width, crop.height - destination.height);
+  if (excessPixels < 0 || excessPixels > MAX_ROUNDING_PIXELS) {
+    canvas.drawImageRectOptions(image, crop, destination, LINEAR_FILTER, NEAREST_MIPMAP, paint);
+    return;
+  }
+  // Copying the pixels of an image that has the right size is sharper than resampling, and faster.
+  canvas.save();
+  canvas.clipRect(destination, INTERSECT, false);
+  canvas.drawImage(image, destination.x - crop.x, destination.y - crop.y, paint);
+  canvas.restore();
 }

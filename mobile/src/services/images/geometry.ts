@@ -1,6 +1,5 @@
-import type { Point, Size } from '../../domain/map/plane';
-
-export interface Rectangle extends Point, Size {}
+import type { Size } from '../../domain/map/plane';
+import type { Frame } from '../../domain/print/printPage';
 
 /** `contain` shows the whole photo. `cover` fills the box and crops around the centre. */
 export type PhotoFit = 'contain' | 'cover';
@@ -10,8 +9,8 @@ export function getFitScale(content: Size, box: Size, fit: PhotoFit): number {
   return fit === 'contain' ? Math.min(...scales) : Math.max(...scales);
 }
 
-/** The largest rectangle with the aspect ratio of `content` that is centred in `box`. */
-export function fitInside(content: Size, box: Rectangle): Rectangle {
+/** The largest frame with the aspect ratio of `content` that is centred in `box`. */
+export function fitInside(content: Size, box: Frame): Frame {
   const scale = getFitScale(content, box, 'contain');
   const width = content.width * scale;
   const height = content.height * scale;
@@ -29,8 +28,8 @@ export function shrinkToFit(content: Size, box: Size): Size {
   return roundSize({ width: content.width * scale, height: content.height * scale });
 }
 
-export function roundRectangle(rectangle: Rectangle): Rectangle {
-  return { x: Math.trunc(rectangle.x), y: Math.trunc(rectangle.y), ...roundSize(rectangle) };
+export function roundFrame(frame: Frame): Frame {
+  return { x: Math.trunc(frame.x), y: Math.trunc(frame.y), ...roundSize(frame) };
 }
 
 function roundSize({ width, height }: Size): Size {

@@ -1,7 +1,9 @@
 import type { ImageFormat, SkCanvas } from '@shopify/react-native-skia';
 
 import type { Size } from '../../domain/map/plane';
+import type { Checkpoint } from '../../domain/mapInBatches';
 import type { Graphics, SkiaApi } from '../../platform/graphics';
+import { createCheckpoint } from '../scheduling';
 import { runWithDisposal, type TrackResource } from './disposal';
 
 const DEFAULT_JPEG_QUALITY = 88;
@@ -24,6 +26,7 @@ export interface DrawingContext {
   skia: SkiaApi;
   canvas: SkCanvas;
   track: TrackResource;
+  checkpoint: Checkpoint;
 }
 
 /** Runs `draw` on a CPU surface and encodes the pixels, without any metadata. */
@@ -45,7 +48,10 @@ export async function renderImage(
     if (surface === null) throw new Error(`cannot allocate a surface of ${width}x${height} pixels`);
     const canvas = track(surface).getCanvas();
     canvas.clear(skia.Color(format === 'jpeg' ? '#ffffff' : '#00000000'));
-    await draw({ graphics, skia, canvas, track });
+    const checkpoint = createCheckpoint();
+    await draw({ graphics, skia, canvas, track, checkpoint });
+    // Skia decodes while it draws, and encodes, on the JavaScript thread.
+    await checkpoint();
     const snapshot = track(surface.makeImageSnapshot());
     return { bytes: snapshot.encodeToBytes(SKIA_IMAGE_FORMATS[format], quality), width, height };
   });

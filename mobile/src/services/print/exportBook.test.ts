@@ -13,6 +13,7 @@ import { CancelledError } from '../errors';
 import { type BookExportRequest, exportBook } from './exportBook';
 
 const CAPTION_REGION = { x: 28, y: 552, width: 40, height: 16 };
+const RIGHT_ALIGNED_CAPTION_REGION = { ...CAPTION_REGION, x: 350 };
 const UNAVAILABLE_ID = 'unavailable';
 const cover = createTestPage('one', ['0']);
 
@@ -65,15 +66,17 @@ describe('exportBook', () => {
     expect(readPdfText(pdf, 2)).toContain('čžšćđ őű Łódź');
   });
 
-  it.each(['北京故宫', '東京タワー', 'رحلة إلى القاهرة', '🏔️ 🇨🇭 👨‍👩‍👧'])(
-    'draws the caption %s as a visible image',
-    async caption => {
-      const pdf = await exportPdf({ pages: [cover, createTestPage('map', [], caption)] });
+  it.each([
+    ['北京故宫', CAPTION_REGION],
+    ['東京タワー', CAPTION_REGION],
+    ['🏔️ 🇨🇭 👨‍👩‍👧', CAPTION_REGION],
+    ['رحلة إلى القاهرة', RIGHT_ALIGNED_CAPTION_REGION],
+  ])('draws the caption %s as a visible image', async (caption, region) => {
+    const pdf = await exportPdf({ pages: [cover, createTestPage('map', [], caption)] });
 
-      expect(listPdfImages(pdf)[1]).toMatchObject({ pageNumber: 2, pixelsPerInch: { x: 300 } });
-      expect((await readMeanColor(pdf, 2, CAPTION_REGION)).blue).toBeLessThan(240);
-    },
-  );
+    expect(listPdfImages(pdf)[1]).toMatchObject({ pageNumber: 2, pixelsPerInch: { x: 300 } });
+    expect((await readMeanColor(pdf, 2, region)).blue).toBeLessThan(240);
+  });
 
   it('names the file after the trip, without path characters', async () => {
     const trip = { ...request.source.trip, title: '../Łódź: 2026/27?' };
@@ -83,7 +86,7 @@ describe('exportBook', () => {
     expect(basename(path)).toBe('Łódź 2026 27.pdf');
   });
 
-  it('writes each page to disk before it decodes the next photo', async () => {
+  it('starts to write each page before it decodes the next photo', async () => {
     const appendBytes = jest.spyOn(device.fileSystem, 'appendBytes');
     const decodeImage = jest.spyOn(device.graphics, 'decodeImage');
 
@@ -115,6 +118,16 @@ describe('exportBook', () => {
 
     await expect(result).rejects.toBeInstanceOf(CancelledError);
     expect(listPdfFiles()).toEqual([]);
+  });
+
+  it('rejects when only the last write fails', async () => {
+    jest.spyOn(device.fileSystem, 'appendBytes').mockImplementation(async (_path, bytes) => {
+      if (Buffer.from(bytes).includes('%%EOF')) {
+        throw new Error('ENOSPC');
+      }
+    });
+
+    await expect(exportPdf()).rejects.toMatchObject({ code: 'storage_failed' });
   });
 
   it('leaves no file when the disk fills up', async () => {

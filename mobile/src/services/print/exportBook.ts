@@ -1,7 +1,9 @@
-import { bookPagesSchema, getVisiblePages, type VisiblePage } from '../../domain/book/bookPages';
+import { getVisiblePages, type VisiblePage } from '../../domain/book/bookPages';
+import { bookPagesSchema } from '../../domain/book/bookSchema';
 import { layOutClosingPages } from '../../domain/book/closingPages';
 import { createBookMap } from '../../domain/book/mapLayout';
 import { layOutBookPage } from '../../domain/book/pageLayout';
+import type { Checkpoint } from '../../domain/mapInBatches';
 import { A5, PRINT_SHOP_BLEED } from '../../domain/print/paper';
 import type { PrintPage, Sheet } from '../../domain/print/printPage';
 import type { PrintSource } from '../../domain/print/printSource';
@@ -59,11 +61,11 @@ async function addBookSheets(
   writer: PdfWriter,
   graphics: Graphics,
   request: BookExportRequest,
-  { signal, onProgress }: TaskOptions<BookExportProgress>,
+  checkpoint: Checkpoint,
+  onProgress?: (progress: BookExportProgress) => void,
 ): Promise<BookContents> {
   const { distanceUnit, isForPrintShop } = request;
   const bleed = isForPrintShop ? PRINT_SHOP_BLEED : 0;
-  const checkpoint = createCheckpoint(signal);
   const map = await createBookMap(request.source, checkpoint);
   const layoutOptions = { trip: request.source.trip, map, distanceUnit, bleed };
   const skippedPhotoNames: string[] = [];
@@ -73,8 +75,9 @@ async function addBookSheets(
 
   while (pageIndex < pages.length) {
     onProgress?.({ completedPageCount: pageIndex, totalPageCount: pages.length });
+    await checkpoint();
     const page = layOutBookPage(pages[pageIndex], pageIndex, layoutOptions);
-    const { images, failedElements } = await renderPageImages(graphics, page, checkpoint);
+    const { images, failedElements } = await renderPageImages(graphics, page);
     if (failedElements.length === 0) {
       await writer.addSheet(createSheet(page, bleed), images);
       pageIndex += 1;
@@ -95,7 +98,7 @@ async function addBookSheets(
     );
   }
 
-  const closingPages = isForPrintShop ? layOutClosingPages(source.trip, pages.length) : [];
+  const closingPages = isForPrintShop ? layOutClosingPages(pages.length, layoutOptions) : [];
   for (const page of closingPages) {
     await writer.addSheet(createSheet(page, bleed), new Map());
   }
@@ -106,10 +109,12 @@ async function addBookSheets(
 export async function exportBook(
   device: PrintDevice,
   request: BookExportRequest,
-  options: TaskOptions<BookExportProgress> = {},
+  { signal, onProgress }: TaskOptions<BookExportProgress> = {},
 ): Promise<ExportedBook> {
   parseInput(bookPagesSchema, request.pages);
-  return writePdfFile(device, { kind: 'book', title: request.source.trip.title }, writer =>
-    addBookSheets(writer, device.graphics, request, options),
+  const { title } = request.source.trip;
+  const checkpoint = createCheckpoint(signal);
+  return writePdfFile(device, { kind: 'book', title, checkpoint }, writer =>
+    addBookSheets(writer, device.graphics, request, checkpoint, onProgress),
   );
 }

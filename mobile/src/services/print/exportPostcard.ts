@@ -1,4 +1,4 @@
-import { printCaptionSchema } from '../../domain/book/bookPages';
+import { printCaptionSchema } from '../../domain/book/bookSchema';
 import { type Postcard, postcardMessageSchema } from '../../domain/postcard/postcard';
 import { layOutPostcard } from '../../domain/postcard/postcardLayout';
 import { createPostcardSheet } from '../../domain/postcard/postcardSheet';
@@ -22,9 +22,9 @@ export async function exportPostcard(
   const cards = layOutPostcard(postcard);
 
   const title = `Postcard ${postcard.photo.stopName}`;
-  return writePdfFile(device, { kind: 'postcard', title }, async writer => {
+  return writePdfFile(device, { kind: 'postcard', title, checkpoint }, async writer => {
     for (const card of cards) {
-      const { images, failedElements } = await renderPageImages(device.graphics, card, checkpoint);
+      const { images, failedElements } = await renderPageImages(device.graphics, card);
       if (failedElements.length > 0) {
         throw new UserError(
           'photos_unavailable',

@@ -1,4 +1,3 @@
-import type { Checkpoint } from '../../domain/mapInBatches';
 import { getPrintPixelSize } from '../../domain/print/paper';
 import { getPhotoElements, type PhotoElement, type PrintPage } from '../../domain/print/printPage';
 import type { Graphics } from '../../platform/graphics';
@@ -27,22 +26,20 @@ async function renderElement(
   }
 }
 
+/** The system converts a page's photos in parallel, off the JavaScript thread. */
 export async function renderPageImages(
   graphics: Graphics,
   page: PrintPage,
-  checkpoint: Checkpoint,
 ): Promise<{ images: PageImages; failedElements: PhotoElement[] }> {
+  const elements = getPhotoElements(page);
   const images: PageImages = new Map();
-  const failedElements: PhotoElement[] = [];
-  for (const element of getPhotoElements(page)) {
-    await checkpoint();
-    const jpeg = await renderElement(graphics, element);
-    if (jpeg) {
-      images.set(element, jpeg);
-    } else {
-      failedElements.push(element);
-    }
-  }
-  await checkpoint();
-  return { images, failedElements };
+  await Promise.all(
+    elements.map(async element => {
+      const jpeg = await renderElement(graphics, element);
+      if (jpeg) {
+        images.set(element, jpeg);
+      }
+    }),
+  );
+  return { images, failedElements: elements.filter(element => !images.has(element)) };
 }

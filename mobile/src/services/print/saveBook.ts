@@ -1,6 +1,6 @@
 import { deleteRecords, saveRecords } from '../../database/records';
 import type { Database } from '../../database/schema';
-import { bookPagesSchema } from '../../domain/book/bookPages';
+import { bookPagesSchema } from '../../domain/book/bookSchema';
 import type { BookPage } from '../../domain/records';
 import { createBookId } from '../../domain/trips/recordIds';
 import { parseInput } from '../parseInput';

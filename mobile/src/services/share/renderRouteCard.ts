@@ -4,7 +4,9 @@ import { buildLandShapes } from '../../domain/print/landShapes';
 import { layOutLand, layOutRoute } from '../../domain/print/routeMap';
 import { buildRouteShapes } from '../../domain/print/routeShapes';
 import { buildRectanglePath } from '../../domain/print/shapes';
+import { fitText } from '../../domain/print/textBlock';
 import { SHARE_SIGNATURE, type TripShare } from '../../domain/share/tripShare';
+import { getTitleSuffix } from '../../domain/titleSuffix';
 import { formatTripTotals } from '../../domain/trips/formatTripTotals';
 import type { Graphics } from '../../platform/graphics';
 import { lightColors as colors } from '../../theme/colors';
@@ -13,7 +15,6 @@ import { drawMapLabel } from '../images/drawMapLabel';
 import { drawShapes } from '../images/drawShapes';
 import { type DrawingContext, type EncodedImage, renderImage } from '../images/renderImage';
 import { drawText, measureText, type TextBlockStyle } from '../images/text';
-import { createCheckpoint } from '../scheduling';
 
 // Lengths are in points.
 const WIDTH = 360;
@@ -22,15 +23,15 @@ const PIXELS_PER_POINT = 3;
 const MARGIN = 20;
 const PANEL_PADDING = 15;
 const LINE_GAP = 3;
+const MAX_TITLE_HEIGHT = 60;
 
 const maxWidth = WIDTH - 2 * MARGIN;
 const TITLE_STYLE = {
   fontFamily: fonts.bold,
   fontSize: 24,
-  lineHeight: 28,
-  letterSpacing: -0.7,
-  maxWidth,
-  maxLines: 4,
+  leading: 1.16,
+  tracking: -0.03,
+  color: colors.textPrimary,
 };
 const SIGNATURE_STYLE = { fontFamily: fonts.bold, fontSize: 15, maxWidth };
 const DETAIL_STYLE = { fontFamily: fonts.mono, fontSize: 11, maxWidth };
@@ -43,6 +44,22 @@ interface Panel {
   color: string;
   /** From top to bottom. */
   blocks: { text: string; style: TextBlockStyle }[];
+}
+
+/** A long title is set smaller, so that it leaves room for the map. */
+function getTitleStyle(title: string): TextBlockStyle {
+  const { fontFamily, color, leading, tracking } = TITLE_STYLE;
+  const box = { width: maxWidth, height: MAX_TITLE_HEIGHT };
+  const { fontSize } = fitText(title, TITLE_STYLE, box).appearance;
+  return {
+    fontFamily,
+    fontSize,
+    color,
+    maxWidth,
+    lineHeight: fontSize * leading,
+    letterSpacing: fontSize * tracking,
+    fullStopColor: getTitleSuffix(title) === '' ? undefined : colors.accent,
+  };
 }
 
 async function measurePanel(graphics: Graphics, { blocks }: Panel): Promise<number> {
@@ -63,7 +80,7 @@ async function drawPanel(context: DrawingContext, panel: Panel, top: number): Pr
 }
 
 async function drawMap(context: DrawingContext, share: TripShare, height: number): Promise<void> {
-  const checkpoint = createCheckpoint();
+  const { checkpoint } = context;
   const route = await layOutRoute(
     share.stops,
     { width: WIDTH, height, showLabels: true },
@@ -90,7 +107,7 @@ export function renderRouteCard(
   const titlePanel: Panel = {
     color: colors.surface,
     blocks: [
-      { text: share.trip.title, style: { ...TITLE_STYLE, color: colors.textPrimary } },
+      { text: share.trip.title, style: getTitleStyle(share.trip.title) },
       { text: totals, style: { ...DETAIL_STYLE, color: colors.textMuted } },
     ],
   };

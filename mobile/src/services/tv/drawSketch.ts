@@ -9,7 +9,6 @@ import { darkColors as colors } from '../../theme/colors';
 import { drawMapLabel } from '../images/drawMapLabel';
 import { drawShapes } from '../images/drawShapes';
 import { type DrawingContext, type EncodedImage, renderImage } from '../images/renderImage';
-import { createCheckpoint } from '../scheduling';
 
 const INTERSECT: ClipOp.Intersect = 1;
 const CORNER_RADIUS = 12;
@@ -21,9 +20,9 @@ const PIXELS_PER_UNIT = 3;
 
 /** Draws at the origin in the sketch's units, and leaves the canvas clipped to the rounded frame. */
 export async function drawSketch(context: DrawingContext, sketch: ShowSketch): Promise<void> {
-  const { skia, canvas } = context;
+  const { skia, canvas, checkpoint } = context;
   const { viewport } = sketch.route;
-  const land = await layOutLand(sketch.route, sketch, createCheckpoint());
+  const land = await layOutLand(sketch.route, sketch, checkpoint);
   const frame = skia.XYWHRect(0, 0, viewport.width, viewport.height);
   canvas.clipRRect(skia.RRectXY(frame, CORNER_RADIUS, CORNER_RADIUS), INTERSECT, true);
   canvas.drawColor(skia.Color(colors.water));

@@ -3,7 +3,7 @@ import { hasLongHeading, type Slide } from '../../domain/tv/showFormat';
 import type { Graphics } from '../../platform/graphics';
 import { darkColors as colors } from '../../theme/colors';
 import { fonts } from '../../theme/fonts';
-import { measureText, type TextBlockMetrics, type TextBlockStyle } from '../images/text';
+import { measureText, type TextBlockStyle } from '../images/text';
 
 const BLOCK_GAP = 10;
 
@@ -36,6 +36,7 @@ export async function layOutSlideText(
     fontSize: headingSize,
     lineHeight: headingSize * 1.16,
     letterSpacing: headingSize * -0.03,
+    fullStopColor: slide.headingSuffix === '' ? undefined : colors.accent,
   };
   const overlineStyle = {
     fontFamily: fonts.mono,
@@ -46,22 +47,16 @@ export async function layOutSlideText(
   const blocks: TextBlock[] = [];
   let y = bottom + BLOCK_GAP;
 
-  async function stackBlock(text: string, style: TextBlockStyle): Promise<TextBlockMetrics> {
+  async function stackBlock(text: string, style: TextBlockStyle): Promise<void> {
     const metrics = await measureText(graphics, text, style);
     y -= metrics.height + BLOCK_GAP;
     blocks.push({ text, position: { x: left, y }, style });
-    return metrics;
   }
 
   if (slide.caption !== '') {
     await stackBlock(slide.caption.replace(/\s+/g, ' '), captionStyle);
   }
-  const heading = await stackBlock(slide.heading, headingStyle);
-  // The metrics locate the end of a single line only.
-  if (heading.lineCount === 1 && slide.headingSuffix !== '') {
-    const style = { ...headingStyle, color: colors.accent };
-    blocks.push({ text: slide.headingSuffix, position: { x: left + heading.width, y }, style });
-  }
+  await stackBlock(slide.heading, headingStyle);
   await stackBlock(slide.overline, overlineStyle);
   return blocks;
 }

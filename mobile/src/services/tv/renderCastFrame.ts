@@ -7,7 +7,7 @@ import type { PlannedSlide } from '../../domain/tv/planShow';
 import type { SlideKind } from '../../domain/tv/showFormat';
 import type { Graphics } from '../../platform/graphics';
 import { darkColors as colors } from '../../theme/colors';
-import { decodeForBox, drawImage } from '../images/drawPhoto';
+import { decodeForBox, drawPhoto } from '../images/drawPhoto';
 import { drawShapes } from '../images/drawShapes';
 import { type DrawingContext, type EncodedImage, renderImage } from '../images/renderImage';
 import { drawText } from '../images/text';
@@ -50,7 +50,7 @@ async function drawEnlargedBackdrop(context: DrawingContext, image: SkImage): Pr
   const bytes = await renderBackdrop(graphics, image);
   const backdrop = skia.Image.MakeImageFromEncoded(track(skia.Data.fromBytes(bytes)));
   invariant(backdrop, `bytes must be a JPEG, got ${bytes.length} undecodable bytes`);
-  drawImage(context, track(backdrop), SCREEN_FRAME, { fit: 'cover' });
+  drawPhoto(context, track(backdrop), SCREEN_FRAME, { fit: 'cover' });
 }
 
 async function drawSlidePhoto(
@@ -66,7 +66,7 @@ async function drawSlidePhoto(
   }
   await drawEnlargedBackdrop(context, context.track(image));
   if (slide.mediaFileName !== null) {
-    drawImage(context, image, SCREEN_FRAME, { fit });
+    drawPhoto(context, image, SCREEN_FRAME, { fit });
   }
 }
 

@@ -5,10 +5,11 @@ import type { SlideKind } from '../../domain/tv/showFormat';
 import type { Graphics, ImageSource } from '../../platform/graphics';
 import { darkColors } from '../../theme/colors';
 import { runWithDisposal } from '../images/disposal';
-import { decodeForBox, drawImage } from '../images/drawPhoto';
+import { decodeForBox, drawPhoto } from '../images/drawPhoto';
 import { drawShapes } from '../images/drawShapes';
-import { type PhotoFit, shrinkToFit } from '../images/geometry';
+import type { PhotoFit } from '../images/geometry';
 import { type DrawingContext, renderImage } from '../images/renderImage';
+import { encodePhoto } from '../images/renderPhoto';
 
 export const SCREEN_FRAME = { x: 0, y: 0, width: 1920, height: 1080 };
 const PHOTO_QUALITY = 82;
@@ -39,7 +40,7 @@ function drawBackdrop(context: DrawingContext, image: SkImage): void {
   const { width, height } = BACKDROP_FRAME;
   const box = { x: -bleed, y: -bleed, width: width + 2 * bleed, height: height + 2 * bleed };
   canvas.saveLayer(paint);
-  drawImage(context, image, box, { fit: 'cover' });
+  drawPhoto(context, image, box, { fit: 'cover' });
   canvas.restore();
   const path = buildRectanglePath(BACKDROP_FRAME);
   drawShapes(context, [{ path, color: darkColors.scrim, opacity: BACKDROP_SCRIM_OPACITY }]);
@@ -62,16 +63,8 @@ export function renderSlidePhoto(
 ): Promise<SlideImages> {
   return runWithDisposal(async track => {
     const image = track(await decodeForBox(graphics, source, SCREEN_FRAME, fit));
-    const imageSize = { width: image.width(), height: image.height() };
-    const size =
-      fit === 'contain'
-        ? shrinkToFit(imageSize, SCREEN_FRAME)
-        : shrinkToFit(SCREEN_FRAME, imageSize);
-    const photo = await renderImage(
-      graphics,
-      { ...size, format: 'jpeg', quality: PHOTO_QUALITY },
-      context => drawImage(context, image, { x: 0, y: 0, ...size }, { fit: 'cover' }),
-    );
+    const options = { ...SCREEN_FRAME, fit, quality: PHOTO_QUALITY };
+    const photo = await encodePhoto(graphics, image, options);
     return { photo: photo.bytes, backdrop: await renderBackdrop(graphics, image) };
   });
 }

@@ -6,7 +6,8 @@ import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { countClosingPages, type VisiblePage } from '../../../domain/book/bookPages';
+import { type VisiblePage } from '../../../domain/book/bookPages';
+import { countClosingPages } from '../../../domain/book/closingPages';
 import { formatCount } from '../../../domain/format';
 import { isLowResolution } from '../../../domain/print/printPhoto';
 

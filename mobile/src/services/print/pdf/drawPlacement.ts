@@ -9,15 +9,8 @@ import {
   type Placement,
   type Shape,
 } from '../../../domain/print/printPage';
-import type { Graphics } from '../../../platform/graphics';
-import type { PageImages } from '../renderPageImages';
 import { drawText } from './drawText';
-
-export interface PdfContext {
-  pdf: PDFKit.PDFDocument;
-  graphics: Graphics;
-  images: PageImages;
-}
+import type { PdfContext } from './pdfContext';
 
 function drawPhoto({ pdf, images }: PdfContext, element: PhotoElement): void {
   const { x, y, width, height } = element.frame;
@@ -26,26 +19,38 @@ function drawPhoto({ pdf, images }: PdfContext, element: PhotoElement): void {
   pdf.image(jpeg, x, y, { width, height });
 }
 
-function drawShape(pdf: PDFKit.PDFDocument, shape: Shape): void {
+async function drawShape({ pdf, checkpoint }: PdfContext, shape: Shape): Promise<void> {
   const { path, color, strokeWidth, dash, opacity } = shape;
-  pdf.save();
+  pdf
+    .save()
+    .fillColor(color, opacity)
+    .strokeColor(color, opacity)
+    .lineWidth(strokeWidth ?? 0);
   if (dash) {
     pdf.dash(dash[0], { space: dash[1] });
   }
+  // Parsing a whole coastline at once would block the UI.
+  for (const subpath of path.match(/M[^M]+/g) ?? []) {
+    pdf.path(subpath);
+    await checkpoint();
+  }
   if (strokeWidth === undefined) {
-    pdf.fillColor(color, opacity).path(path).fill();
+    pdf.fill();
   } else {
-    pdf.strokeColor(color, opacity).lineWidth(strokeWidth).path(path).stroke();
+    pdf.stroke();
   }
   pdf.restore();
 }
 
-function drawShapes(pdf: PDFKit.PDFDocument, element: DrawingElement): void {
+async function drawShapes(context: PdfContext, element: DrawingElement): Promise<void> {
+  const { pdf } = context;
   const { frame, shapes } = element;
   const viewBox = getViewBox(element);
   pdf.translate(frame.x, frame.y).rect(0, 0, frame.width, frame.height).clip();
   pdf.scale(frame.width / viewBox.width).translate(-viewBox.x, -viewBox.y);
-  shapes.filter(shape => shape.path !== '').forEach(shape => drawShape(pdf, shape));
+  for (const shape of shapes.filter(({ path }) => path !== '')) {
+    await drawShape(context, shape);
+  }
 }
 
 function drawGradient(pdf: PDFKit.PDFDocument, { frame, color, opacities }: GradientElement): void {
@@ -61,22 +66,23 @@ async function drawElement(context: PdfContext, element: PageElement): Promise<v
     case 'photo':
       return drawPhoto(context, element);
     case 'text':
-      return drawText(context.pdf, context.graphics, element);
+      return drawText(context, element);
     case 'drawing':
-      return drawShapes(context.pdf, element);
+      return drawShapes(context, element);
     case 'gradient':
       return drawGradient(context.pdf, element);
   }
 }
 
 export async function drawPlacement(context: PdfContext, placement: Placement): Promise<void> {
-  const { pdf } = context;
+  const { pdf, checkpoint } = context;
   const { page, x, y, isRotated } = placement;
   pdf.save().translate(x, y).lineCap('round').lineJoin('round');
   if (isRotated) {
     pdf.translate(page.height, 0).rotate(90);
   }
   for (const element of page.elements) {
+    await checkpoint();
     pdf.save();
     await drawElement(context, element);
     pdf.restore();

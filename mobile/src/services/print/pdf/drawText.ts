@@ -1,23 +1,25 @@
 import { PIXELS_PER_POINT } from '../../../domain/print/paper';
 import type { TextElement } from '../../../domain/print/printPage';
 import { alignInFrame } from '../../../domain/print/textBlock';
-import { hasAllGlyphs } from '../../../domain/print/textMetrics';
-import type { Graphics } from '../../../platform/graphics';
+import { hasAllGlyphs, measureTextWidth } from '../../../domain/print/textMetrics';
 import { measureText, renderText } from '../../images/text';
+import { drawMaskedImage } from './drawMaskedImage';
+import { getFontFeatures } from './loadFont';
+import type { PdfContext } from './pdfContext';
 
 const HALO_WIDTH_EM = 0.22;
 /** Wider than any line, so that Skia does not wrap it. */
 const UNBOUNDED_WIDTH_PIXELS = 100_000;
 
-function drawVectorText(pdf: PDFKit.PDFDocument, element: TextElement): void {
-  const { text, frame, fontSize, tracking = 0, haloColor, fullStopColor } = element;
+async function drawVectorText({ pdf, getFont }: PdfContext, element: TextElement): Promise<void> {
+  const { text, fontSize, tracking = 0, haloColor, fullStopColor } = element;
   const characterSpacing = tracking * fontSize;
-  const options = { lineBreak: false, baseline: 'middle', characterSpacing } as const;
-  pdf.font(element.fontFamily).fontSize(fontSize);
-  const width = pdf.widthOfString(fullStopColor ? `${text}.` : text, options);
-  // The layout ignores kerning, which can widen a line.
-  pdf.fontSize(fontSize * Math.min(1, frame.width / width));
-  const { x, y } = alignInFrame(element, { width: Math.min(width, frame.width), height: 0 });
+  // @types/pdfkit lacks the object form of this option.
+  const features = getFontFeatures(element.fontFamily) as PDFKit.Mixins.TextOptions['features'];
+  const options = { lineBreak: false, baseline: 'middle', characterSpacing, features } as const;
+  const width = measureTextWidth(fullStopColor ? `${text}.` : text, element);
+  pdf.font(await getFont(element.fontFamily)).fontSize(fontSize);
+  const { x, y } = alignInFrame(element, { width, height: 0 });
 
   if (haloColor) {
     pdf.save();
@@ -27,18 +29,13 @@ function drawVectorText(pdf: PDFKit.PDFDocument, element: TextElement): void {
   }
   pdf.fillColor(element.color).text(text, x, y, options);
   if (fullStopColor) {
-    const fullStopX = x + pdf.widthOfString(text, options) + characterSpacing;
-    pdf.fillColor(fullStopColor).text('.', fullStopX, y, options);
+    pdf.fillColor(fullStopColor).text('.', pdf.x + characterSpacing, y, options);
   }
 }
 
-async function drawRasterText(
-  pdf: PDFKit.PDFDocument,
-  graphics: Graphics,
-  element: TextElement,
-): Promise<void> {
+async function drawRasterText({ pdf, graphics }: PdfContext, element: TextElement): Promise<void> {
   const { text, frame, fontFamily, fontSize, color, fullStopColor } = element;
-  const style = { fontFamily, color, fontSize: fontSize * PIXELS_PER_POINT };
+  const style = { fontFamily, color, fullStopColor, fontSize: fontSize * PIXELS_PER_POINT };
   const metrics = await measureText(graphics, text, { ...style, maxWidth: UNBOUNDED_WIDTH_PIXELS });
   const image = await renderText(graphics, text, {
     ...style,
@@ -49,23 +46,14 @@ async function drawRasterText(
   // The layout only estimates the width of a system font, so a wider line shrinks to its frame.
   const scale = Math.min(1 / PIXELS_PER_POINT, frame.width / image.width);
   const size = { width: image.width * scale, height: image.height * scale };
-  const { x, y } = alignInFrame(element, size);
-  pdf.image(image.bytes, x, y, size);
-  if (fullStopColor) {
-    const fullStopFrame = { ...frame, x: x + size.width };
-    drawVectorText(pdf, { ...element, text: '', align: 'left', frame: fullStopFrame });
-  }
+  drawMaskedImage(pdf, image, alignInFrame(element, size));
 }
 
 /** pdfkit has no font fallback and no bidirectional layout, so Skia draws what the font lacks. */
-export async function drawText(
-  pdf: PDFKit.PDFDocument,
-  graphics: Graphics,
-  element: TextElement,
-): Promise<void> {
+export async function drawText(context: PdfContext, element: TextElement): Promise<void> {
   if (hasAllGlyphs(element.text, element.fontFamily)) {
-    drawVectorText(pdf, element);
+    await drawVectorText(context, element);
   } else {
-    await drawRasterText(pdf, graphics, element);
+    await drawRasterText(context, element);
   }
 }

@@ -1,14 +1,16 @@
-import { sumBy } from 'es-toolkit';
+import { memoize, sumBy } from 'es-toolkit';
 import PDFDocument from 'pdfkit';
 
+import type { Checkpoint } from '../../../domain/mapInBatches';
 import type { Sheet } from '../../../domain/print/printPage';
 import type { Graphics } from '../../../platform/graphics';
-import { fonts } from '../../../theme/fonts';
+import type { FontFamily } from '../../../theme/fonts';
 import type { PageImages } from '../renderPageImages';
 import { drawPlacement } from './drawPlacement';
+import { loadFont } from './loadFont';
 
 export interface PdfWriter {
-  /** Resolves when the sheet's images have been written, and so have left memory. */
+  /** Resolves when `appendBytes` has taken the sheet's images. */
   addSheet(sheet: Sheet, images: PageImages): Promise<void>;
   finish(): Promise<void>;
 }
@@ -16,6 +18,7 @@ export interface PdfWriter {
 interface PdfWriterOptions {
   graphics: Graphics;
   title: string;
+  checkpoint: Checkpoint;
   appendBytes: (bytes: Uint8Array) => Promise<void>;
 }
 
@@ -42,18 +45,18 @@ function startPage(pdf: PDFKit.PDFDocument, { width, height, bleed }: Sheet): vo
   }
 }
 
-export async function createPdfWriter(options: PdfWriterOptions): Promise<PdfWriter> {
-  const { graphics, title, appendBytes } = options;
+export function createPdfWriter(options: PdfWriterOptions): PdfWriter {
+  const { graphics, title, checkpoint, appendBytes } = options;
   const pdf = new PDFDocument({
     autoFirstPage: false,
     // Prevents the load of Helvetica, which pdfkit has only in its Node build.
     font: '',
+    // Deflating a map page in JavaScript takes Hermes half a second, and saves less than a photo.
+    compress: false,
     pdfVersion: '1.4',
     info: { Title: title, Creator: 'Wayprint' },
   });
-  for (const family of Object.values(fonts)) {
-    pdf.registerFont(family, await graphics.readFont(family));
-  }
+  const getFont = memoize((family: FontFamily) => loadFont(graphics, family, checkpoint));
 
   const pendingChunks: Uint8Array[] = [];
   pdf.on('data', (chunk: Uint8Array) => pendingChunks.push(chunk));
@@ -64,7 +67,7 @@ export async function createPdfWriter(options: PdfWriterOptions): Promise<PdfWri
     async addSheet(sheet, images) {
       startPage(pdf, sheet);
       for (const placement of sheet.placements) {
-        await drawPlacement({ pdf, graphics, images }, placement);
+        await drawPlacement({ pdf, graphics, images, getFont, checkpoint }, placement);
       }
       await flushChunks();
     },
