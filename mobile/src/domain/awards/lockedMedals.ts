@@ -1,5 +1,6 @@
 import type { Coordinates } from '../geo/coordinates';
-import { sortByProximity } from '../geo/sortByProximity';
+import { createProximityMeasure } from '../geo/proximity';
+import { type Checkpoint, mapInBatches } from '../mapInBatches';
 import { COUNTRIES } from '../places/countries';
 import type { LandmarkIndex } from '../places/landmarkIndex';
 import { WELL_KNOWN_CITIES } from '../places/wellKnownCities';
@@ -7,6 +8,8 @@ import type { Award, AwardKind } from '../records';
 import { getAwardId } from '../trips/recordIds';
 import { createCityKey, hasMedal } from './awardKeys';
 import { describeMedal, type MedalSummary } from './medal';
+
+const SITE_BATCH_SIZE = 500;
 
 type MedalSite = Pick<Award, 'kind' | 'key'> & Coordinates;
 
@@ -27,12 +30,21 @@ function listMedalSites(landmarks: LandmarkIndex): MedalSite[] {
 }
 
 /** The medals still to be earned, those nearest to any of `visitedAreas` first. */
-export function listLockedMedals(
+export async function listLockedMedals(
   earnedAwards: readonly Pick<Award, 'kind' | 'key'>[],
   visitedAreas: readonly Coordinates[],
   landmarks: LandmarkIndex,
-): MedalSummary[] {
+  checkpoint: Checkpoint,
+): Promise<MedalSummary[]> {
+  await checkpoint();
   const earnedIds = new Set(earnedAwards.map(getAwardId));
   const lockedSites = listMedalSites(landmarks).filter(site => !earnedIds.has(getAwardId(site)));
-  return sortByProximity(lockedSites, visitedAreas).map(site => describeMedal(site, landmarks));
+  const getProximity = createProximityMeasure(visitedAreas);
+  const entries = await mapInBatches(
+    lockedSites,
+    site => ({ medal: describeMedal(site, landmarks), proximity: getProximity(site) }),
+    { batchSize: SITE_BATCH_SIZE, checkpoint },
+  );
+  await checkpoint();
+  return entries.sort((a, b) => b.proximity - a.proximity).map(({ medal }) => medal);
 }

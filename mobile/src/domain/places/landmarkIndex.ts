@@ -1,8 +1,7 @@
 import { once } from 'es-toolkit';
 
 import type { Coordinates } from '../geo/coordinates';
-import { isWithinDistance } from '../geo/distance';
-import { getCellId, MAX_CELL_DIAGONAL_METERS } from './grid';
+import { isWithinDistance, METERS_PER_LATITUDE_DEGREE } from '../geo/distance';
 
 export const LANDMARK_KINDS = [
   'ancient',
@@ -39,6 +38,8 @@ export const LANDMARK_KINDS = [
 
 /** Measured from the edge of a landmark's extent. */
 const MAX_LANDMARK_DISTANCE_METERS = 200;
+/** Each divides the previous one, so that the cells nest. */
+const CELL_SIZES_DEGREES = [16, 1, 1 / 32];
 
 export type LandmarkKind = (typeof LANDMARK_KINDS)[number];
 
@@ -58,6 +59,8 @@ export interface LandmarkIndex {
   findNear(point: Coordinates): Landmark[];
 }
 
+type CandidateLookup = (point: Coordinates) => readonly Landmark[];
+
 function selectLandmarksWithin(
   landmarks: readonly Landmark[],
   point: Coordinates,
@@ -68,27 +71,39 @@ function selectLandmarksWithin(
   );
 }
 
-/** Builds nothing up front: a cell's landmarks are selected when a photo first falls into it. */
+/**
+ * Keeps those of a larger cell's candidates that can be near some point of a smaller cell. They are
+ * selected when a point first falls into that cell, so nothing is indexed up front.
+ */
+function narrowCandidates(
+  getParentCandidates: CandidateLookup,
+  cellDegrees: number,
+): CandidateLookup {
+  const diagonalMeters = cellDegrees * Math.SQRT2 * METERS_PER_LATITUDE_DEGREE;
+  const reachMeters = diagonalMeters + MAX_LANDMARK_DISTANCE_METERS;
+  const columnCount = 360 / cellDegrees + 1;
+  const candidatesByCellId = new Map<number, Landmark[]>();
+  return point => {
+    const cellId =
+      Math.floor(point.lat / cellDegrees) * columnCount + Math.floor(point.lon / cellDegrees);
+    let candidates = candidatesByCellId.get(cellId);
+    if (!candidates) {
+      candidates = selectLandmarksWithin(getParentCandidates(point), point, reachMeters);
+      candidatesByCellId.set(cellId, candidates);
+    }
+    return candidates;
+  };
+}
+
 export function createLandmarkIndex(landmarks: readonly Landmark[]): LandmarkIndex {
   const getLandmarksByTitle = once(
     () => new Map(landmarks.map(landmark => [landmark.wikipediaTitle, landmark])),
   );
-  const candidatesByCellId = new Map<number, Landmark[]>();
-
-  function findNear(point: Coordinates): Landmark[] {
-    const cellId = getCellId(point);
-    let candidates = candidatesByCellId.get(cellId);
-    if (!candidates) {
-      const reachMeters = MAX_CELL_DIAGONAL_METERS + MAX_LANDMARK_DISTANCE_METERS;
-      candidates = selectLandmarksWithin(landmarks, point, reachMeters);
-      candidatesByCellId.set(cellId, candidates);
-    }
-    return selectLandmarksWithin(candidates, point, MAX_LANDMARK_DISTANCE_METERS);
-  }
-
+  const getCandidates = CELL_SIZES_DEGREES.reduce(narrowCandidates, () => landmarks);
   return {
     all: landmarks,
     findByTitle: wikipediaTitle => getLandmarksByTitle().get(wikipediaTitle),
-    findNear,
+    findNear: point =>
+      selectLandmarksWithin(getCandidates(point), point, MAX_LANDMARK_DISTANCE_METERS),
   };
 }

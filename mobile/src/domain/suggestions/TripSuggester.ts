@@ -1,4 +1,4 @@
-import { asyncNoop, chunk, compact } from 'es-toolkit';
+import { asyncNoop, chunk, compact, flatten } from 'es-toolkit';
 import sortedIndexBy from 'es-toolkit/compat/sortedIndexBy';
 
 import type { LibraryAsset } from '../assets';
@@ -60,9 +60,10 @@ export class TripSuggester {
 
   /** Oldest first. `isPartial` is true while the library has older assets left to read. */
   async suggestTrips({ isPartial = false } = {}): Promise<SuggestedTrip[]> {
-    const stayPoints = this.stayPointBatches.flat();
+    const stayPoints = flatten(this.stayPointBatches);
     const journeys = (await findJourneys(stayPoints, this.checkpoint)).filter(
-      journey => !isPartial || journey.stayPoints[0].day - stayPoints[0].day >= PARTIAL_SCAN_MARGIN_DAYS,
+      journey =>
+        !isPartial || journey.stayPoints[0].day - stayPoints[0].day >= PARTIAL_SCAN_MARGIN_DAYS,
     );
     const cacheKeys: string[] = [];
     for (const journey of journeys) {
@@ -72,7 +73,10 @@ export class TripSuggester {
       for (const dates of splitIntoTripDates(journeyDates)) {
         const cacheKey = JSON.stringify([dates, homeCountryCode, journey.stayPoints.length]);
         if (!this.suggestionCache.has(cacheKey)) {
-          this.suggestionCache.set(cacheKey, await this.createSuggestion(journey.stayPoints, dates, homeCountryCode));
+          this.suggestionCache.set(
+            cacheKey,
+            await this.createSuggestion(journey.stayPoints, dates, homeCountryCode),
+          );
         }
         cacheKeys.push(cacheKey);
       }
@@ -108,7 +112,13 @@ export class TripSuggester {
   /** Oldest first. */
   private getAssets({ startTime, endTime }: TimeRange): LibraryAsset[] {
     const countAssetsAfter = (takenAt: Timestamp): number =>
-      sortedIndexBy<{ takenAt: Timestamp }>(this.assetsNewestFirst, { takenAt }, asset => -asset.takenAt);
-    return this.assetsNewestFirst.slice(countAssetsAfter(endTime), countAssetsAfter(startTime - 1)).reverse();
+      sortedIndexBy<{ takenAt: Timestamp }>(
+        this.assetsNewestFirst,
+        { takenAt },
+        asset => -asset.takenAt,
+      );
+    return this.assetsNewestFirst
+      .slice(countAssetsAfter(endTime), countAssetsAfter(startTime - 1))
+      .reverse();
   }
 }

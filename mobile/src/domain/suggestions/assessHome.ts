@@ -1,4 +1,4 @@
-import { groupBy, medianBy } from 'es-toolkit';
+import { flatten } from 'es-toolkit';
 
 import { groupConsecutive } from '../groupConsecutive';
 import { countPhotoDays, countPhotos, getMinSpan, type StayPoint } from './stayPoints';
@@ -35,14 +35,15 @@ function listOccasionDays(stayPoints: StayPoint[]): number[] {
 }
 
 function summarizeVisits(visits: StayPoint[][]): VisitSummary {
-  const stayPoints = visits.flat();
-  const days = Object.values(groupBy(stayPoints, ({ day }) => day));
+  const stayPoints = flatten(visits);
+  const days = groupConsecutive(stayPoints, (previous, next) => previous.day === next.day);
+  const everydayCount = days.filter(day => countPhotos(day) <= MAX_EVERYDAY_PHOTOS_PER_DAY).length;
   return {
     visits,
     occasionDays: listOccasionDays(stayPoints),
     photoDayCount: days.length,
     spanDays: stayPoints[stayPoints.length - 1].day - stayPoints[0].day,
-    hasFewPhotosPerDay: medianBy(days, countPhotos) <= MAX_EVERYDAY_PHOTOS_PER_DAY,
+    hasFewPhotosPerDay: everydayCount > days.length / 2,
   };
 }
 

@@ -1,4 +1,4 @@
-import { groupBy, mapValues, uniq } from 'es-toolkit';
+import { flatten, groupBy, mapValues, uniq } from 'es-toolkit';
 
 import { getDistanceMeters } from '../geo/distance';
 import { groupConsecutive } from '../groupConsecutive';
@@ -11,6 +11,7 @@ import { getMinSpan, getWeek, type StayPoint } from './stayPoints';
 const MAX_HOME_DISTANCE_METERS = 50_000;
 const MIN_AWAY_DISTANCE_METERS = 100_000;
 const DISTANCE_BATCH_SIZE = 1000;
+const ABSENCE_BATCH_SIZE = 10;
 
 const COMMUTE_WINDOW_WEEKS = 16;
 const MIN_COMMUTE_WEEK_COUNT = 7;
@@ -59,28 +60,24 @@ function listCommuteWeeks(arrivals: StayPoint[]): number[] {
 }
 
 /** An area that is reached from home week after week is a workplace, and acts like home. */
-function removeCommutes(absences: StayPoint[][], getAreaId: AreaLookup): StayPoint[][] {
+function createCommuteFilter(
+  absences: StayPoint[][],
+  getAreaId: AreaLookup,
+): (stayPoint: StayPoint) => boolean {
   const arrivals = absences.map(absence => absence[0]);
   const commuteWeeksByAreaId = mapValues(groupBy(arrivals, getAreaId), listCommuteWeeks);
-  const commutes = new Set(
-    absences
-      .flat()
-      .filter(stayPoint =>
-        commuteWeeksByAreaId[getAreaId(stayPoint)]?.some(
-          week => Math.abs(week - getWeek(stayPoint)) <= COMMUTE_WINDOW_WEEKS,
-        ),
-      ),
-  );
-  return absences
-    .flatMap(absence =>
-      groupConsecutive(absence, (previous, next) => commutes.has(previous) === commutes.has(next)),
-    )
-    .filter(run => !commutes.has(run[0]));
+  return stayPoint =>
+    commuteWeeksByAreaId[getAreaId(stayPoint)]?.some(
+      week => Math.abs(week - getWeek(stayPoint)) <= COMMUTE_WINDOW_WEEKS,
+    ) ?? false;
 }
 
 /** Whether a gap without photos more likely holds an unrecorded return home than more travel. */
 function isGapBetweenTrips(previous: StayPoint, next: StayPoint, homes: readonly Home[]): boolean {
   const gapDays = next.day - previous.day;
+  if (gapDays <= MAX_GAP_DAYS.betweenRegions) {
+    return false;
+  }
   const wouldHaveHomePhoto = listHomesOnDay(homes, next.day).some(
     home =>
       next.day > home.firstDay &&
@@ -91,7 +88,7 @@ function isGapBetweenTrips(previous: StayPoint, next: StayPoint, homes: readonly
     return gapDays > MAX_GAP_DAYS.withoutHomePhoto;
   }
   const isSameRegion = getDistanceMeters(previous, next) <= SAME_REGION_METERS;
-  return gapDays > (isSameRegion ? MAX_GAP_DAYS.withinRegion : MAX_GAP_DAYS.betweenRegions);
+  return !isSameRegion || gapDays > MAX_GAP_DAYS.withinRegion;
 }
 
 export async function findAwayRuns(
@@ -105,9 +102,19 @@ export async function findAwayRuns(
     stayPoint => getHomeDistanceMeters(stayPoint, homes),
     { batchSize: DISTANCE_BATCH_SIZE, checkpoint },
   );
-  const absences = removeCommutes(listAbsences(stayPoints, homeDistancesMeters), getAreaId);
-  await checkpoint();
-  return absences.flatMap(absence =>
-    groupConsecutive(absence, (previous, next) => !isGapBetweenTrips(previous, next, homes)),
+  const absences = listAbsences(stayPoints, homeDistancesMeters);
+  const isCommute = createCommuteFilter(absences, getAreaId);
+
+  function splitIntoRuns(absence: StayPoint[]): StayPoint[][] {
+    const commutes = new Set(absence.filter(isCommute));
+    return groupConsecutive(
+      absence,
+      (previous, next) =>
+        commutes.has(previous) === commutes.has(next) && !isGapBetweenTrips(previous, next, homes),
+    ).filter(run => !commutes.has(run[0]));
+  }
+
+  return flatten(
+    await mapInBatches(absences, splitIntoRuns, { batchSize: ABSENCE_BATCH_SIZE, checkpoint }),
   );
 }

@@ -7,7 +7,7 @@ import { countPhotoDays, countPhotos, type StayPoint } from './stayPoints';
 
 const MIN_ONE_DAY_PHOTO_COUNT = 6;
 const MIN_PHOTO_COUNT = 3;
-const RUN_BATCH_SIZE = 20;
+const RUN_BATCH_SIZE = 10;
 
 /** A run of days away from home, which can be longer than a trip may be. */
 export interface Journey {

@@ -1,11 +1,11 @@
-import { medianBy, partition, uniq, uniqBy } from 'es-toolkit';
+import { flatten, medianBy, partition, uniq, uniqBy } from 'es-toolkit';
 
 import type { Coordinates } from '../geo/coordinates';
 import { groupConsecutive } from '../groupConsecutive';
 import { type Checkpoint, mapInBatches } from '../mapInBatches';
 import type { AreaLookup } from './areas';
 import { assessHome } from './assessHome';
-import { countPhotos, getWeek, type StayPoint } from './stayPoints';
+import { countPhotoDays, countPhotos, getWeek, type StayPoint } from './stayPoints';
 
 /** A move must explain 8 weeks with photos, and a stay that ends back at home twice that. */
 const MOVE_PENALTY_WEEKS = 7.6;
@@ -80,13 +80,13 @@ function findLastResidence(weeks: WeekSummary[]): Residence | undefined {
 function createHome(stayPoints: StayPoint[]): Home {
   const firstDay = stayPoints[0].day;
   const lastDay = stayPoints[stayPoints.length - 1].day;
-  const dailyStayPoints = uniqBy(stayPoints, ({ day }) => day);
+  const weeklyStayPoints = uniqBy(stayPoints, getWeek);
   return {
-    lat: medianBy(dailyStayPoints, ({ lat }) => lat),
-    lon: medianBy(dailyStayPoints, ({ lon }) => lon),
+    lat: medianBy(weeklyStayPoints, ({ lat }) => lat),
+    lon: medianBy(weeklyStayPoints, ({ lon }) => lon),
     firstDay,
     lastDay,
-    photoDayRate: dailyStayPoints.length / (lastDay - firstDay + 1),
+    photoDayRate: countPhotoDays(stayPoints) / (lastDay - firstDay + 1),
   };
 }
 
@@ -117,7 +117,7 @@ export async function inferHomes(
     const { areaId, firstWeekIndex } = residence;
     const isInArea = (stayPoint: StayPoint): boolean => getAreaId(stayPoint) === areaId;
     const runs = groupConsecutive(
-      weeks.slice(firstWeekIndex, endWeekIndex).flat(),
+      flatten(weeks.slice(firstWeekIndex, endWeekIndex)),
       (previous, next) => isInArea(previous) === isInArea(next),
     );
     const [visits, absences] = partition(runs, run => isInArea(run[0]));
@@ -125,7 +125,7 @@ export async function inferHomes(
     const { isPlausible, isBaseOfJourneys } = assessHome(visits, absences);
     await checkpoint();
     if (isPlausible) {
-      homes.unshift(createHome(visits.flat()));
+      homes.unshift(createHome(flatten(visits)));
       hasHomePhotos ||= isBaseOfJourneys;
     }
     endWeekIndex = firstWeekIndex;

@@ -1,3 +1,5 @@
+import { flatten } from 'es-toolkit';
+
 import type { Coordinates } from '../geo/coordinates';
 import { getDistanceMeters, getPathLengthMeters, isWithinDistance } from '../geo/distance';
 import { groupConsecutive } from '../groupConsecutive';
@@ -47,7 +49,7 @@ export function dropUnreachableStayPoints(stayPoints: readonly StayPoint[]): Sta
       keptRuns.push(run);
     }
   });
-  return keptRuns.flat();
+  return flatten(keptRuns);
 }
 
 /** Whether `run`, at one end of a trip, is a few photos that the rest of it cannot explain. */
@@ -74,7 +76,7 @@ function trimLeadingReceivedPhotos(trip: readonly StayPoint[], context: TripCont
   while (runs.length > 1 && isReceivedRun(runs[0], runs[1][0], context)) {
     runs.shift();
   }
-  return runs.flat();
+  return flatten(runs);
 }
 
 /** Drops photos that were received just before or after `trip`, with no photo at home between. */

@@ -4,6 +4,7 @@ import type { DateRange } from '../time';
 export interface SuggestedTrip extends DateRange {
   title: string;
   photoCount: number;
+  /** In order of arrival. */
   countryCodes: string[];
   coverUri: string;
 }

@@ -88,7 +88,9 @@ export class StopClusterer {
     if (!this.openCluster) {
       return;
     }
-    const stop = { ...this.openCluster, inTransit: hasAirbornePhotos(this.openCluster) };
+    const stop = Object.assign(this.openCluster, {
+      inTransit: hasAirbornePhotos(this.openCluster),
+    });
     this.allStops.push(stop);
     if (this.isOpenClusterInDates) {
       this.stopsInDates.push(stop);

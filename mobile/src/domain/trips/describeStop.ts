@@ -8,7 +8,7 @@ import type { Stop } from '../records';
 import { findStopLandmark } from './stopLandmark';
 
 /** The first stop in a region takes milliseconds, because it unpacks the towns around it. */
-export const NAMING_BATCH_SIZE = 4;
+export const NAMING_BATCH_SIZE = 3;
 const IN_TRANSIT_NAME = 'On the way';
 const OPEN_SEA_NAME = 'At sea';
 

@@ -4,7 +4,7 @@ import type { PhotoDraft, TaggedAsset } from './routeDraft';
 
 /** Rejects NaN, out-of-range values and (0,0), which cameras write when they have no GPS fix. */
 function isValidLocation({ lat, lon }: Coordinates): boolean {
-  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
+  return lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180 && (lat !== 0 || lon !== 0);
 }
 
 export function isTagged(asset: LibraryAsset): asset is TaggedAsset {

@@ -1,4 +1,4 @@
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import sortedIndexBy from 'es-toolkit/compat/sortedIndexBy';
 
 import { isWithinDistance } from '../geo/distance';
@@ -9,8 +9,8 @@ import { type DateRange, getDeviceUtcOffsetMinutes, type TimeRange, type Timesta
 import { MAX_STOP_RADIUS_METERS } from './clusters';
 import type { TimedPoint } from './outliers';
 
-const MIN_UTC_OFFSET_MINUTES = -12 * 60;
-const MAX_UTC_OFFSET_MINUTES = 14 * 60;
+const MIN_UTC_OFFSET_MS = -12 * millisecondsInHour;
+const MAX_UTC_OFFSET_MS = 14 * millisecondsInHour;
 
 type TimedStop = Pick<Stop, 'arrivedAt' | 'leftAt' | 'utcOffsetMinutes'>;
 
@@ -29,19 +29,16 @@ function isInRange(
 }
 
 /** True for all but the first and last day or so, which spares most items a time zone lookup. */
-function isInRangeEverywhere(wallClockRange: TimeRange, timestamp: Timestamp): boolean {
-  return (
-    isInRange(wallClockRange, timestamp, MIN_UTC_OFFSET_MINUTES) &&
-    isInRange(wallClockRange, timestamp, MAX_UTC_OFFSET_MINUTES)
-  );
+function isInRangeEverywhere({ startTime, endTime }: TimeRange, timestamp: Timestamp): boolean {
+  return timestamp + MIN_UTC_OFFSET_MS >= startTime && timestamp + MAX_UTC_OFFSET_MS <= endTime;
 }
 
 /** Every instant that lies within `dates` in some time zone. */
 export function getScanRange(dates: DateRange): TimeRange {
   const { startTime, endTime } = toWallClockRange(dates);
   return {
-    startTime: startTime - MAX_UTC_OFFSET_MINUTES * millisecondsInMinute,
-    endTime: endTime - MIN_UTC_OFFSET_MINUTES * millisecondsInMinute,
+    startTime: startTime - MAX_UTC_OFFSET_MS,
+    endTime: endTime - MIN_UTC_OFFSET_MS,
   };
 }
 

@@ -6,10 +6,12 @@ import { listLockedMedals } from '../../domain/awards/lockedMedals';
 import { AWARD_KINDS, describeMedal, type MedalSummary } from '../../domain/awards/medal';
 import { loadLandmarks } from '../../domain/places/landmarks';
 import { toLocalDate } from '../../domain/time';
+import { createCheckpoint } from '../scheduling';
 
 /** The earned medals, newest first, and then the locked ones, nearest to the latest trips first. */
 export async function getMedals(database: Database): Promise<MedalSummary[]> {
-  const landmarks = await loadLandmarks();
+  const checkpoint = createCheckpoint();
+  const landmarks = await loadLandmarks(checkpoint);
   const visits = await getFirstVisits(database);
   const earnedMedals = visits.reverse().map(visit => ({
     ...describeMedal(visit, landmarks),
@@ -18,7 +20,8 @@ export async function getMedals(database: Database): Promise<MedalSummary[]> {
       date: toLocalDate(visit.visitedAt, visit.utcOffsetMinutes),
     },
   }));
-  return [...earnedMedals, ...listLockedMedals(visits, await getRecentAreas(database), landmarks)];
+  const recentAreas = await getRecentAreas(database);
+  return [...earnedMedals, ...(await listLockedMedals(visits, recentAreas, landmarks, checkpoint))];
 }
 
 /** The medals that would be locked without this trip: countries, then cities, then landmarks. */
