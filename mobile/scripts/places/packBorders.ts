@@ -8,6 +8,7 @@ import {
   getTileId,
   type GridPoint,
   MAX_TILE_SIZE,
+  MIN_TILE_SIZE,
   type PackedPolygon,
   type PackedRing,
   toGridPoint,
@@ -70,7 +71,8 @@ function getTolerance({ polygons, places }: Tile): number {
 
 function packTile(tile: Tile): TableEntry[] {
   const vertexCount = sumBy(tile.polygons, ({ rings }) => sumBy(rings, ring => ring.length));
-  if (tile.size > MAX_TILE_SIZE || vertexCount > MAX_TILE_VERTEX_COUNT) {
+  const maxSize = vertexCount > MAX_TILE_VERTEX_COUNT ? MIN_TILE_SIZE : MAX_TILE_SIZE;
+  if (tile.size > maxSize) {
     const quarters = [0, 1].flatMap(row => [0, 1].map(column => createQuarter(tile, column, row)));
     // The root tile is a square, and its upper half lies beyond the North Pole.
     return quarters.filter(({ y }) => y < WORLD_WIDTH / 2).flatMap(packTile);

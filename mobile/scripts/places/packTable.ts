@@ -7,7 +7,7 @@ const MAX_CHUNK_LENGTH = 500_000;
 export type TableEntry = [key: number, value: unknown];
 
 /** Hermes stores a string with one non-ASCII character at two bytes for every character. */
-function stringifyAsAscii(value: unknown): string {
+export function stringifyAsAscii(value: unknown): string {
   return JSON.stringify(value).replace(
     /[^ -~]/g,
     character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,

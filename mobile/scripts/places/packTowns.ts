@@ -6,6 +6,7 @@ import {
   OFFSET_UNITS_PER_DEGREE,
   type PackedTown,
   type Town,
+  type TownAddress,
   type Zone,
 } from '../../src/domain/places/townIndex';
 import { packTable } from './packTable';
@@ -37,21 +38,16 @@ export function packTowns(
     const latOffset = Math.round((town.lat - corner.lat) * OFFSET_UNITS_PER_DEGREE);
     const lonOffset = Math.round((town.lon - corner.lon) * OFFSET_UNITS_PER_DEGREE);
     const zoneIndex = zoneIndexes[getZoneKey(town)];
+    const fields = [latOffset, lonOffset, weight, radiusKm, zoneIndex] as const;
     const city = citiesByDistrict.get(town);
     if (!city) {
-      return [name, latOffset, lonOffset, weight, radiusKm, zoneIndex];
+      return [name, ...fields];
     }
     const cellId = getCellId(city);
-    const index = townsByCellId[cellId].indexOf(city);
-    return [
-      getDistrictName(town, city),
-      latOffset,
-      lonOffset,
-      weight,
-      radiusKm,
-      zoneIndex,
-      [cellId, index],
-    ];
+    const cityAddress: TownAddress = [cellId, townsByCellId[cellId].indexOf(city)];
+    return town.isAirport
+      ? [name, ...fields, cityAddress, true]
+      : [getDistrictName(town, city), ...fields, cityAddress];
   }
 
   const cells = packTable(

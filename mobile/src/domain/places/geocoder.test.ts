@@ -68,6 +68,14 @@ describe('city', () => {
   ])('is %s and not its neighbor', async (city, lat, lon) => {
     expect(await geocode(lat, lon)).toMatchObject({ city });
   });
+
+  it('is only near at the airport that serves it', async () => {
+    expect(await geocode(52.308, 4.762)).toMatchObject({ city: 'Amsterdam', isInCity: false });
+  });
+
+  it('has no alias in parentheses', async () => {
+    expect(await geocode(32.109, -1.229)).toMatchObject({ city: 'Figuig' });
+  });
 });
 
 describe('time zone', () => {

@@ -2,8 +2,6 @@ import type { Coordinates } from '../geo/coordinates';
 import { METERS_PER_LATITUDE_DEGREE, RADIANS_PER_DEGREE } from '../geo/distance';
 
 const CELLS_PER_DEGREE = 4;
-export const MAX_CELL_DIAGONAL_METERS =
-  (Math.SQRT2 * METERS_PER_LATITUDE_DEGREE) / CELLS_PER_DEGREE;
 const COLUMN_COUNT = 360 * CELLS_PER_DEGREE;
 
 function getRow(lat: number): number {

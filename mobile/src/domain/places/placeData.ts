@@ -4,6 +4,7 @@ import type { Checkpoint } from '../mapInBatches';
 import { type Geocoder, loadGeocoder } from './geocoder';
 import type { LandmarkIndex } from './landmarkIndex';
 import { loadLandmarks } from './landmarks';
+import { getUtcOffsetMinutes } from './utcOffset';
 
 /** Everything that naming a stop needs. */
 export interface PlaceData {
@@ -12,8 +13,8 @@ export interface PlaceData {
 }
 
 export async function loadPlaceData(checkpoint: Checkpoint = asyncNoop): Promise<PlaceData> {
-  const geocoder = await loadGeocoder(checkpoint);
-  const landmarks = await loadLandmarks();
+  // The first lookup loads the system's time zone database, which takes a whole step.
+  getUtcOffsetMinutes('UTC', 0);
   await checkpoint();
-  return { geocoder, landmarks };
+  return { geocoder: await loadGeocoder(checkpoint), landmarks: await loadLandmarks(checkpoint) };
 }

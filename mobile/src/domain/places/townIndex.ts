@@ -17,6 +17,8 @@ export interface Town extends Coordinates {
   timeZone: string;
   /** The city that this district or hamlet belongs to. */
   cityAddress?: TownAddress;
+  /** It names only what lies within `radiusKm`, and its city is the one that it serves. */
+  isAirport?: boolean;
 }
 
 export type TownAddress = [cellId: number, index: number];
@@ -30,6 +32,7 @@ export type PackedTown = [
   radiusKm: number,
   zoneIndex: number,
   cityAddress?: TownAddress,
+  isAirport?: boolean,
 ];
 
 export type Zone = Pick<Town, 'countryCode' | 'timeZone'>;
@@ -51,7 +54,7 @@ export function createTownIndex(cells: PackedTable, zones: Zone[]): TownIndex {
     const corner = getSouthwestCorner(cellId);
     const packedTowns = readValue<PackedTown[]>(cells, cellId) ?? [];
     return packedTowns.map(
-      ([name, latOffset, lonOffset, weight, radiusKm, zoneIndex, cityAddress]) => ({
+      ([name, latOffset, lonOffset, weight, radiusKm, zoneIndex, cityAddress, isAirport]) => ({
         name,
         lat: corner.lat + latOffset / OFFSET_UNITS_PER_DEGREE,
         lon: corner.lon + lonOffset / OFFSET_UNITS_PER_DEGREE,
@@ -60,6 +63,7 @@ export function createTownIndex(cells: PackedTable, zones: Zone[]): TownIndex {
         countryCode: zones[zoneIndex].countryCode,
         timeZone: zones[zoneIndex].timeZone,
         cityAddress,
+        isAirport,
       }),
     );
   });

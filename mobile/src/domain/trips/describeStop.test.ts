@@ -22,6 +22,10 @@ async function getDescription(fields: Partial<UnnamedStop>, landmarks: Landmark[
 
 it.each([
   ['its district', 34.101, -118.335, 'Hollywood'],
+  ['a district that GeoNames lacks', 52.376, 4.881, 'Jordaan'],
+  ['a district beside the center of a large city', 48.137, 11.575, 'Altstadt'],
+  ['its airport', 52.308, 4.762, 'Schiphol Airport'],
+  ['the town beside an airport', 52.303, 4.69, 'Hoofddorp'],
   ['its city', 43.604, 1.444, 'Toulouse'],
   ['the nearest town when it lies outside', 64.041, -20.885, 'Near Selfoss'],
   ['its country when no town is near', 23, 10, 'Algeria'],
