@@ -38,11 +38,19 @@ export interface SketchRoute {
   labels: Label[];
 }
 
+/** A route's markers and the lines between them, in world coordinates. */
+interface RouteGeometry {
+  viewport: Viewport;
+  dotRadius: number;
+  groups: MarkerGroup<SketchPoint>[];
+  lines: RouteLine[];
+}
+
 /** In world coordinates, about 900 km. */
 const REGION_EXTENT = 0.022;
 const MARGIN_RATIO = 0.18;
 
-function fitViewport(points: readonly Coordinates[], size: Size): Viewport {
+export function fitSketchViewport(points: readonly Coordinates[], size: Size): Viewport {
   const bounds = getRouteBounds(points);
   const margin = Math.min(size.width, size.height) * MARGIN_RATIO;
   const camera = fitBounds(isSinglePlace(bounds) ? expandRect(bounds, REGION_EXTENT / 2) : bounds, {
@@ -60,12 +68,7 @@ function buildRoutePath(viewport: Viewport, lines: RouteLine[]): string {
   return buildLinePath(viewport, visibleLines);
 }
 
-function layOutLabels(
-  groups: MarkerGroup<SketchPoint>[],
-  lines: RouteLine[],
-  viewport: Viewport,
-  dotRadius: number,
-): Label[] {
+export function layOutRouteLabels({ viewport, dotRadius, groups, lines }: RouteGeometry): Label[] {
   const dotSize = { width: dotRadius * 3, height: dotRadius * 3 };
   const targets = groups.map(({ anchor }) =>
     getCenteredRect(projectToScreen(viewport, anchor), dotSize),
@@ -90,17 +93,18 @@ function layOutLabels(
   return [...labelsByText.values()];
 }
 
-/** The part of a sketch that needs no base map. */
-export function layOutSketchRoute(options: Omit<SketchOptions, 'countryCodes'>): SketchRoute {
-  const { points, width, height, showLabels } = options;
-  if (!(width > 0 && height > 0)) {
-    throw new RangeError(`width and height must be positive, got ${width} and ${height}`);
-  }
-  const viewport = fitViewport(points, { width, height });
+export function getRouteGeometry(
+  points: readonly SketchPoint[],
+  viewport: Viewport,
+): RouteGeometry {
   // Symbols grow slower than the frame, so that a thumbnail and a page both look balanced.
-  const dotRadius = 1.5 + Math.sqrt(Math.min(width, height)) / 6.5;
+  const dotRadius = 1.5 + Math.sqrt(Math.min(viewport.width, viewport.height)) / 6.5;
   const groups = groupMarkers(points, { zoom: viewport.zoom, minDistance: dotRadius * 3.6 });
-  const lines = buildMarkerRouteLines(points, groups);
+  return { viewport, dotRadius, groups, lines: buildMarkerRouteLines(points, groups) };
+}
+
+export function buildSketchRoute(geometry: RouteGeometry, labels: Label[]): SketchRoute {
+  const { viewport, dotRadius, groups, lines } = geometry;
   const solidLines = lines.filter(line => !line.isDashed);
   const dashedLines = lines.filter(line => line.isDashed);
   return {
@@ -110,6 +114,16 @@ export function layOutSketchRoute(options: Omit<SketchOptions, 'countryCodes'>):
     routeWidth: dotRadius * 0.58,
     dots: groups.map(({ anchor }) => projectToScreen(viewport, anchor)),
     dotRadius,
-    labels: showLabels ? layOutLabels(groups, lines, viewport, dotRadius) : [],
+    labels,
   };
+}
+
+/** The part of a sketch that needs no base map. */
+export function layOutSketchRoute(options: Omit<SketchOptions, 'countryCodes'>): SketchRoute {
+  const { points, width, height, showLabels } = options;
+  if (!(width > 0 && height > 0)) {
+    throw new RangeError(`width and height must be positive, got ${width} and ${height}`);
+  }
+  const geometry = getRouteGeometry(points, fitSketchViewport(points, { width, height }));
+  return buildSketchRoute(geometry, showLabels ? layOutRouteLabels(geometry) : []);
 }

@@ -12,7 +12,14 @@ import {
   findSketchGeometry,
   type SketchLand,
 } from '../map/sketchLand';
-import { layOutSketchRoute, type SketchPoint, type SketchRoute } from '../map/sketchLayout';
+import {
+  buildSketchRoute,
+  fitSketchViewport,
+  getRouteGeometry,
+  layOutRouteLabels,
+  type SketchPoint,
+  type SketchRoute,
+} from '../map/sketchLayout';
 import type { Checkpoint } from '../mapInBatches';
 import type { Stop } from '../records';
 
@@ -41,9 +48,10 @@ function dropOverlappingPoints(points: SketchPoint[]): SketchPoint[] {
   return runs.flatMap(run => thinRoute(run, extentMeters * MIN_POINT_SPACING_SHARE));
 }
 
+/** `layOutSketchRoute` in steps that stay short with thousands of stops. */
 export async function layOutRoute(
   stops: Stop[],
-  options: Size & { showLabels: boolean },
+  { width, height, showLabels }: Size & { showLabels: boolean },
   checkpoint: Checkpoint,
 ): Promise<SketchRoute> {
   await checkpoint();
@@ -51,7 +59,13 @@ export async function layOutRoute(
   await checkpoint();
   const points = dropOverlappingPoints(labelledPoints);
   await checkpoint();
-  return layOutSketchRoute({ ...options, points });
+  const viewport = fitSketchViewport(points, { width, height });
+  await checkpoint();
+  const geometry = getRouteGeometry(points, viewport);
+  await checkpoint();
+  const labels = showLabels ? layOutRouteLabels(geometry) : [];
+  await checkpoint();
+  return buildSketchRoute(geometry, labels);
 }
 
 /** The land extends `margin` past each side of the route's frame, and its origin moves with it. */

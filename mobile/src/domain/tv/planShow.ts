@@ -14,7 +14,7 @@ import type { Slide } from './showFormat';
 import { locateMarker, planSketches, type ShowSketch } from './showSketches';
 
 const MAX_NAMED_COUNTRY_COUNT = 4;
-const SLIDES_PER_BATCH = 50;
+const SLIDES_PER_BATCH = 25;
 
 type LocalPhoto = Photo & { uri: string };
 
