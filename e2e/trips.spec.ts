@@ -1,6 +1,7 @@
 import { COLOSSEUM, EIFFEL_TOWER } from '../dev/testing/testAssets';
 import { expect, test } from './support/fixtures';
-import { createTrip, openApp, pickDates, SAMPLE_TRIPS } from './support/trips';
+import { collapseStopSheet, createTrip, openApp, pickDates, SAMPLE_TRIPS } from './support/trips';
+import { waitForMap } from './support/world';
 
 const DATES = { startDate: '2026-05-10', endDate: '2026-05-13' };
 const TWO_CITIES = [10, 20, 30, 40, 50].flatMap(minute => [
@@ -105,6 +106,18 @@ test('showing the whole route scrolls the stop list back to the title', async ({
   await page.getByRole('button', { name: 'Show the whole route' }).click();
 
   await expect(title).toBeInViewport();
+});
+
+test('the route grows into the space of a collapsed stop list', async ({ page, phone }) => {
+  await openApp(phone, { library: TWO_CITIES });
+  await createTrip(phone, DATES);
+  await waitForMap(page);
+  const getZoom = async () => Number(await page.getByTestId('map').getAttribute('data-zoom'));
+  const restingZoom = await getZoom();
+
+  await collapseStopSheet(phone);
+
+  await expect.poll(getZoom).toBeGreaterThan(restingZoom);
 });
 
 test('a trip is still there after a restart', async ({ page, phone }) => {

@@ -47,4 +47,7 @@ test('edit trip with long names and without photos', async ({ page, phone, captu
   await captureScreen('edit-trip-empty');
   await pressButton(page, /^Cover photo/);
   await captureScreen('edit-cover-empty');
+  await pressButton(page, 'Go back');
+  await pressButton(page, 'Done');
+  await captureScreen('trip-detail-empty');
 });

@@ -6,7 +6,10 @@ test('find my trips', async ({ page, phone, captureScreen }) => {
   await page.getByRole('button', { name: 'Find my trips' }).click();
   await expect(page.getByText('5 trips found')).toBeVisible();
   await captureScreen('find-trips');
+  await phone.updateSettings({ databaseFault: 'stalled' });
   await page.getByRole('button', { name: 'Add Iceland' }).click();
+  await captureScreen('find-trips-adding');
+  await phone.updateSettings({ databaseFault: 'none' });
   await expect(page.getByText('4 trips found')).toBeVisible();
   await goBack(phone);
   await captureScreen('trips-suggestion');

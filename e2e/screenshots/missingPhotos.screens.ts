@@ -13,7 +13,11 @@ test('library changes', async ({ page, phone, captureScreen }) => {
   await pressButton(page, /^Spring in Italy/);
   await expect(page.getByText('3 new photos')).toBeVisible();
   await captureScreen('trip-new-photos');
-  await phone.setPermission('denied');
+  await phone.updateSettings({ libraryFault: 'stalled' });
+  await pressButton(page, 'Add to trip');
+  await captureScreen('trip-new-photos-adding');
+  await pressButton(page, 'Cancel');
+  await phone.updateSettings({ permission: 'denied', libraryFault: 'none' });
   await expect(page.getByText('Turn it on to see this trip’s photos.')).toBeVisible();
   await captureScreen('trip-photos-denied');
   await phone.setAssets([]);

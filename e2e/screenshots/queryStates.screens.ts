@@ -54,6 +54,18 @@ test('an edit fails', async ({ page, phone, captureScreen }) => {
   await captureScreen('edit-title-failed');
 });
 
+test('a rescan runs and fails', async ({ page, phone, captureScreen }) => {
+  await openTwoStopTrip(phone);
+  await openEditor(page);
+  await pressButton(page, /^Change dates/);
+  await phone.updateSettings({ libraryFault: 'stalled' });
+  await pressButton(page, 'Look for new photos');
+  await captureScreen('edit-dates-scanning');
+  await phone.updateSettings({ libraryFault: 'failing' });
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen('edit-dates-failed');
+});
+
 test('a link leads to a deleted record', async ({ page, phone, captureScreen }) => {
   await phone.open({ path: '/trips/deleted' });
   await expect(page.getByText('This trip is gone')).toBeVisible();

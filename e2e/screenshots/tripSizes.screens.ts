@@ -30,7 +30,7 @@ test('a trip with 5,000 photos', async ({ page, phone, captureScreen }) => {
   await expect(page.getByRole('textbox', { name: 'Title' })).toBeVisible();
   await phone.updateSettings({ libraryFault: 'slow' });
   await pickDates(phone, dates);
-  await expect(page.getByText(/^1,\d{3} of \d,\d{3}$/)).toBeVisible({ timeout: 120_000 });
+  await expect(page.getByText(/^\d,\d{3} of \d,\d{3}$/)).toBeVisible({ timeout: 120_000 });
   await phone.updateSettings({ libraryFault: 'stalled' });
   await captureScreen('new-trip-scanning');
   await phone.updateSettings({ libraryFault: 'none' });

@@ -1,6 +1,13 @@
 import { pressButton } from '../support/editing';
 import { expect, test } from '../support/fixtures';
-import { createTrip, goBack, openApp, pickDates, SAMPLE_TRIPS } from '../support/trips';
+import {
+  collapseStopSheet,
+  createTrip,
+  goBack,
+  openApp,
+  pickDates,
+  SAMPLE_TRIPS,
+} from '../support/trips';
 
 const LONG_TITLE =
   'Ten unforgettable days around Iceland with waterfalls, glaciers and the aurora!!';
@@ -71,6 +78,9 @@ test('trips', async ({ page, phone, captureScreen }) => {
   await captureScreen('trips');
   await page.getByRole('button', { name: /^Spring in Italy/ }).click();
   await captureScreen('trip-detail');
+  await collapseStopSheet(phone);
+  await captureScreen('trip-detail-collapsed');
+  await pressButton(page, 'Resize the list of stops');
   await page.getByRole('button', { name: /^3\. / }).click();
   await captureScreen('trip-detail-stop');
   await page.getByRole('button', { name: 'More actions' }).click();

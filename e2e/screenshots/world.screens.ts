@@ -18,6 +18,10 @@ test('world', async ({ page, phone, captureScreen }) => {
   await captureScreen('world');
   await phone.setOffline(true);
   await captureScreen('world-offline');
+  await phone.updateSettings({ isOffline: false, databaseFault: 'failing' });
+  await page.getByRole('button', { name: 'Show Iceland ring road on the map' }).click();
+  await expect(page.getByText('We couldn’t show all your places.')).toBeVisible();
+  await captureScreen('world-markers-failed');
 });
 
 test('two trips at one place', async ({ page, phone, captureScreen }) => {

@@ -49,6 +49,15 @@ export async function goBack(phone: Phone): Promise<void> {
   await phone.page.getByRole('button', { name: 'Back', exact: true }).click();
 }
 
+/** Drags Trip detail's list of stops down. */
+export async function collapseStopSheet({ page }: Phone): Promise<void> {
+  const { width, height } = page.viewportSize()!;
+  await page.getByRole('button', { name: 'Resize the list of stops' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(width / 2, height - 1, { steps: 5 });
+  await page.mouse.up();
+}
+
 /** Starts on Trip detail and ends on the Trips tab. */
 export async function deleteOpenTrip({ page }: Phone): Promise<void> {
   await page.getByRole('button', { name: 'More actions' }).click();

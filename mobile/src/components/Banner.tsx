@@ -51,7 +51,11 @@ export function Banner({
           <Touchable
             onPress={() => action.onPress()}
             style={[styles.action, isStacked ? styles.stackedAction : styles.inlineAction]}>
-            <AppText variant="label" color={foreground} align="right" style={styles.actionLabel}>
+            <AppText
+              variant="label"
+              color={foreground}
+              align={isStacked ? 'left' : 'right'}
+              style={styles.actionLabel}>
               {action.label}
             </AppText>
           </Touchable>

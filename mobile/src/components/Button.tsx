@@ -85,7 +85,12 @@ const useStyles = createThemedStyles(colors => ({
   regular: { minHeight: 52, paddingHorizontal: spacing.gutter, gap: spacing.sm },
   compact: { minHeight: MIN_TOUCH_TARGET, paddingHorizontal: spacing.lg, gap: 6 },
   primary: { backgroundColor: colors.accent },
-  secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
+  secondary: {
+    backgroundColor: colors.surface,
+    paddingVertical: spacing.sm - 1,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   tonal: { backgroundColor: colors.accentSurface },
   text: { minHeight: MIN_TOUCH_TARGET },
   danger: { backgroundColor: colors.dangerSurface },

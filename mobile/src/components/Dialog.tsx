@@ -13,6 +13,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, shadows, spacing } from '../theme';
 import { Title } from './Title';
 
+const MARGIN = 10;
+
 export interface DialogProps {
   isVisible: boolean;
   title: string;
@@ -39,7 +41,10 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const margins = { marginTop: insets.top + spacing.sm, marginBottom: Math.max(insets.bottom, 10) };
+  const margins = {
+    marginTop: insets.top + spacing.sm,
+    marginBottom: Math.max(insets.bottom, MARGIN),
+  };
   const requestClose = hasUnsavedText ? (): void => Keyboard.dismiss() : onClose;
   return (
     <Modal
@@ -51,7 +56,10 @@ export function Dialog({
       animationType="fade"
       onRequestClose={requestClose}
       onDismiss={onDismissed}>
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={MARGIN - margins.marginBottom}
+        style={styles.backdrop}>
         {/* A screen reader skips the backdrop, so that it starts at the title. */}
         <Pressable
           testID="dialog-backdrop"
@@ -79,7 +87,7 @@ const useStyles = createThemedStyles(colors => ({
   backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.backdrop },
   card: {
     flexShrink: 1,
-    marginHorizontal: 10,
+    marginHorizontal: MARGIN,
     overflow: 'hidden',
     borderRadius: radii.sheet,
     borderWidth: 1,

@@ -34,7 +34,11 @@ export function Screen({
   const bottomClearance = useBottomClearance();
   const hasFooter = Boolean(footer);
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the space that the footer leaves for the home bar.
+      keyboardVerticalOffset={hasFooter ? spacing.sm - bottomClearance : 0}
+      style={[styles.screen, { paddingTop: insets.top }]}>
       {header}
       {isScrollable ? (
         <ScrollView

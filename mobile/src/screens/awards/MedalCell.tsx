@@ -8,7 +8,7 @@ import { Touchable } from '../../components/Touchable';
 import type { MedalSummary } from '../../domain/awards/medal';
 import { formatDate } from '../../domain/format';
 import { useRootNavigation } from '../../navigation/routes';
-import { spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
 
 /** A name with a `longWord` is set smaller, so that the word does not break. */
 const LAYOUTS = {
@@ -28,37 +28,46 @@ export function MedalCell({ medal, isCompact }: MedalCellProps): ReactElement {
   const fullName = compact([name, countryName]).join(', ');
   const { medalSize, longWord } = isCompact ? LAYOUTS.compact : LAYOUTS.regular;
   const nameVariant = longWord.test(name) ? 'smallLabel' : 'label';
+  const date = firstVisit && formatDate(firstVisit.date);
+  const caption = date ?? countryName;
+  const content = (
+    <>
+      <Medal design={medal} size={medalSize} isLocked={!firstVisit} />
+      <AppText
+        variant={nameVariant}
+        color={firstVisit ? 'textPrimary' : 'textSecondary'}
+        align="center"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.name}>
+        {name}
+      </AppText>
+      {caption !== undefined && (
+        <AppText
+          variant="mono"
+          color="textMuted"
+          align="center"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.caption}>
+          {caption}
+        </AppText>
+      )}
+    </>
+  );
 
   if (!firstVisit) {
     return (
       <View accessible role="img" aria-label={`${fullName}, locked`} style={styles.cell}>
-        <Medal design={medal} size={medalSize} isLocked />
-        <AppText variant={nameVariant} color="textSecondary" align="center" style={styles.name}>
-          {name}
-        </AppText>
-        {countryName !== undefined && (
-          <AppText variant="mono" color="textMuted" align="center" style={styles.caption}>
-            {countryName}
-          </AppText>
-        )}
+        {content}
       </View>
     );
   }
-
-  const date = formatDate(firstVisit.date);
   return (
     <Touchable
       aria-label={`${fullName}, earned ${date}`}
       accessibilityHint="Opens the trip"
       onPress={() => navigation.navigate('TripDetail', { tripId: firstVisit.tripId })}
       style={styles.cell}>
-      <Medal design={medal} size={medalSize} />
-      <AppText variant={nameVariant} align="center" style={styles.name}>
-        {name}
-      </AppText>
-      <AppText variant="mono" color="textMuted" align="center" style={styles.caption}>
-        {date}
-      </AppText>
+      {content}
     </Touchable>
   );
 }

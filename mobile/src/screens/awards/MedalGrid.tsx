@@ -27,7 +27,7 @@ export const MedalGrid = memo(function MedalGrid(props: MedalGridProps): ReactEl
   const paddingBottom = useBottomClearance();
   const { width, fontScale } = useWindowDimensions();
   const columnCount = width / fontScale < MIN_THREE_COLUMN_WIDTH ? 2 : 3;
-  const isCompact = useIsCompactWidth();
+  const isCompact = useIsCompactWidth() && columnCount === 3;
   const rows = useMemo(
     () => buildMedalRows(medals, { columnCount, emptyHint, lockedNote }),
     [medals, columnCount, emptyHint, lockedNote],

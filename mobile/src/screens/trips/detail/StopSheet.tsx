@@ -13,30 +13,29 @@ import { spacing } from '../../../theme';
 import { collapseRepeatedStops, type StopListRow } from './collapseRepeatedStops';
 import { SheetBackground } from './SheetBackground';
 import { SheetHandle } from './SheetHandle';
-import { SNAP_INDEX } from './sheetLayout';
+import { SNAP_INDEX, useSheetHeights } from './sheetLayout';
 import { StopRow } from './StopRow';
 import { useSheetScrollHandlers } from './useSheetScrollHandlers';
 
-const COLLAPSED_HEIGHT = 90;
-
 interface StopSheetProps extends TripDetail {
   header: ReactElement;
-  restingHeight: number;
   topInset: number;
   selectedStopId: string | null;
   onSelectStop: (stopId: string) => void;
+  onCollapsedChange: (isCollapsed: boolean) => void;
 }
 
 export function StopSheet({
   trip,
   stops,
   header,
-  restingHeight,
   topInset,
   selectedStopId,
   onSelectStop,
+  onCollapsedChange,
 }: StopSheetProps): ReactElement {
   const bottomClearance = useBottomClearance();
+  const { collapsedHeight, restingHeight } = useSheetHeights();
   // The sheet has no height until its first layout, and an unbounded list mounts every row.
   const maxHeight = useWindowDimensions().height - topInset;
   const sheetRef = useRef<BottomSheet>(null);
@@ -47,8 +46,8 @@ export function StopSheet({
   const items = useMemo(() => getStopListItems(stops, trip.startDate), [stops, trip.startDate]);
   const rows = useMemo(() => collapseRepeatedStops(items, selectedStopId), [items, selectedStopId]);
   const snapPoints = useMemo(
-    () => [COLLAPSED_HEIGHT + bottomClearance, restingHeight, '100%'],
-    [bottomClearance, restingHeight],
+    () => [collapsedHeight, restingHeight, '100%'],
+    [collapsedHeight, restingHeight],
   );
   const revealRow = useCallback(async (index: number) => {
     sheetRef.current?.snapToIndex(SNAP_INDEX.resting);
@@ -78,6 +77,7 @@ export function StopSheet({
       index={SNAP_INDEX.resting}
       snapPoints={snapPoints}
       topInset={topInset}
+      onChange={index => onCollapsedChange(index === SNAP_INDEX.collapsed)}
       animateOnMount={false}
       enableDynamicSizing={false}
       // By default the sheet is one "adjustable" element, which hides its content from VoiceOver.

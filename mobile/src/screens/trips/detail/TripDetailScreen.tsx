@@ -14,7 +14,7 @@ import { createThemedStyles, MIN_TOUCH_TARGET, spacing } from '../../../theme';
 import { NewMedalsCard } from '../../awards/NewMedalsCard';
 import { LibraryNotices } from '../library/LibraryNotices';
 import { SkippedNotice } from '../SkippedNotice';
-import { useRestingSheetHeight } from './sheetLayout';
+import { useSheetHeights } from './sheetLayout';
 import { StopSheet } from './StopSheet';
 import { TripActions } from './TripActions';
 import { TripDetailSkeleton } from './TripDetailSkeleton';
@@ -29,7 +29,9 @@ function TripOverview({ trip, stops, route, navigation }: TripDetail & ScreenPro
   const [selectedStopId, setSelectedStopId] = useState<string | null>(null);
   const toolbarTop = useSafeAreaInsets().top + spacing.md;
   const toolbarBottom = toolbarTop + MIN_TOUCH_TARGET;
-  const sheetHeight = useRestingSheetHeight();
+  const [isSheetCollapsed, setIsSheetCollapsed] = useState(false);
+  const { collapsedHeight, restingHeight } = useSheetHeights();
+  const sheetHeight = isSheetCollapsed ? collapsedHeight : restingHeight;
 
   const mapStops = useMemo(
     () => stops.map(stop => ({ ...stop, photoUri: stop.previewPhotos.at(0)?.uri ?? null })),
@@ -76,10 +78,10 @@ function TripOverview({ trip, stops, route, navigation }: TripDetail & ScreenPro
       <StopSheet
         trip={trip}
         stops={stops}
-        restingHeight={sheetHeight}
         topInset={toolbarBottom + spacing.md}
         selectedStopId={selectedStopId}
         onSelectStop={setSelectedStopId}
+        onCollapsedChange={setIsSheetCollapsed}
         header={
           <View style={styles.sheetHeader}>
             <TripHeading trip={trip} />

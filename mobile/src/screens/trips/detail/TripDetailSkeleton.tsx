@@ -9,13 +9,13 @@ import { Skeleton } from '../../../components/Skeleton';
 import { useRootNavigation } from '../../../navigation/routes';
 import { createThemedStyles, radii, spacing } from '../../../theme';
 import { SheetBackground } from './SheetBackground';
-import { useRestingSheetHeight } from './sheetLayout';
+import { useSheetHeights } from './sheetLayout';
 
 export function TripDetailSkeleton(): ReactElement {
   const styles = useStyles();
   const navigation = useRootNavigation();
   const paddingTop = useSafeAreaInsets().top + spacing.md;
-  const sheetHeight = useRestingSheetHeight();
+  const { restingHeight } = useSheetHeights();
   return (
     <View style={[styles.screen, { paddingTop }]}>
       <IconButton
@@ -24,7 +24,7 @@ export function TripDetailSkeleton(): ReactElement {
         onPress={() => navigation.goBack()}
         style={styles.backButton}
       />
-      <SheetBackground style={[styles.sheet, { height: sheetHeight }]}>
+      <SheetBackground style={[styles.sheet, { height: restingHeight }]}>
         <Skeleton width="55%" height={26} />
         <Skeleton width="75%" height={12} />
         {range(4).map(index => (

@@ -53,11 +53,14 @@ export function NewTripForm({ header, initialDates }: NewTripFormProps): ReactEl
     }
   }
 
-  const isSubmitted = creation.status === 'running' || creation.status === 'succeeded';
-  const footer =
-    scan.status === 'running' ? (
-      <Button label="Cancel" variant="secondary" onPress={cancelScan} />
-    ) : (
+  function renderFooter(): ReactElement {
+    if (scan.status === 'running') {
+      return <Button label="Cancel" variant="secondary" onPress={cancelScan} />;
+    }
+    if ((scan.status === 'cancelled' || scan.status === 'failed') && datesError === undefined) {
+      return <Button label="Search again" onPress={() => startScan(dates)} />;
+    }
+    return (
       <>
         {creation.status === 'failed' && <FieldError message={creation.error.message} />}
         <Button
@@ -68,9 +71,11 @@ export function NewTripForm({ header, initialDates }: NewTripFormProps): ReactEl
         />
       </>
     );
+  }
 
+  const isSubmitted = creation.status === 'running' || creation.status === 'succeeded';
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={renderFooter()}>
       <LimitedAccessBanner />
       <TextField
         label="Title"
@@ -82,11 +87,7 @@ export function NewTripForm({ header, initialDates }: NewTripFormProps): ReactEl
         onChangeText={setTypedTitle}
       />
       <DateRangeField value={dates} error={datesError} onChange={setDates} />
-      <RoutePreview
-        scan={scan}
-        hasValidDates={datesError === undefined}
-        onRescan={() => startScan(dates)}
-      />
+      <RoutePreview scan={scan} hasValidDates={datesError === undefined} />
       <DiscardGuard
         hasUnsavedText={Boolean(typedTitle) && !isSubmitted}
         title="Discard this trip?"

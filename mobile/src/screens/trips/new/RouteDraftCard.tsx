@@ -1,13 +1,13 @@
 import { sumBy } from 'es-toolkit';
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { FlagRow } from '../../../components/FlagRow';
+import { MapContainer } from '../../../components/map/MapContainer';
 import { RouteMap } from '../../../components/map/RouteMap';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { Skeleton } from '../../../components/Skeleton';
 import { formatCount, formatDistance, formatNumber } from '../../../domain/format';
 import { getPathLengthMeters } from '../../../domain/geo/distance';
 import type { RouteDraft, StopDraft } from '../../../domain/trips/routeDraft';
@@ -15,7 +15,7 @@ import { getVisitedCountryCodes } from '../../../domain/trips/tripSummary';
 import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
 import { useSettings } from '../../../hooks/useSettings';
 import type { ScanProgress } from '../../../services/trips/scanRoute';
-import { spacing } from '../../../theme';
+import { spacing, useTheme } from '../../../theme';
 import { SkippedNotice } from '../SkippedNotice';
 
 const MAP_PADDING = { top: spacing.sm, right: 0, bottom: 0, left: 0 };
@@ -73,6 +73,7 @@ interface RouteDraftCardProps {
 
 export function RouteDraftCard({ route, progress }: RouteDraftCardProps): ReactElement {
   const { stops, skippedCount } = route;
+  const { colors } = useTheme();
   const isCompactWidth = useIsCompactWidth();
   const countryCodes = useMemo(() => getVisitedCountryCodes(stops), [stops]);
   const mapStops = useMemo(
@@ -97,9 +98,15 @@ export function RouteDraftCard({ route, progress }: RouteDraftCardProps): ReactE
               isInteractive={false}
             />
           ) : (
-            <View style={StyleSheet.absoluteFill}>
-              <Skeleton height="100%" radius={0} />
-            </View>
+            <MapContainer>
+              {() => (
+                <ActivityIndicator
+                  aria-hidden
+                  color={colors.accent}
+                  style={StyleSheet.absoluteFill}
+                />
+              )}
+            </MapContainer>
           )}
         </View>
         <View style={styles.status}>

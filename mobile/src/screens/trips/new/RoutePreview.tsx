@@ -4,7 +4,6 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
-import { Button } from '../../../components/Button';
 import { MessageCard } from '../../../components/MessageCard';
 import type { RouteDraft } from '../../../domain/trips/routeDraft';
 import type { ScanProgress } from '../../../services/trips/scanRoute';
@@ -21,14 +20,9 @@ const INITIAL_PROGRESS: ScanProgress = {
 interface RoutePreviewProps {
   scan: TaskState<RouteDraft, ScanProgress>;
   hasValidDates: boolean;
-  onRescan: () => void;
 }
 
-export function RoutePreview({ scan, hasValidDates, onRescan }: RoutePreviewProps): ReactElement {
-  const rescanButton = (
-    <Button label="Search again" variant="tonal" size="compact" onPress={onRescan} />
-  );
-
+export function RoutePreview({ scan, hasValidDates }: RoutePreviewProps): ReactElement {
   if (!hasValidDates) {
     return (
       <MessageCard
@@ -39,11 +33,7 @@ export function RoutePreview({ scan, hasValidDates, onRescan }: RoutePreviewProp
     );
   }
   if (scan.status === 'cancelled') {
-    return (
-      <MessageCard icon={CirclePause} title="Search stopped" message="Nothing was saved.">
-        {rescanButton}
-      </MessageCard>
-    );
+    return <MessageCard icon={CirclePause} title="Search stopped" message="Nothing was saved." />;
   }
   if (scan.status === 'failed') {
     return (
@@ -51,9 +41,8 @@ export function RoutePreview({ scan, hasValidDates, onRescan }: RoutePreviewProp
         icon={TriangleAlert}
         tone="danger"
         title="We couldn’t read your photos"
-        message={scan.error.message}>
-        {rescanButton}
-      </MessageCard>
+        message={scan.error.message}
+      />
     );
   }
   if (scan.status !== 'succeeded') {

@@ -65,7 +65,7 @@ export function ReplayCard({ trip, stops, replay }: TripDetail & { replay: Repla
         />
         <Scrim height="85%" />
         <AppText variant="mono" color="onPhoto" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-          {`day ${getDayNumber(trip.startDate, date)} · ${formatDate(date, 'EEE d MMM')}`}
+          {`day ${getDayNumber(trip.startDate, date)} · ${formatDate(date, 'EEE d MMM').toLowerCase()}`}
         </AppText>
         <AppText
           role="heading"
