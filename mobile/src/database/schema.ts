@@ -103,6 +103,8 @@ export interface InspectedAssetRow {
 export interface StopTotalsRow extends StopTotals, Coordinates {
   tripId: string;
   stopId: string;
+  /** The stop whose marker counts this one on the world map. `lat` and `lon` are its position. */
+  markerStopId: string;
   coverCandidateCount: number;
   /** The stop's `Visit[]`. Only SQL reads it. */
   visitsJson: string;

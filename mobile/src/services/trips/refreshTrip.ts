@@ -1,5 +1,6 @@
 import { chunk } from 'es-toolkit';
 
+import { updateMarkerStops } from '../../database/markerStops';
 import { findVisiblePhoto } from '../../database/photoRanges';
 import { ALL_TIME, findCaptureRange, getPhotosInDates } from '../../database/photos';
 import type { Database, StopTotalsRow } from '../../database/schema';
@@ -44,6 +45,7 @@ async function refreshStops(database: Database, tripId: string, range: TimeRange
       rows.push({
         tripId,
         stopId: stop.id,
+        markerStopId: stop.id,
         lat: stop.lat,
         lon: stop.lon,
         ...getStopTotals(stop, rows.length),
@@ -53,6 +55,7 @@ async function refreshStops(database: Database, tripId: string, range: TimeRange
     }
   }
   await replaceStopTotals(database, tripId, arrivalRange, rows, checkpoint);
+  await updateMarkerStops(database, tripId);
   await checkpoint();
 }
 
