@@ -1,22 +1,17 @@
-import { get, set } from 'idb-keyval';
-import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+import { wrap } from 'comlink';
 
 import type { DatabaseDriver } from '../../../mobile/src/platform/databaseDriver';
-import { createSqlJsDriver } from '../../fakes/sqlJsDriver';
 import { getSettings } from '../phoneSettings';
+import type { OpenDriver } from './databaseWorker';
 import { injectFault } from './injectFault';
-import { persistWrites } from './persistWrites';
 
-const DATABASE_KEY = 'database';
-
+/** SQLite runs in a worker, so that the UI goes on during a statement, as it does on a phone. */
 export async function createBrowserDatabaseDriver(): Promise<DatabaseDriver> {
-  const driver = await createSqlJsDriver({ wasmUrl, bytes: await get<Uint8Array>(DATABASE_KEY) });
-  const savedDriver = getSettings().isDatabaseSaved
-    ? persistWrites(driver, bytes => set(DATABASE_KEY, bytes))
-    : driver;
+  const worker = new Worker(new URL('./databaseWorker.ts', import.meta.url), { type: 'module' });
+  const driver = await wrap<OpenDriver>(worker)({ isSaved: getSettings().isDatabaseSaved });
   return {
     executeSql: injectFault(
-      (sql, parameters) => savedDriver.executeSql(sql, parameters),
+      (sql, parameters) => driver.executeSql(sql, parameters),
       () => getSettings().databaseFault,
     ),
   };

@@ -13,7 +13,7 @@ import { createCheckpoint, type TaskOptions } from '../scheduling';
 import { createDamageError, createForeignFileError } from './backupErrors';
 
 const BYTES_PER_READ = 256 * 1024;
-const BYTES_PER_STEP = 8 * 1024;
+const BYTES_PER_STEP = 4 * 1024;
 
 /** Parses the JSON file at `path` piece by piece, because it can be too large for one string. */
 export async function readBackupFile(
