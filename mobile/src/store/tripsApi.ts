@@ -1,5 +1,6 @@
 import { getVisiblePhotos } from '../database/photos';
 import { getTripSummaries } from '../database/trips';
+import type { CountProgress } from '../domain/progress';
 import type { DateRange } from '../domain/time';
 import type { RouteDraft } from '../domain/trips/routeDraft';
 import type { Photo, TripDetail, TripSummary } from '../domain/trips/tripSummary';
@@ -62,7 +63,7 @@ export const useScanRouteTask = createTaskHook<DateRange, RouteDraft, ScanProgre
   (context, dates, options) => scanRoute(context.device.photoLibrary, dates, options),
 );
 
-export const useCreateTripTask = createTaskHook<NewTrip, string, never>(
-  (context, newTrip, { signal }) => createTrip(context.database, newTrip, signal),
+export const useCreateTripTask = createTaskHook<NewTrip, string, CountProgress>(
+  (context, newTrip, options) => createTrip(context.database, newTrip, options),
   { invalidatesTags: ['Trips'] },
 );

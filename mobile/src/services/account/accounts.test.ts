@@ -157,6 +157,14 @@ describe('a second account', () => {
     await copyArchivedTrips(phone.database);
     expect(await countCopyableRecords(phone.database, 'trip')).toBe(0);
   });
+
+  it('gets no trip from a copy that is cancelled', async () => {
+    await switchAccount(SECOND_ACCOUNT);
+    const controller = new AbortController();
+    const options = { signal: controller.signal, onProgress: () => controller.abort() };
+    await expect(copyArchivedTrips(phone.database, options)).rejects.toThrow(CancelledError);
+    expect(await countCopyableRecords(phone.database, 'trip')).toBe(1);
+  });
 });
 
 describe('a trip that was copied to a second account', () => {

@@ -34,7 +34,7 @@ export async function addSuggestedTrips(
     if (route.stops.length === 0) {
       emptyTitles.push(`“${title}”`);
     } else {
-      tripIds.push(await createTrip(database, { title, dates, route }, signal));
+      tripIds.push(await createTrip(database, { title, dates, route }, { signal }));
     }
   }
   if (emptyTitles.length > 0) {

@@ -60,13 +60,24 @@ it('lets overlapping trips hold the same photos', async () => {
   ]);
 });
 
+it('reports how many photos it has saved', async () => {
+  const { database, device } = await createTestContext();
+  const dates = PARIS_AND_ROME_DATES;
+  const route = await scanRoute(device.photoLibrary, dates, {});
+  const onProgress = jest.fn();
+
+  await createTrip(database, { title: 'Spring', dates, route }, { onProgress });
+
+  expect(onProgress).toHaveBeenLastCalledWith({ completedCount: 6, totalCount: 6 });
+});
+
 it('saves nothing when it is cancelled', async () => {
   const { database, device } = await createTestContext();
   const dates = PARIS_AND_ROME_DATES;
   const route = await scanRoute(device.photoLibrary, dates, {});
 
   await expect(
-    createTrip(database, { title: 'Spring', dates, route }, AbortSignal.abort()),
+    createTrip(database, { title: 'Spring', dates, route }, { signal: AbortSignal.abort() }),
   ).rejects.toThrow(CancelledError);
 
   expect(await database.selectFrom('trips').selectAll().execute()).toEqual([]);

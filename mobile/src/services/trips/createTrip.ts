@@ -1,9 +1,10 @@
 import { v4 as createRandomUuid } from 'uuid';
 
 import { splitIntoBatches } from '../../database/batches';
-import { savePhotoLinks } from '../../database/photos';
+import { ALL_TIME, savePhotoLinks } from '../../database/photos';
 import { saveRecords } from '../../database/records';
 import type { Database } from '../../database/schema';
+import type { CountProgress } from '../../domain/progress';
 import type { Stop, Trip } from '../../domain/records';
 import type { DateRange } from '../../domain/time';
 import { createPhotoLinker } from '../../domain/trips/photoLinks';
@@ -11,8 +12,8 @@ import { createStopId } from '../../domain/trips/recordIds';
 import type { RouteDraft, StopDraft } from '../../domain/trips/routeDraft';
 import { tripDatesSchema, tripTitleSchema } from '../../domain/trips/tripForm';
 import { parseInput } from '../parseInput';
-import { createCheckpoint } from '../scheduling';
-import { changeTrip } from './refreshTrip';
+import { createCheckpoint, type TaskOptions } from '../scheduling';
+import { refreshTripAndAwards } from './refreshTrip';
 
 export interface NewTrip {
   title: string;
@@ -24,7 +25,7 @@ export interface NewTrip {
 export async function createTrip(
   database: Database,
   { title, dates, route }: NewTrip,
-  signal?: AbortSignal,
+  { signal, onProgress }: TaskOptions<CountProgress> = {},
 ): Promise<string> {
   const trip: Trip = {
     id: createRandomUuid(),
@@ -40,17 +41,23 @@ export async function createTrip(
   });
   const linkPhoto = createPhotoLinker(trip.id);
   const checkpoint = createCheckpoint(signal);
+  const photos = route.stops.flatMap(stop => stop.photos);
 
-  await changeTrip(database, trip.id, async transaction => {
+  await database.transaction().execute(async transaction => {
     await saveRecords(transaction, 'trip', [trip]);
     for (const stops of splitIntoBatches(route.stops)) {
       await saveRecords(transaction, 'stop', stops.map(toStop));
       await checkpoint();
     }
-    for (const photos of splitIntoBatches(route.stops.flatMap(stop => stop.photos))) {
-      await savePhotoLinks(transaction, photos.map(linkPhoto));
+    let completedCount = 0;
+    for (const batch of splitIntoBatches(photos)) {
+      await savePhotoLinks(transaction, batch.map(linkPhoto));
+      completedCount += batch.length;
+      onProgress?.({ completedCount, totalCount: photos.length });
       await checkpoint();
     }
+    await refreshTripAndAwards(transaction, trip.id, ALL_TIME);
+    await checkpoint();
   });
   return trip.id;
 }
