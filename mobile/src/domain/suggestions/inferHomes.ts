@@ -1,8 +1,8 @@
-import { flatten, medianBy, partition, uniq, uniqBy } from 'es-toolkit';
+import { flatten, medianBy, uniq, uniqBy } from 'es-toolkit';
 
 import type { Coordinates } from '../geo/coordinates';
 import { groupConsecutive } from '../groupConsecutive';
-import { type Checkpoint, mapInBatches } from '../mapInBatches';
+import { type Checkpoint, forEachInBatches, mapInBatches } from '../mapInBatches';
 import type { AreaLookup } from './areas';
 import { assessHome } from './assessHome';
 import { countPhotoDays, countPhotos, getWeek, type StayPoint } from './stayPoints';
@@ -13,6 +13,7 @@ const MOVE_PENALTY_WEEKS = 7.6;
 const MAX_EVERYDAY_PHOTO_RATIO = 2;
 const MOVE_OVERLAP_DAYS = 7;
 const WEEK_BATCH_SIZE = 100;
+const STAY_POINT_BATCH_SIZE = 2000;
 
 export interface Home extends Coordinates {
   firstDay: number;
@@ -77,6 +78,32 @@ function findLastResidence(weeks: WeekSummary[]): Residence | undefined {
   return best.residence;
 }
 
+/** The runs of consecutive stay points inside and outside an area. */
+async function splitAtArea(
+  stayPoints: StayPoint[],
+  isInArea: (stayPoint: StayPoint) => boolean,
+  checkpoint: Checkpoint,
+): Promise<{ visits: StayPoint[][]; absences: StayPoint[][] }> {
+  const visits: StayPoint[][] = [];
+  const absences: StayPoint[][] = [];
+  let previousRuns: StayPoint[][] | undefined;
+
+  function addStayPoint(stayPoint: StayPoint): void {
+    const runs = isInArea(stayPoint) ? visits : absences;
+    if (runs !== previousRuns) {
+      runs.push([]);
+    }
+    runs[runs.length - 1].push(stayPoint);
+    previousRuns = runs;
+  }
+
+  await forEachInBatches(stayPoints, addStayPoint, {
+    batchSize: STAY_POINT_BATCH_SIZE,
+    checkpoint,
+  });
+  return { visits, absences };
+}
+
 function createHome(stayPoints: StayPoint[]): Home {
   const firstDay = stayPoints[0].day;
   const lastDay = stayPoints[stayPoints.length - 1].day;
@@ -115,12 +142,12 @@ export async function inferHomes(
   ) {
     await checkpoint();
     const { areaId, firstWeekIndex } = residence;
-    const isInArea = (stayPoint: StayPoint): boolean => getAreaId(stayPoint) === areaId;
-    const runs = groupConsecutive(
-      flatten(weeks.slice(firstWeekIndex, endWeekIndex)),
-      (previous, next) => isInArea(previous) === isInArea(next),
+    const period = flatten(weeks.slice(firstWeekIndex, endWeekIndex));
+    const { visits, absences } = await splitAtArea(
+      period,
+      stayPoint => getAreaId(stayPoint) === areaId,
+      checkpoint,
     );
-    const [visits, absences] = partition(runs, run => isInArea(run[0]));
     await checkpoint();
     const { isPlausible, isBaseOfJourneys } = assessHome(visits, absences);
     await checkpoint();

@@ -1,7 +1,7 @@
-import { asyncNoop, chunk } from 'es-toolkit';
+import { asyncNoop } from 'es-toolkit';
 
 import type { LibraryAsset } from '../assets';
-import type { Checkpoint } from '../mapInBatches';
+import { type Checkpoint, forEachInBatches } from '../mapInBatches';
 import type { PlaceData } from '../places/placeData';
 import type { DateRange, Timestamp } from '../time';
 import { describeStop, NAMING_BATCH_SIZE } from './describeStop';
@@ -55,11 +55,11 @@ export class RouteBuilder {
   }
 
   private async nameNewStops(): Promise<void> {
-    const newStops = this.clusterer.allStops.slice(this.namedStops.size);
-    for (const stops of chunk(newStops, NAMING_BATCH_SIZE)) {
-      stops.forEach(stop => this.namedStops.set(stop, this.nameStop(stop)));
-      await this.checkpoint();
-    }
+    await forEachInBatches(
+      this.clusterer.allStops.slice(this.namedStops.size),
+      stop => this.namedStops.set(stop, this.nameStop(stop)),
+      { batchSize: NAMING_BATCH_SIZE, checkpoint: this.checkpoint },
+    );
   }
 
   private nameStop(stop: ClusteredStop): StopDraft {
