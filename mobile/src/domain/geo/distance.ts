@@ -43,3 +43,11 @@ export function getPathLengthMeters(points: readonly Coordinates[]): number {
   }
   return lengthMeters;
 }
+
+/** How far `points` reach from the first one. */
+export function getExtentMeters(points: readonly Coordinates[]): number {
+  return points.reduce(
+    (maxMeters, point) => Math.max(maxMeters, getDistanceMeters(points[0], point)),
+    0,
+  );
+}

@@ -28,7 +28,7 @@ it('lists countries in the order of the visit', () => {
 
 it('abbreviates more than three countries', () => {
   const stops = ['FR', 'BE', 'NL', 'DE'].map(code => createStop('City', code));
-  expect(suggestTripTitle(stops)).toBe('France and 3 more countries');
+  expect(suggestTripTitle(stops)).toBe('France and beyond');
 });
 
 it('ignores a layover', () => {

@@ -63,7 +63,7 @@ function formatCountries(countries: readonly NamedShare[]): string {
   if (countries.length <= MAX_NAMED_COUNTRY_COUNT && title.length <= MAX_TRIP_TITLE_LENGTH) {
     return title;
   }
-  return `${getLargestShares(countries, 1)[0].name} and ${countries.length - 1} more countries`;
+  return `${getLargestShares(countries, 1)[0].name} and beyond`;
 }
 
 /**

@@ -73,6 +73,17 @@ describe('getTripTotals', () => {
     expect(getTripTotals(stops, undefined).outline).toHaveLength(40);
   });
 
+  it('outlines a route that crosses a small region many times', () => {
+    const stops = range(1000).map(index => ({
+      ...createTestStop({ lat: index % 3 }),
+      photoCount: 1,
+    }));
+
+    const { outline } = getTripTotals(stops, undefined);
+
+    expect(new Set(outline.map(({ lat }) => lat))).toEqual(new Set([0, 1, 2]));
+  });
+
   it('returns zeros for an empty route', () => {
     expect(getTripTotals([], undefined)).toMatchObject({
       photoCount: 0,

@@ -1,12 +1,13 @@
 import { pick, sumBy, uniq } from 'es-toolkit';
 
 import type { Coordinates } from '../geo/coordinates';
-import { getPathLengthMeters } from '../geo/distance';
+import { getExtentMeters, getPathLengthMeters } from '../geo/distance';
 import { thinRoute } from '../geo/thinRoute';
 import type { Stop, Trip, TripPhoto } from '../records';
 
 const PREVIEW_PHOTO_COUNT = 3;
 const MAX_OUTLINE_POINT_COUNT = 40;
+const MAX_OUTLINE_SPACING_SHARE = 0.2;
 
 /** A photo link with what this phone derives for it. */
 export interface Photo extends TripPhoto {
@@ -99,6 +100,17 @@ export function getStopTotals(stop: StopWithPhotos, index: number): StopTotals {
   };
 }
 
+function getOutline(stops: Coordinates[], lengthMeters: number): Coordinates[] {
+  // A route that crosses a region repeatedly is many times longer than the region is wide.
+  const spacingMeters = Math.min(
+    lengthMeters / MAX_OUTLINE_POINT_COUNT,
+    getExtentMeters(stops) * MAX_OUTLINE_SPACING_SHARE,
+  );
+  const points = thinRoute(stops, spacingMeters);
+  const stride = Math.ceil(points.length / MAX_OUTLINE_POINT_COUNT);
+  return points.filter((_, index) => index % stride === 0).map(({ lat, lon }) => ({ lat, lon }));
+}
+
 export function getTripTotals(stops: RoutePoint[], coverPhoto: Photo | undefined): TripTotals {
   const distanceMeters = getPathLengthMeters(stops);
   return {
@@ -106,10 +118,7 @@ export function getTripTotals(stops: RoutePoint[], coverPhoto: Photo | undefined
     stopCount: stops.length,
     distanceMeters,
     countryCodes: getVisitedCountryCodes(stops),
-    outline: thinRoute(stops, distanceMeters / MAX_OUTLINE_POINT_COUNT).map(({ lat, lon }) => ({
-      lat,
-      lon,
-    })),
+    outline: getOutline(stops, distanceMeters),
     coverPhoto: coverPhoto ? toPhotoPreview(coverPhoto) : null,
   };
 }
