@@ -1,7 +1,9 @@
 import { COLOSSEUM, TREVI_FOUNTAIN } from '../dev/testing/testAssets';
 import { unlockPro } from './support/accounts';
 import { addCaption, chooseBlogAction, getBlog, openBlogAtStop } from './support/blog';
+import { setScreenSize } from './support/captureScreen';
 import { expect, test } from './support/fixtures';
+import { failImageRequests, IMAGE_URL_PATTERN } from './support/libraries';
 import { createTrip, openApp, SAMPLE_TRIPS } from './support/trips';
 
 const LIBRARY = [
@@ -10,41 +12,69 @@ const LIBRARY = [
   { takenAt: '2026-05-10T18:35+02:00', ...TREVI_FOUNTAIN, isVideo: true },
 ];
 
-test('the blog opens at a stop and pages by swipe, button and scrubber', async ({
-  page,
-  phone,
-}) => {
-  const blog = getBlog(page);
-  await openApp(phone, { library: LIBRARY });
-  await createTrip(phone, SAMPLE_TRIPS.italy);
+test.describe('opened at the second stop', () => {
+  test.beforeEach(async ({ page, phone }) => {
+    await openApp(phone, { library: LIBRARY });
+    await createTrip(phone, SAMPLE_TRIPS.italy);
+    await openBlogAtStop(page, 'Trevi Fountain');
+  });
 
-  await openBlogAtStop(page, 'Trevi Fountain');
-  await expect(blog).toContainText('day 2 · 2 of 3');
-  await expect(blog).toContainText('Sun 10 May 2026 · 18:30');
+  test('the blog shows that stop’s first photo', async ({ page }) => {
+    await expect(getBlog(page)).toContainText('day 2 · 2 of 3');
+    await expect(getBlog(page)).toContainText('Sun 10 May 2026 · 18:30');
+  });
 
-  await page.mouse.move(60, 400);
-  await page.mouse.down();
-  await page.mouse.move(300, 400, { steps: 8 });
-  await page.mouse.up();
-  await expect(blog).toContainText('day 1 · 1 of 3');
+  test('a swipe turns the page', async ({ page }) => {
+    await page.mouse.move(60, 400);
+    await page.mouse.down();
+    await page.mouse.move(300, 400, { steps: 8 });
+    await page.mouse.up();
 
-  await page.getByRole('slider').click();
-  await expect(blog).toContainText('2 of 3');
+    await expect(getBlog(page)).toContainText('day 1 · 1 of 3');
+  });
 
-  await page.getByRole('button', { name: 'Next photo' }).click();
-  await expect(blog).toContainText('3 of 3');
+  test('a tap on the scrubber jumps to that photo', async ({ page }) => {
+    await page.getByRole('slider').click({ position: { x: 2, y: 20 } });
+
+    await expect(getBlog(page)).toContainText('1 of 3');
+  });
+
+  test('only the visible video has a player', async ({ page }) => {
+    await page.getByRole('button', { name: 'Next photo' }).click();
+    await expect(page.locator('video')).toHaveJSProperty('paused', false);
+
+    await page.getByRole('button', { name: 'Previous photo' }).click();
+    await expect(page.locator('video')).toHaveCount(0);
+  });
+
+  test('large text on a small phone does not cover the picture', async ({ page, phone }) => {
+    // A video's view fills the whole frame, whatever its aspect ratio.
+    await page.getByRole('button', { name: 'Next photo' }).click();
+
+    await setScreenSize(page, 'small');
+    await phone.updateSettings({ fontScale: 1.5 });
+
+    await expect(async () => {
+      const video = (await page.getByRole('img', { name: /^Video of/ }).boundingBox())!;
+      const heading = (await getBlog(page).getByRole('button', { name: 'Trevi' }).boundingBox())!;
+      expect(video.y + video.height).toBeLessThan(heading.y);
+    }).toPass({ timeout: 20_000 });
+  });
 });
 
-test('only the visible video has a player', async ({ page, phone }) => {
+test('Try again loads a photo that has failed', async ({ page, phone }) => {
   await openApp(phone, { library: LIBRARY });
+  await failImageRequests(page);
   await createTrip(phone, SAMPLE_TRIPS.italy);
-  await openBlogAtStop(page, 'Trevi Fountain');
+  await openBlogAtStop(page, 'Colosseum');
+  const retryButton = page.getByRole('button', { name: 'Try again' });
+  await retryButton.waitFor();
+  await page.unroute(IMAGE_URL_PATTERN);
 
-  await page.getByRole('button', { name: 'Next photo' }).click();
-  await expect(page.locator('video')).toHaveJSProperty('paused', false);
+  await retryButton.click();
 
-  await page.getByRole('button', { name: 'Previous photo' }).click();
-  await expect(page.locator('video')).toHaveCount(0);
+  const image = page.getByRole('img', { name: 'Photo of Colosseum' }).locator('img');
+  await expect(image).not.toHaveJSProperty('naturalWidth', 0);
 });
 
 test('Undo returns to a hidden photo with its caption', async ({ page, phone }) => {

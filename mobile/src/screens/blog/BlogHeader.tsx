@@ -10,9 +10,10 @@ import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { PlainIconButton } from '../../components/PlainIconButton';
 import { formatNumber } from '../../domain/format';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRootNavigation } from '../../navigation/routes';
 import { MIN_TOUCH_TARGET, useTheme } from '../../theme';
-import { CARD_MARGIN } from './useBlogLayout';
+import { CARD_MARGIN, MAX_LABEL_FONT_SCALE } from './useBlogLayout';
 
 const MAX_ONE_LINE_PHOTO_COUNT = 999;
 
@@ -32,7 +33,7 @@ export function BlogHeader(props: BlogHeaderProps): ReactElement {
   const navigation = useRootNavigation();
   const insets = useSafeAreaInsets();
   const position = `${formatNumber(index + 1)} of ${formatNumber(photoCount)}`;
-  const separator = photoCount > MAX_ONE_LINE_PHOTO_COUNT ? '\n' : ' · ';
+  const separator = useIsLargeText() || photoCount > MAX_ONE_LINE_PHOTO_COUNT ? '\n' : ' · ';
   return (
     <View style={[styles.header, { top: insets.top }]}>
       {photoCount > 1 && (
@@ -72,7 +73,7 @@ export function BlogHeader(props: BlogHeaderProps): ReactElement {
             variant="mono"
             color="onPhoto"
             align="center"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
             style={styles.counter}>
             {dayNumber !== undefined && `day ${dayNumber}${separator}`}
             {position}

@@ -21,8 +21,16 @@ interface BlogSlideProps extends MediaProps {
 function SlideContent(props: BlogSlideProps & { photo: BlogPhoto; frame: Size }): ReactElement {
   const { photo, frame, isCurrent, media, onMediaAction } = props;
   const { uri } = photo;
-  if (uri === null || media.failedUris.includes(uri)) {
-    return <UnavailablePhoto photo={photo} />;
+  if (uri === null) {
+    return <UnavailablePhoto isVideo={photo.isVideo} />;
+  }
+  if (media.failedUris.includes(uri)) {
+    return (
+      <UnavailablePhoto
+        isVideo={photo.isVideo}
+        onRetry={() => onMediaAction({ type: 'retry', uri })}
+      />
+    );
   }
   const reportFailure = (): void => onMediaAction({ type: 'fail', uri });
   return photo.isVideo ? (

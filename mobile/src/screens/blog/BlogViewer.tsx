@@ -10,6 +10,7 @@ import type { Size } from '../../domain/map/plane';
 import { toLocalDate } from '../../domain/time';
 import { getDayNumber } from '../../domain/trips/groupStopsByDay';
 import type { Photo, TripDetail } from '../../domain/trips/tripSummary';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { spacing } from '../../theme';
 import { BlogHeader } from './BlogHeader';
 import { BlogMenu } from './BlogMenu';
@@ -26,7 +27,8 @@ interface BlogViewerProps extends TripDetail {
 }
 
 export function BlogViewer({ trip, stops, startIndex, size }: BlogViewerProps): ReactElement {
-  const layout = useBlogLayout(size);
+  const summary = useLayoutSize();
+  const layout = useBlogLayout(size, summary.size?.height);
   const mediaProps = useMediaState();
   const [requestedIndex, setRequestedIndex] = useState(startIndex);
   const [isScrubbing, setIsScrubbing] = useState(false);
@@ -95,6 +97,7 @@ export function BlogViewer({ trip, stops, startIndex, size }: BlogViewerProps): 
               photo={photo}
               layout={layout}
               isScrubbing={isScrubbing}
+              onSummaryLayout={summary.onLayout}
               onEditCaption={() => setCaptionedPhoto(photo)}
             />
           </View>

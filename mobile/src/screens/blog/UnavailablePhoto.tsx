@@ -1,42 +1,53 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
-import type { Photo } from '../../domain/trips/tripSummary';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { CARD_MARGIN } from './useBlogLayout';
 
-export function UnavailablePhoto({ photo }: { photo: Photo }): ReactElement {
+interface UnavailablePhotoProps {
+  isVideo: boolean;
+  /** Set for an asset that is in the library, and has failed to load. */
+  onRetry?: () => void;
+}
+
+export function UnavailablePhoto({ isVideo, onRetry }: UnavailablePhotoProps): ReactElement {
   const styles = useStyles();
-  const subject = photo.isVideo ? 'This video' : 'This photo';
-  const isOnPhone = photo.uri !== null;
+  const subject = isVideo ? 'This video' : 'This photo';
   return (
-    <View style={styles.panel}>
-      <IconTile icon={photo.isVideo ? VideoOff : ImageOff} tone="neutral" size={56} />
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={styles.panel}
+      contentContainerStyle={styles.content}>
+      <IconTile icon={isVideo ? VideoOff : ImageOff} tone="neutral" size={56} />
       <AppText variant="heading" align="center">
-        {isOnPhone ? `${subject} can’t be opened` : `${subject} isn’t on this phone`}
+        {onRetry ? `${subject} can’t be opened` : `${subject} isn’t on this phone`}
       </AppText>
       <AppText variant="footnote" color="textSecondary" align="center">
-        {isOnPhone
-          ? 'It may be stored in the cloud. Its place, time and caption are kept.'
+        {onRetry
+          ? 'If it’s stored in the cloud, it needs internet.'
           : 'Its place, time and caption are kept. It returns once Wayprint can see it in your library.'}
       </AppText>
-    </View>
+      {onRetry && <Button label="Try again" variant="secondary" size="compact" onPress={onRetry} />}
+    </ScrollView>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   panel: {
-    flex: 1,
+    marginHorizontal: CARD_MARGIN,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.accentSurface,
+  },
+  content: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    marginHorizontal: CARD_MARGIN,
     padding: spacing.xl,
-    borderRadius: radii.sheet,
-    backgroundColor: colors.accentSurface,
   },
 }));

@@ -25,6 +25,7 @@ import { useOpenLink } from '../../hooks/useOpenLink';
 import { useSettings } from '../../hooks/useSettings';
 import { useGetWeatherQuery } from '../../store/blogApi';
 import { MIN_TOUCH_TARGET, spacing } from '../../theme';
+import { MAX_LABEL_FONT_SCALE } from './useBlogLayout';
 
 const CONDITION_ICONS: Record<WeatherCondition, IconGlyph> = {
   Clear: Sun,
@@ -66,7 +67,7 @@ export function WeatherChip({ stopDay }: { stopDay: StopDay }): ReactElement | n
       onPress={() => openLink(attribution.url)}
       style={styles.link}>
       <Chip icon={CONDITION_ICONS[condition]} label={`${high} / ${low}`} style={styles.chip} />
-      <AppText variant="smallLabel" color="textMuted">
+      <AppText variant="smallLabel" color="textMuted" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
         {attribution.name}
       </AppText>
     </Touchable>

@@ -5,10 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Size } from '../../domain/map/plane';
 import { useIsPro } from '../../hooks/useIsPro';
-import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, textVariants } from '../../theme';
+import { MAX_FONT_SCALE, textVariants } from '../../theme';
 
 export const CARD_MARGIN = 12;
 export const CARD_PADDING = 14;
+export const CAPTION_PADDING = { paddingTop: 11, paddingBottom: 13 };
+/** Keeps room for the photo. The place card has the same facts in text of any size. */
+export const MAX_LABEL_FONT_SCALE = 1.3;
 const HEADER_HEIGHT = 86;
 const MINI_MAP_SIZE = 78;
 const MINI_MAP_SIZE_WITH_WEATHER = 96;
@@ -41,7 +44,11 @@ export function getPhotoFrame(layout: BlogLayout, caption: string): PhotoFrame {
   return { ...photoFrame, height: photoFrame.height - extraHeight };
 }
 
-export function useBlogLayout({ width, height }: Size): BlogLayout {
+/** `summaryHeight` is that of the card's row with the mini-map, once it is measured. */
+export function useBlogLayout(
+  { width, height }: Size,
+  summaryHeight: number | undefined,
+): BlogLayout {
   const insets = useSafeAreaInsets();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const hasWeatherRow = useIsPro();
@@ -50,9 +57,10 @@ export function useBlogLayout({ width, height }: Size): BlogLayout {
     const miniMapSize = hasWeatherRow ? MINI_MAP_SIZE_WITH_WEATHER : MINI_MAP_SIZE;
     const top = insets.top + HEADER_HEIGHT;
     const cardBottom = Math.max(insets.bottom, CARD_MARGIN);
-    const cardHeight = CARD_PADDING + miniMapSize * Math.max(1, fontScale) + MIN_TOUCH_TARGET;
-    const frameHeight = height - top - CARD_MARGIN - cardHeight - cardBottom;
     const lineHeight = textVariants.body.lineHeight * fontScale;
+    const captionHeight = CAPTION_PADDING.paddingTop + lineHeight + CAPTION_PADDING.paddingBottom;
+    const cardHeight = CARD_PADDING + (summaryHeight ?? miniMapSize) + captionHeight;
+    const frameHeight = height - top - CARD_MARGIN - cardHeight - cardBottom;
     return {
       screen: { width, height },
       fontScale,
@@ -62,5 +70,5 @@ export function useBlogLayout({ width, height }: Size): BlogLayout {
       miniMapSize,
       hasWeatherRow,
     };
-  }, [width, height, insets, fontScale, hasWeatherRow]);
+  }, [width, height, insets, fontScale, hasWeatherRow, summaryHeight]);
 }

@@ -10,7 +10,7 @@ export interface MediaState {
 
 export type MediaAction =
   | { type: 'zoom' | 'pause'; uri: string | null }
-  | { type: 'fail'; uri: string }
+  | { type: 'fail' | 'retry'; uri: string }
   | { type: 'toggleSound' };
 
 const INITIAL_STATE: MediaState = {
@@ -28,6 +28,8 @@ function applyAction(state: MediaState, action: MediaAction): MediaState {
       return { ...state, pausedUri: action.uri };
     case 'fail':
       return { ...state, failedUris: [...state.failedUris, action.uri], zoomedUri: null };
+    case 'retry':
+      return { ...state, failedUris: state.failedUris.filter(uri => uri !== action.uri) };
     case 'toggleSound':
       return { ...state, isMuted: !state.isMuted };
   }
