@@ -84,6 +84,39 @@ test('dragging a page moves it in the book', async ({ page, phone }) => {
   await expect(grid.getByRole('radio', { name: 'Page 5, Rome to Venice' })).toBeChecked();
 });
 
+test('the page grid opens at the selected page', async ({ page, phone }) => {
+  await openProFeature(phone, 'Book');
+  const grid = page.getByRole('dialog', { name: 'Reorder pages' });
+  const distantPage = grid.getByRole('radio', { name: /^Page 18/ });
+  await page.getByRole('button', { name: 'Reorder pages' }).click();
+  await distantPage.click();
+  await grid.getByRole('button', { name: 'Close' }).click();
+
+  await page.getByRole('button', { name: 'Reorder pages' }).click();
+
+  await expect(distantPage).toBeInViewport();
+});
+
+test('the whole page stays in view while its caption is typed', async ({ page, phone }) => {
+  await openProFeature(phone, 'Book');
+  await phone.updateSettings({ hasScreenKeyboard: true });
+
+  await page.getByRole('textbox', { name: 'Cover title' }).fill('Lights on');
+
+  await expect(page.getByTestId('page-preview')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('textbox', { name: 'Cover title' })).toBeInViewport({ ratio: 1 });
+});
+
+test('the postcard’s strip moves to the photo from the picker', async ({ page, phone }) => {
+  await openProFeature(phone, 'Postcard');
+  await page.getByRole('button', { name: /^Change photo/ }).click();
+
+  await page.getByRole('dialog').getByRole('radio').nth(10).click();
+
+  const strip = page.getByRole('radiogroup', { name: 'Photo', exact: true });
+  await expect(strip.getByRole('radio', { checked: true })).toBeInViewport();
+});
+
 test('the travel card is shared as a PNG of 1080 by 1920 pixels', async ({ page, phone }) => {
   await openProFeature(phone, 'Travel card');
 

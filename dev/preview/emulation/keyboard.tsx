@@ -1,12 +1,27 @@
 import './keyboard.css';
 
 import type { ReactElement } from 'react';
-import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
+import {
+  DeviceEventEmitter,
+  Keyboard,
+  KeyboardAvoidingView,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { getSettings, subscribeToSettings } from '../phoneSettings';
 import { SCREEN_SIZES } from '../screenSizes';
 
 const KEYBOARD_PADDING = { paddingBottom: 'var(--keyboard-height)' } as unknown as ViewStyle;
+
+function isKeyboardVisible(): boolean {
+  const focusedField = document.querySelector(':is(input[dir], textarea):focus');
+  return getSettings().hasScreenKeyboard && focusedField !== null;
+}
+
+function emitKeyboardEvent(): void {
+  DeviceEventEmitter.emit(isKeyboardVisible() ? 'keyboardDidShow' : 'keyboardDidHide');
+}
 
 function applyKeyboardHeight(): void {
   const { hasScreenKeyboard, screenSize } = getSettings();
@@ -22,6 +37,12 @@ export function emulateKeyboard(): void {
   KeyboardAvoidingView.prototype.render = function (this: KeyboardAvoidingView): ReactElement {
     return <View {...this.props} style={[this.props.style, KEYBOARD_PADDING]} />;
   };
+  Keyboard.isVisible = isKeyboardVisible;
+  Keyboard.addListener = (eventName, listener) =>
+    DeviceEventEmitter.addListener(eventName, listener);
+  document.addEventListener('focusin', emitKeyboardEvent);
+  document.addEventListener('focusout', emitKeyboardEvent);
+  subscribeToSettings(emitKeyboardEvent);
   subscribeToSettings(applyKeyboardHeight);
   applyKeyboardHeight();
 }

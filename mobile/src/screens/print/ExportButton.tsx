@@ -1,18 +1,28 @@
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Button } from '../../components/Button';
-
-/** On a narrower phone, the icon would push the header's title onto two lines. */
-const MIN_WINDOW_WIDTH_FOR_ICON = 350;
+import { IconButton } from '../../components/IconButton';
+import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 interface ExportButtonProps {
   isLoading?: boolean;
   onPress: () => void;
 }
 
-export function ExportButton(props: ExportButtonProps): ReactElement {
-  const hasIcon = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ICON;
-  return <Button label="Export" size="compact" icon={hasIcon ? Share : undefined} {...props} />;
+/** Drops its icon or its label where the header's title needs the room. */
+export function ExportButton({ isLoading, onPress }: ExportButtonProps): ReactElement {
+  const icon = useIsCompactWidth() ? undefined : Share;
+  return useIsLargeText() ? (
+    <IconButton
+      label="Export"
+      icon={Share}
+      tone="primary"
+      isDisabled={isLoading}
+      onPress={onPress}
+    />
+  ) : (
+    <Button label="Export" icon={icon} size="compact" isLoading={isLoading} onPress={onPress} />
+  );
 }

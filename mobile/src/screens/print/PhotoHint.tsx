@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { isLowResolution, type PrintPhoto } from '../../domain/print/printPhoto';
+import { spacing } from '../../theme';
 
 function getWarning(photos: PrintPhoto[]): string | null {
   if (photos.some(photo => photo.uri === null)) {
@@ -19,8 +21,16 @@ interface PhotoHintProps {
 export function PhotoHint({ photos, hint }: PhotoHintProps): ReactElement {
   const warning = getWarning(photos);
   return (
-    <AppText variant="footnote" align="center" color={warning ? 'warningText' : 'textMuted'}>
+    <AppText
+      variant="footnote"
+      align="center"
+      color={warning ? 'warningText' : 'textMuted'}
+      style={styles.hint}>
       {warning ?? hint}
     </AppText>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: spacing.gutter },
+});

@@ -10,12 +10,13 @@ interface TripQueryLoaderProps<Data> {
   /** The screen's title until everything is loaded. */
   title: string;
   query: ComponentProps<typeof QueryFallback>['query'] & { currentData?: Data };
+  skeletonHeights: number[];
   children: (data: Data) => ReactElement;
 }
 
 /** The loading, failed and deleted states of a screen that shows a query about one trip. */
 export function TripQueryLoader<Data>(props: TripQueryLoaderProps<Data>): ReactElement {
-  const { tripId, title, query, children } = props;
+  const { tripId, title, query, skeletonHeights, children } = props;
   return (
     <TripLoader tripId={tripId} title={title}>
       {() =>
@@ -23,7 +24,7 @@ export function TripQueryLoader<Data>(props: TripQueryLoaderProps<Data>): ReactE
           children(query.currentData)
         ) : (
           <Screen header={<ScreenHeader title={title} />}>
-            <QueryFallback query={query} skeletonHeights={[300, 72, 72, 72]} />
+            <QueryFallback query={query} skeletonHeights={skeletonHeights} />
           </Screen>
         )
       }

@@ -10,7 +10,7 @@ export function ShareTripScreen({ route }: StackScreenProps<'ShareTrip'>): React
   const { tripId, photoId } = route.params;
   const query = useGetPrintSourceQuery(tripId);
   return (
-    <TripQueryLoader tripId={tripId} title="Share" query={query}>
+    <TripQueryLoader tripId={tripId} title="Share" query={query} skeletonHeights={[290, 115, 115]}>
       {source =>
         source.photos.length > 0 ? (
           <ShareComposer source={source} initialPhotoId={photoId} />

@@ -10,6 +10,7 @@ import type { StackScreenProps } from '../../../navigation/routes';
 import { useGetBookDraftQuery, useGetBookPagesQuery } from '../../../store/printApi';
 import { ProGate } from '../../pro/ProGate';
 import { NoPhotosScreen } from '../../trips/NoPhotosScreen';
+import { EDITOR_SKELETON_HEIGHTS } from '../EditorLayout';
 import { TripQueryLoader } from '../TripQueryLoader';
 import { BOOK_TITLE, BookEditor } from './BookEditor';
 import { BookIllustration } from './BookIllustration';
@@ -29,7 +30,7 @@ function SavedBookLoader({ draft, options }: SavedBookLoaderProps): ReactElement
   if (pagesQuery.currentData === undefined) {
     return (
       <Screen header={<ScreenHeader title={BOOK_TITLE} />}>
-        <QueryFallback query={pagesQuery} skeletonHeights={[300, 72, 72, 72]} />
+        <QueryFallback query={pagesQuery} skeletonHeights={EDITOR_SKELETON_HEIGHTS} />
       </Screen>
     );
   }
@@ -57,7 +58,11 @@ export function BookEditorScreen({ route }: StackScreenProps<'BookEditor'>): Rea
   const { tripId } = route.params;
   const query = useGetBookDraftQuery(tripId);
   return (
-    <TripQueryLoader tripId={tripId} title={BOOK_TITLE} query={query}>
+    <TripQueryLoader
+      tripId={tripId}
+      title={BOOK_TITLE}
+      query={query}
+      skeletonHeights={EDITOR_SKELETON_HEIGHTS}>
       {draft => <GatedBook draft={draft} />}
     </TripQueryLoader>
   );

@@ -1,49 +1,18 @@
 import { noop } from 'es-toolkit';
-import ImageOff from 'lucide-react-native/icons/image-off';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 
 import { AppText } from '../../../components/AppText';
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
 import { Dialog } from '../../../components/Dialog';
 import { FieldError } from '../../../components/Field';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { formatCount } from '../../../domain/format';
 import { useSettings } from '../../../hooks/useSettings';
-import type { ExportedBook } from '../../../services/print/exportBook';
 import { useExportBookTask, useSharePdfMutation } from '../../../store/printApi';
 import { getErrorMessage } from '../../../store/serviceError';
 import { ExportOptions } from './ExportOptions';
+import { ExportSummary } from './ExportSummary';
 import type { BookEditorState } from './useBookEditor';
-
-const BYTES_PER_MEGABYTE = 1_000_000;
-
-function ExportSummary({ book }: { book: ExportedBook }): ReactElement {
-  const { pageCount, sizeBytes, skippedPhotoNames } = book;
-  return (
-    <>
-      <AppText variant="mono" color="textMuted">
-        A5 · {formatCount(pageCount, 'page')} · {Math.ceil(sizeBytes / BYTES_PER_MEGABYTE)} MB
-      </AppText>
-      {skippedPhotoNames.length > 0 && (
-        <>
-          <Banner
-            icon={ImageOff}
-            title={`${formatCount(skippedPhotoNames.length, 'photo')} couldn’t be loaded.`}
-            message="Photos in the cloud need internet. The book was made without:"
-          />
-          <Card>
-            <AppText variant="footnote" color="textSecondary">
-              {skippedPhotoNames.join('\n')}
-            </AppText>
-          </Card>
-        </>
-      )}
-    </>
-  );
-}
 
 interface ExportDialogProps {
   editor: BookEditorState;

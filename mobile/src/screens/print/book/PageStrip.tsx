@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { VisiblePage } from '../../../domain/book/bookPages';
@@ -25,11 +25,12 @@ export function PageStrip({ editor, options }: PageStripProps): ReactElement {
   const listRef = useRef<FlashListRef<VisiblePage>>(null);
   const windowWidth = useWindowDimensions().width;
   const { pageIndex } = editor;
+  const offset = Math.max(0, SIDE_PADDING + (pageIndex + 0.5) * ITEM_WIDTH - windowWidth / 2);
+  const [initialIndex] = useState(Math.round(offset / ITEM_WIDTH));
 
   useEffect(() => {
-    const offset = SIDE_PADDING + (pageIndex + 0.5) * ITEM_WIDTH - windowWidth / 2;
-    listRef.current?.scrollToOffset({ offset: Math.max(0, offset), animated: true });
-  }, [pageIndex, windowWidth]);
+    listRef.current?.scrollToOffset({ offset, animated: true });
+  }, [offset]);
 
   return (
     <View role="radiogroup" aria-label="Pages" style={styles.strip}>
@@ -37,6 +38,7 @@ export function PageStrip({ editor, options }: PageStripProps): ReactElement {
         ref={listRef}
         horizontal
         data={editor.visiblePages}
+        initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}

@@ -2,18 +2,19 @@ import { range } from 'es-toolkit';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { type ReactElement, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { FullScreenModal } from '../../../components/FullScreenModal';
 import { movePage } from '../../../domain/book/bookEdits';
 import { COVER_INDEX } from '../../../domain/book/bookPages';
 import type { BookLayoutOptions } from '../../../domain/book/pageLayout';
 import { A5 } from '../../../domain/print/paper';
-import { createThemedStyles, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { PAGE_OPTION_INSET, PageOption } from './PageOption';
 import { PageThumbnail } from './PageThumbnail';
 import type { BookEditorState } from './useBookEditor';
@@ -21,7 +22,7 @@ import type { BookEditorState } from './useBookEditor';
 const COLUMN_COUNT = 3;
 const SIDE_PADDING = spacing.gutter - PAGE_OPTION_INSET;
 const LABEL_HEIGHT = 26;
-/** The grid mounts every page, so only rows this close to the viewport load their photos. */
+/** The grid mounts every page, so only rows this close to the viewport get their content. */
 const OVERSCAN_ROW_COUNT = 2;
 
 interface ReorderModalProps {
@@ -32,10 +33,10 @@ interface ReorderModalProps {
 
 export function ReorderModal({ editor, options, onClose }: ReorderModalProps): ReactElement {
   const { pages, visiblePages, pageIndex } = editor;
-  const styles = useStyles();
   const windowSize = useWindowDimensions();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const [topRow, setTopRow] = useState(0);
+  const [initialRow] = useState(Math.max(0, Math.floor(pageIndex / COLUMN_COUNT) - 1));
+  const [topRow, setTopRow] = useState(initialRow);
   // Pages have no id, so the grid tracks each by the index that it had when the modal opened.
   const [pageKeys, setPageKeys] = useState(() => range(visiblePages.length));
   const items = visiblePages.map((page, index) => ({ page, key: `${pageKeys[index] ?? index}` }));
@@ -43,10 +44,14 @@ export function ReorderModal({ editor, options, onClose }: ReorderModalProps): R
   const width = (windowSize.width - 2 * SIDE_PADDING) / COLUMN_COUNT - 2 * PAGE_OPTION_INSET;
   const height = (width * A5.height) / A5.width;
   const rowHeight = height + 2 * PAGE_OPTION_INSET + LABEL_HEIGHT;
+  const contentHeight = Math.ceil(items.length / COLUMN_COUNT) * rowHeight;
 
-  function isNearViewport(index: number): boolean {
+  /** The selected page keeps its content too, because a drag can scroll far from where it began. */
+  function hasContent(index: number): boolean {
     const row = Math.floor(index / COLUMN_COUNT) - topRow;
-    return row >= -OVERSCAN_ROW_COUNT && row < windowSize.height / rowHeight + OVERSCAN_ROW_COUNT;
+    const isNearViewport =
+      row >= -OVERSCAN_ROW_COUNT && row < windowSize.height / rowHeight + OVERSCAN_ROW_COUNT;
+    return isNearViewport || index === pageIndex;
   }
 
   function reorderPages(fromIndex: number, toIndex: number): void {
@@ -58,7 +63,7 @@ export function ReorderModal({ editor, options, onClose }: ReorderModalProps): R
   }
 
   const footer = (
-    <View style={styles.footer}>
+    <ButtonRow>
       <Button
         label="Earlier"
         accessibilityLabel="Move page earlier"
@@ -66,7 +71,6 @@ export function ReorderModal({ editor, options, onClose }: ReorderModalProps): R
         variant="secondary"
         isDisabled={pageIndex <= COVER_INDEX + 1}
         onPress={() => reorderPages(pageIndex, pageIndex - 1)}
-        style={styles.button}
       />
       <Button
         label="Later"
@@ -75,9 +79,8 @@ export function ReorderModal({ editor, options, onClose }: ReorderModalProps): R
         variant="secondary"
         isDisabled={pageIndex === COVER_INDEX || pageIndex === visiblePages.length - 1}
         onPress={() => reorderPages(pageIndex, pageIndex + 1)}
-        style={styles.button}
       />
-    </View>
+    </ButtonRow>
   );
   return (
     <FullScreenModal
@@ -88,44 +91,45 @@ export function ReorderModal({ editor, options, onClose }: ReorderModalProps): R
       <Animated.ScrollView
         ref={scrollViewRef}
         scrollEventThrottle={16}
+        onLayout={() =>
+          scrollViewRef.current?.scrollTo({ y: initialRow * rowHeight, animated: false })
+        }
         onScroll={event => setTopRow(Math.floor(event.nativeEvent.contentOffset.y / rowHeight))}
-        contentContainerStyle={styles.content}>
+        contentContainerStyle={[styles.content, { minHeight: contentHeight }]}>
         <Sortable.Grid
           data={items}
           columns={COLUMN_COUNT}
           customHandle
           scrollableRef={scrollViewRef}
+          onDragStart={({ fromIndex }) => editor.selectPage(fromIndex)}
           onDragEnd={({ fromIndex, toIndex }) => reorderPages(fromIndex, toIndex)}
-          renderItem={({ item: { page }, index }) => (
-            <Sortable.Handle mode={index === COVER_INDEX ? 'fixed-order' : 'draggable'}>
-              <PageOption editor={editor} pageIndex={index}>
-                {isNearViewport(index) ? (
+          renderItem={({ item: { page }, index }) =>
+            hasContent(index) ? (
+              <Sortable.Handle mode={index === COVER_INDEX ? 'fixed-order' : 'draggable'}>
+                <PageOption editor={editor} pageIndex={index}>
                   <PageThumbnail page={page} pageIndex={index} options={options} width={width} />
-                ) : (
-                  <View style={[styles.placeholder, { width, height }]} />
-                )}
-              </PageOption>
-              <AppText
-                aria-hidden
-                variant="mono"
-                color="textMuted"
-                align="center"
-                maxFontSizeMultiplier={1.4}
-                style={styles.label}>
-                {index === COVER_INDEX ? 'cover' : index + 1}
-              </AppText>
-            </Sortable.Handle>
-          )}
+                </PageOption>
+                <AppText
+                  aria-hidden
+                  variant="mono"
+                  color="textMuted"
+                  align="center"
+                  maxFontSizeMultiplier={1.4}
+                  style={styles.label}>
+                  {index === COVER_INDEX ? 'cover' : index + 1}
+                </AppText>
+              </Sortable.Handle>
+            ) : (
+              <View style={{ height: rowHeight }} />
+            )
+          }
         />
       </Animated.ScrollView>
     </FullScreenModal>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   content: { paddingHorizontal: SIDE_PADDING },
-  placeholder: { backgroundColor: colors.border },
   label: { height: LABEL_HEIGHT },
-  footer: { flexDirection: 'row', gap: spacing.md },
-  button: { flex: 1 },
-}));
+});

@@ -16,7 +16,6 @@ import { COVER_INDEX, formatPageName, PAGE_LIMIT_MESSAGE } from '../../../domain
 import { type BookLayoutOptions, layOutBookPage } from '../../../domain/book/pageLayout';
 import { MAX_BOOK_PAGE_COUNT } from '../../../domain/records';
 import { spacing } from '../../../theme';
-import { PhotoHint } from '../PhotoHint';
 import { PhotoPicker } from '../PhotoPicker';
 import { EditablePage } from '../preview/EditablePage';
 import { PreviewArea } from '../preview/PreviewArea';
@@ -80,10 +79,6 @@ export function SelectedPage({ editor, options }: SelectedPageProps): ReactEleme
           <BookMenu editor={editor} />
         </View>
       </View>
-      <PhotoHint
-        photos={page.photos}
-        hint={page.layout === 'map' ? pageName : `${pageName} · Tap a photo to change it`}
-      />
       {replacedPhotoId !== null && (
         <PhotoPicker
           source={source}
@@ -101,13 +96,6 @@ export function SelectedPage({ editor, options }: SelectedPageProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexGrow: 1,
-    minHeight: 236,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-  },
+  row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   buttons: { gap: spacing.md },
 });

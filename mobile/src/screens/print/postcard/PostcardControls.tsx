@@ -21,7 +21,7 @@ interface PostcardControlsProps {
   onChange: (changes: Partial<Postcard>) => void;
 }
 
-export function PostcardControls({ postcard, onChange }: PostcardControlsProps): ReactElement {
+export function PostcardOptions({ postcard, onChange }: PostcardControlsProps): ReactElement {
   return (
     <>
       <SegmentedControl
@@ -33,6 +33,13 @@ export function PostcardControls({ postcard, onChange }: PostcardControlsProps):
       {postcard.side !== 'back' && (
         <StyleControl value={postcard.style} onChange={style => onChange({ style })} />
       )}
+    </>
+  );
+}
+
+export function PostcardTextFields({ postcard, onChange }: PostcardControlsProps): ReactElement {
+  return (
+    <>
       <TextField
         label="Caption"
         placeholder="Add a greeting"

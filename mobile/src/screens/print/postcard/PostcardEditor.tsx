@@ -1,24 +1,32 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
 import { DiscardGuard } from '../../../components/DiscardGuard';
-import { ScreenHeader } from '../../../components/ScreenHeader';
-import { createPostcard, type Postcard } from '../../../domain/postcard/postcard';
+import {
+  createPostcard,
+  type Postcard,
+  type PostcardSide,
+} from '../../../domain/postcard/postcard';
 import type { PrintPhoto } from '../../../domain/print/printPhoto';
 import type { PrintSource } from '../../../domain/print/printSource';
 import { useExportPostcardTask, useSharePdfMutation } from '../../../store/printApi';
 import { getErrorMessage } from '../../../store/serviceError';
-import { spacing } from '../../../theme';
 import { EditorLayout } from '../EditorLayout';
 import { ExportButton } from '../ExportButton';
+import { PhotoHint } from '../PhotoHint';
 import { PhotoPicker } from '../PhotoPicker';
 import { PhotoStrip } from './PhotoStrip';
-import { PostcardControls } from './PostcardControls';
+import { PostcardOptions, PostcardTextFields } from './PostcardControls';
 import { PostcardPreview } from './PostcardPreview';
 
 export const POSTCARD_TITLE = 'Postcard';
+
+const HINTS: Record<PostcardSide, string> = {
+  front: 'Tap the photo to change it',
+  back: 'Leave the message empty to write by hand',
+  both: 'Print double-sided, at actual size',
+};
 
 interface PostcardEditorProps {
   source: PrintSource;
@@ -30,9 +38,11 @@ export function PostcardEditor({ source, initialPhoto }: PostcardEditorProps): R
   const [edits, setEdits] = useState<Partial<Postcard>>({});
   const [hasUnexportedText, setHasUnexportedText] = useState(false);
   const [isPickingPhoto, setIsPickingPhoto] = useState(false);
+  const [pickedPhoto, setPickedPhoto] = useState(initialPhoto);
   const { state, start } = useExportPostcardTask();
   const [sharePdf, sharing] = useSharePdfMutation();
   const postcard = { ...createPostcard(edits.photo ?? initialPhoto), ...edits };
+  const { photo, side } = postcard;
   const error = state.status === 'failed' ? state.error : sharing.error;
 
   function editPostcard(changes: Partial<Postcard>): void {
@@ -42,39 +52,51 @@ export function PostcardEditor({ source, initialPhoto }: PostcardEditorProps): R
     }
   }
 
+  function pickPhoto(nextPhoto: PrintPhoto): void {
+    editPostcard({ photo: nextPhoto });
+    setPickedPhoto(nextPhoto);
+  }
+
   async function exportAndShare(): Promise<void> {
     const outcome = await start(postcard);
     if (outcome.status === 'succeeded') {
-      setHasUnexportedText(postcard.side === 'front' && postcard.message !== '');
+      setHasUnexportedText(side === 'front' && postcard.message !== '');
       await sharePdf(outcome.result.path);
     }
   }
 
-  const exportButton = (
-    <ExportButton isLoading={state.status === 'running'} onPress={exportAndShare} />
+  const strip = side === 'front' && (
+    <PhotoStrip
+      key={pickedPhoto.id}
+      photos={source.photos}
+      selectedPhoto={photo}
+      onSelect={nextPhoto => editPostcard({ photo: nextPhoto })}
+    />
   );
   return (
-    <EditorLayout
-      header={<ScreenHeader title={POSTCARD_TITLE} subtitle="A4 · 2 cards" action={exportButton} />}
-      controls={<PostcardControls postcard={postcard} onChange={editPostcard} />}>
-      {error && (
-        <View style={styles.banner}>
-          <Banner icon={TriangleAlert} tone="danger" title={getErrorMessage(error)} />
-        </View>
-      )}
-      <PostcardPreview postcard={postcard} onPhotoPress={() => setIsPickingPhoto(true)} />
-      {postcard.side === 'front' && (
-        <PhotoStrip
-          photos={source.photos}
-          selectedPhotoId={postcard.photo.id}
-          onSelect={photo => editPostcard({ photo })}
-        />
-      )}
+    <>
+      <EditorLayout
+        title={POSTCARD_TITLE}
+        subtitle="A4 · 2 cards"
+        exportButton={
+          <ExportButton isLoading={state.status === 'running'} onPress={exportAndShare} />
+        }
+        banner={
+          error && <Banner icon={TriangleAlert} tone="danger" title={getErrorMessage(error)} />
+        }
+        preview={
+          <PostcardPreview postcard={postcard} onPhotoPress={() => setIsPickingPhoto(true)} />
+        }
+        hint={<PhotoHint photos={side === 'back' ? [] : [photo]} hint={HINTS[side]} />}
+        strip={strip}
+        options={<PostcardOptions postcard={postcard} onChange={editPostcard} />}
+        textFields={<PostcardTextFields postcard={postcard} onChange={editPostcard} />}
+      />
       {isPickingPhoto && (
         <PhotoPicker
           source={source}
-          selectedPhotoId={postcard.photo.id}
-          onSelect={photo => editPostcard({ photo })}
+          selectedPhotoId={photo.id}
+          onSelect={pickPhoto}
           onClose={() => setIsPickingPhoto(false)}
         />
       )}
@@ -83,10 +105,6 @@ export function PostcardEditor({ source, initialPhoto }: PostcardEditorProps): R
         title="Discard this postcard?"
         message="You haven’t exported what you wrote."
       />
-    </EditorLayout>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { paddingHorizontal: spacing.gutter },
-});

@@ -1,40 +1,35 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Postcard, PostcardSide } from '../../../domain/postcard/postcard';
+import type { Postcard } from '../../../domain/postcard/postcard';
 import { layOutPostcard } from '../../../domain/postcard/postcardLayout';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { spacing } from '../../../theme';
-import { PhotoHint } from '../PhotoHint';
 import { EditablePage } from '../preview/EditablePage';
 import { PreviewArea } from '../preview/PreviewArea';
-
-const HINTS: Record<PostcardSide, string> = {
-  front: 'Tap the photo to change it',
-  back: 'Leave the message empty to write by hand',
-  both: 'Print double-sided, at actual size',
-};
 
 interface PostcardPreviewProps {
   postcard: Postcard;
   onPhotoPress: () => void;
 }
 
+/** Two sides are stacked or side by side, whichever shows them larger. */
 export function PostcardPreview({ postcard, onPhotoPress }: PostcardPreviewProps): ReactElement {
-  const { photo, side } = postcard;
+  const { size, onLayout } = useLayoutSize();
+  const sides = layOutPostcard(postcard);
+  const isRow = size && size.width / size.height > sides[0].width / sides[0].height;
   return (
-    <>
-      <View style={styles.cards}>
-        {layOutPostcard(postcard).map((card, index) => (
-          <PreviewArea key={index} pageSize={card}>
-            {width => <EditablePage page={card} width={width} onPhotoPress={onPhotoPress} />}
-          </PreviewArea>
-        ))}
-      </View>
-      <PhotoHint photos={side === 'back' ? [] : [photo]} hint={HINTS[side]} />
-    </>
+    <View onLayout={onLayout} style={[styles.sides, isRow && styles.row]}>
+      {sides.map((side, index) => (
+        <PreviewArea key={index} pageSize={side}>
+          {width => <EditablePage page={side} width={width} onPhotoPress={onPhotoPress} />}
+        </PreviewArea>
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  cards: { flexGrow: 1, minHeight: 210, gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  sides: { flexGrow: 1, minHeight: 100, gap: spacing.sm },
+  row: { flexDirection: 'row' },
 });

@@ -5,6 +5,8 @@ import type { StackScreenProps } from '../../../navigation/routes';
 import { useGetPrintSourceQuery } from '../../../store/printApi';
 import { ProGate } from '../../pro/ProGate';
 import { NoPhotosScreen } from '../../trips/NoPhotosScreen';
+import { EDITOR_SKELETON_HEIGHTS } from '../EditorLayout';
+import { findLocalPhoto } from '../findLocalPhoto';
 import { TripQueryLoader } from '../TripQueryLoader';
 import { POSTCARD_TITLE, PostcardEditor } from './PostcardEditor';
 import { PostcardIllustration } from './PostcardIllustration';
@@ -13,9 +15,13 @@ export function PostcardScreen({ route }: StackScreenProps<'Postcard'>): ReactEl
   const { tripId, photoId } = route.params;
   const query = useGetPrintSourceQuery(tripId);
   return (
-    <TripQueryLoader tripId={tripId} title={POSTCARD_TITLE} query={query}>
+    <TripQueryLoader
+      tripId={tripId}
+      title={POSTCARD_TITLE}
+      query={query}
+      skeletonHeights={EDITOR_SKELETON_HEIGHTS}>
       {source => {
-        const photo = source.photos.find(({ id }) => id === photoId) ?? findCoverPhoto(source);
+        const photo = findLocalPhoto(source, photoId) ?? findCoverPhoto(source);
         return (
           <ProGate
             title={POSTCARD_TITLE}

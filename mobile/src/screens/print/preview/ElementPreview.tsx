@@ -50,7 +50,12 @@ function TextPreview({ element, scale }: ElementProps<TextElement>): ReactElemen
     letterSpacing: tracking * fontSize * scale,
     color,
     textAlign: element.align ?? 'left',
-    ...(haloColor && { textShadowColor: haloColor, textShadowRadius: 2 * scale }),
+    // iOS draws no text shadow without an offset.
+    ...(haloColor && {
+      textShadowColor: haloColor,
+      textShadowOffset: { width: 0, height: 0 },
+      textShadowRadius: 2 * scale,
+    }),
   };
   return (
     <Text allowFontScaling={false} numberOfLines={1} style={style}>

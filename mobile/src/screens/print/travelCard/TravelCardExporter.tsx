@@ -4,6 +4,7 @@ import { type ReactElement, useRef } from 'react';
 import { PixelRatio, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useSnackbar } from '../../../components/Snackbar';
@@ -39,23 +40,21 @@ export function TravelCardExporter({ trip, totals, layout }: TravelCardDraft): R
   }
 
   const footer = (
-    <View style={styles.buttons}>
+    <ButtonRow>
       <Button
         label="Save"
         icon={Download}
         variant="secondary"
         isLoading={saveTask.state.status === 'running'}
         onPress={() => exportCard(saveTask, 'Saved to your photos')}
-        style={styles.saveButton}
       />
       <Button
         label="Share"
         icon={Share}
         isLoading={shareTask.state.status === 'running'}
         onPress={() => exportCard(shareTask)}
-        style={styles.shareButton}
       />
-    </View>
+    </ButtonRow>
   );
   return (
     <View style={styles.root}>
@@ -103,7 +102,4 @@ const useStyles = createThemedStyles(colors => ({
     outlineColor: colors.border,
     boxShadow: shadows.floating,
   },
-  buttons: { flexDirection: 'row', gap: spacing.md },
-  saveButton: { flex: 4 },
-  shareButton: { flex: 5 },
 }));

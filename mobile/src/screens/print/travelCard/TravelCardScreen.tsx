@@ -30,7 +30,11 @@ export function TravelCardScreen({ route }: StackScreenProps<'TravelCard'>): Rea
   const { tripId } = route.params;
   const query = useGetTravelCardDraftQuery(tripId);
   return (
-    <TripQueryLoader tripId={tripId} title={TRAVEL_CARD_TITLE} query={query}>
+    <TripQueryLoader
+      tripId={tripId}
+      title={TRAVEL_CARD_TITLE}
+      query={query}
+      skeletonHeights={[600, 52]}>
       {draft => <GatedTravelCard draft={draft} />}
     </TripQueryLoader>
   );
