@@ -1,9 +1,8 @@
-import { range } from 'es-toolkit';
 import sharp from 'sharp';
 
-import { COLOSSEUM } from '../dev/testing/testAssets';
 import { addCaption, chooseBlogAction, openBlogAtStop } from './support/blog';
 import { expect, test } from './support/fixtures';
+import { createColosseumPhotos } from './support/libraries';
 import { createTrip, openApp, SAMPLE_TRIPS } from './support/trips';
 
 test('a share sends images without EXIF, and text that ends with the store link', async ({
@@ -25,17 +24,26 @@ test('a share sends images without EXIF, and text that ends with the store link'
   expect(message).toMatch(/^Spring in Italy.*Hardly a queue.*\nhttps:\/\/\S+$/s);
 });
 
-test('a share holds up to 30 photos', async ({ page, phone }) => {
-  const library = range(10, 60).map(minute => ({
-    takenAt: `2026-05-09T10:${minute}Z`,
-    ...COLOSSEUM,
-  }));
-  await openApp(phone, { library });
-  await createTrip(phone, SAMPLE_TRIPS.italy);
-  await page.getByRole('button', { name: 'Share', exact: true }).click();
+test.describe('with 50 photos', () => {
+  test.beforeEach(async ({ page, phone }) => {
+    await openApp(phone, { library: createColosseumPhotos(50) });
+    await createTrip(phone, SAMPLE_TRIPS.italy);
+    await page.getByRole('button', { name: 'Share', exact: true }).click();
+  });
 
-  await page.getByRole('checkbox', { checked: false }).first().click();
+  test('a share holds up to 30', async ({ page }) => {
+    await page.getByRole('checkbox', { checked: false }).first().click();
 
-  await expect(page.getByText('You can share up to 30 photos at a time.')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Share 30 photos' })).toBeVisible();
+    await expect(page.getByText('You can share up to 30 photos at a time.')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Share 30 photos' })).toBeVisible();
+  });
+
+  test('a chosen photo can be removed in the preview', async ({ page }) => {
+    await page
+      .getByRole('button', { name: /^Remove Colosseum/ })
+      .first()
+      .click();
+
+    await expect(page.getByRole('button', { name: 'Share 29 photos' })).toBeVisible();
+  });
 });

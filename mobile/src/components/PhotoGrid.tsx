@@ -35,6 +35,10 @@ function splitIntoRows<GridPhoto>(sections: PhotoSection<GridPhoto>[]): PhotoSec
   );
 }
 
+function findRowIndex(rows: PhotoSection<{ id: string }>[], photoId: string): number {
+  return rows.findIndex(row => row.photos.some(photo => photo.id === photoId));
+}
+
 /** A virtualized grid that fills its parent and keeps the screen's gutters. */
 export function PhotoGrid<GridPhoto extends { id: string }>({
   sections,
@@ -45,7 +49,7 @@ export function PhotoGrid<GridPhoto extends { id: string }>({
 }: PhotoGridProps<GridPhoto>): ReactElement {
   const rows = useMemo(() => splitIntoRows(sections), [sections]);
   const initialRowIndex = useMemo(
-    () => rows.findIndex(row => row.photos.some(photo => photo.id === initialPhotoId)),
+    () => (initialPhotoId ? findRowIndex(rows, initialPhotoId) : 0),
     [rows, initialPhotoId],
   );
 

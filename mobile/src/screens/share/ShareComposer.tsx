@@ -1,5 +1,5 @@
-import { xor } from 'es-toolkit';
-import { type ReactElement, useMemo, useState } from 'react';
+import { sortBy, xor } from 'es-toolkit';
+import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { PhotoGrid } from '../../components/PhotoGrid';
@@ -13,6 +13,7 @@ import { MAX_SHARE_PHOTO_COUNT, SHARE_LIMIT_MESSAGE } from '../../domain/share/t
 import { selectHighlights } from '../../domain/trips/selectHighlights';
 import { useSettings } from '../../hooks/useSettings';
 import { useShareTripTask } from '../../store/shareTasks';
+import { findLocalPhoto } from '../print/findLocalPhoto';
 import { ShareFooter } from './ShareFooter';
 import { SharePreview } from './SharePreview';
 
@@ -30,13 +31,13 @@ export function ShareComposer({ source, initialPhotoId }: ShareComposerProps): R
   const showSnackbar = useSnackbar();
   const task = useShareTripTask();
   const [selectedIds, setSelectedIds] = useState(() => {
-    const initialPhoto = source.photos.find(photo => photo.id === initialPhotoId);
+    const initialPhoto = findLocalPhoto(source, initialPhotoId);
     return initialPhoto ? [initialPhoto.id] : getPreselectedIds(source);
   });
-  const photos = useMemo(() => {
-    const selectedIdSet = new Set(selectedIds);
-    return source.photos.filter(photo => selectedIdSet.has(photo.id));
-  }, [source, selectedIds]);
+  const photos = sortBy(
+    selectedIds.flatMap(photoId => findLocalPhoto(source, photoId) ?? []),
+    ['takenAt'],
+  );
   const share = { trip: source.trip, stops: source.stops, photos, distanceUnit };
 
   function changeSelection(photoIds: string[]): void {
@@ -75,7 +76,7 @@ export function ShareComposer({ source, initialPhotoId }: ShareComposerProps): R
     <Screen isScrollable={false} header={header} footer={<ShareFooter share={share} task={task} />}>
       <PhotoGrid
         sections={source.days}
-        header={<SharePreview share={share} />}
+        header={<SharePreview share={share} onRemovePhoto={togglePhoto} />}
         renderPhoto={photo => (
           <PhotoTile
             role="checkbox"
