@@ -1,5 +1,6 @@
 import {
   confirmAccountAction,
+  createCredentials,
   openProfileRow,
   openTab,
   refuseRequests,
@@ -11,22 +12,33 @@ import { createTrip, goBack, openApp, SAMPLE_TRIPS } from './support/trips';
 
 test.beforeEach(({ phone }) => openApp(phone));
 
-test('the sign-in form names what is wrong', async ({ page, phone }) => {
+test('sign-up names each field that is too short', async ({ page, phone }) => {
+  await openProfileRow(phone, 'Sign in');
+
+  await submitCredentials(phone, 'Create account', { username: 'ab', password: 'short' });
+
+  await expect(page.getByRole('alert')).toHaveText([
+    'Use at least 3 characters.',
+    'Use at least 8 characters.',
+  ]);
+});
+
+test('sign-up refuses a taken username', async ({ page, phone }) => {
   const credentials = await signUp(phone);
   await openProfileRow(phone, 'Account');
   await confirmAccountAction(phone, 'Sign out');
   await page.getByRole('button', { name: 'Sign in or create account' }).click();
 
-  await submitCredentials(phone, 'Create account', { username: 'ab', password: 'short' });
-  await expect(page.getByRole('alert')).toHaveText([
-    'Use at least 3 characters.',
-    'Use at least 8 characters.',
-  ]);
-
   await submitCredentials(phone, 'Create account', credentials);
-  await expect(page.getByRole('alert')).toHaveText('That username is taken.');
 
-  await submitCredentials(phone, 'Sign in', { ...credentials, password: 'wrong' });
+  await expect(page.getByRole('alert')).toHaveText('That username is taken.');
+});
+
+test('sign-in refuses unknown credentials', async ({ page, phone }) => {
+  await openProfileRow(phone, 'Sign in');
+
+  await submitCredentials(phone, 'Sign in', createCredentials());
+
   await expect(page.getByRole('alert')).toHaveText('Wrong username or password.');
 });
 

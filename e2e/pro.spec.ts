@@ -1,15 +1,15 @@
-import { addDays } from 'date-fns/addDays';
-
 import {
   createCredentials,
   createUnusedCode,
   enterProCode,
   openProfileRow,
+  restartOfflineAfter,
   signUp,
   submitCredentials,
   unlockPro,
 } from './support/accounts';
 import { expect, test } from './support/fixtures';
+import { openNewPinCard } from './support/pins';
 import { createTrip, openApp, SAMPLE_TRIPS } from './support/trips';
 
 test('a guest is told to sign in first, and the same code then unlocks the book @acceptance', async ({
@@ -29,37 +29,48 @@ test('a guest is told to sign in first, and the same code then unlocks the book 
   await expect(page.getByRole('button', { name: /^Export/ })).toBeVisible();
 });
 
-test('an unknown code and a used code are each refused with their reason', async ({
-  page,
-  phone,
-}) => {
+test('an unknown code is refused', async ({ page, phone }) => {
+  await openApp(phone);
+  await signUp(phone);
+  await openProfileRow(phone, 'Pro');
+
+  await enterProCode(phone, 'UNKNOWN123');
+
+  await expect(page.getByRole('alert')).toHaveText('Code not found');
+});
+
+test('a used code is refused', async ({ page, phone }) => {
   const [code] = await Promise.all([createUnusedCode(), openApp(phone)]);
   await signUp(phone);
   await openProfileRow(phone, 'Pro');
-  const codeField = page.getByRole('textbox', { name: 'Access code' });
-
-  await enterProCode(phone, 'UNKNOWN123');
-  await expect(page.getByRole('alert')).toHaveText('Code not found');
-
-  await codeField.fill(code);
-  await codeField.press('Enter');
+  await enterProCode(phone, code);
   await openProfileRow(phone, 'Pro');
+
   await page.getByRole('button', { name: 'Extend with a code' }).click();
-  await codeField.fill(code);
-  await codeField.press('Enter');
+  await page.getByRole('textbox', { name: 'Access code' }).fill(code);
+  await page.keyboard.press('Enter');
+
   await expect(page.getByRole('alert')).toHaveText('Already used');
 });
 
 test('Pro lasts seven days offline', async ({ page, phone }) => {
   await openApp(phone);
   await unlockPro(phone);
-  await phone.setOffline(true);
+  await openProfileRow(phone, 'Pro');
+  await page.waitForURL('/pro');
 
-  await page.clock.setSystemTime(addDays(Date.now(), 6));
-  await phone.restart('/pro');
+  await restartOfflineAfter(phone, { dayCount: 6 });
   await expect(page.getByRole('heading', { name: 'Pro is active' })).toBeVisible();
 
-  await page.clock.setSystemTime(addDays(Date.now(), 8));
-  await phone.restart('/pro');
+  await restartOfflineAfter(phone, { dayCount: 8 });
   await expect(page.getByRole('heading', { name: 'Pro is paused' })).toBeVisible();
+});
+
+test('after Pro has lapsed, a pin’s card takes a new code', async ({ page, phone }) => {
+  await openNewPinCard(phone);
+  await restartOfflineAfter(phone, { dayCount: 400 });
+
+  await page.getByRole('button', { name: 'Enter code' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Access code' })).toBeVisible();
 });

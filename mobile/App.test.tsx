@@ -24,7 +24,7 @@ const SCREENS: Record<ScreenName, { path: string; expectedName: string | RegExp 
   Trips: { path: 'trips', expectedName: 'Test trip' },
   World: { path: 'world', expectedName: 'Add a pin' },
   Awards: { path: 'awards', expectedName: /^France, earned/ },
-  Profile: { path: 'profile', expectedName: 'places' },
+  Profile: { path: 'profile', expectedName: 'stops' },
   NewTrip: { path: 'trips/new', expectedName: 'Your route is ready' },
   FindTrips: { path: 'trips/find', expectedName: 'No new trips found' },
   TripDetail: { path: 'trips/:tripId', expectedName: /^Stops? 1/ },

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
+import { addDays } from 'date-fns';
 
 import { createProCode } from '../../dev/backend/proCodes';
 import { API_PATH } from '../../dev/preview/routes';
@@ -75,6 +76,16 @@ export async function unlockPro(phone: Phone): Promise<Credentials> {
   await expect(phone.page.getByText('Pro is unlocked')).toBeVisible();
   await openTab(phone, 'Trips');
   return credentials;
+}
+
+/** Restarts the app on its current screen, offline and `dayCount` days from now. */
+export async function restartOfflineAfter(
+  phone: Phone,
+  { dayCount }: { dayCount: number },
+): Promise<void> {
+  await phone.setOffline(true);
+  await phone.page.clock.setSystemTime(addDays(Date.now(), dayCount));
+  await phone.restart();
 }
 
 /** Starts on the Account screen. */

@@ -10,9 +10,18 @@ export interface Credentials {
   password: string;
 }
 
+const usernameMaxLength = z.maxLength(
+  MAX_USERNAME_LENGTH,
+  `Use up to ${MAX_USERNAME_LENGTH} characters.`,
+);
+const passwordMaxLength = z.maxLength(
+  MAX_PASSWORD_LENGTH,
+  `Use up to ${MAX_PASSWORD_LENGTH} characters.`,
+);
+
 export const signInSchema = z.object({
-  username: z.string().check(z.trim(), z.minLength(1, 'Enter your username.')),
-  password: z.string().check(z.minLength(1, 'Enter your password.')),
+  username: z.string().check(z.trim(), z.minLength(1, 'Enter your username.'), usernameMaxLength),
+  password: z.string().check(z.minLength(1, 'Enter your password.'), passwordMaxLength),
 });
 
 export const signUpSchema = z.object({
@@ -21,7 +30,7 @@ export const signUpSchema = z.object({
     .check(
       z.trim(),
       z.minLength(MIN_USERNAME_LENGTH, `Use at least ${MIN_USERNAME_LENGTH} characters.`),
-      z.maxLength(MAX_USERNAME_LENGTH, `Use up to ${MAX_USERNAME_LENGTH} characters.`),
+      usernameMaxLength,
       z.regex(
         /^[\p{L}\p{M}\p{N}._-]+$/u,
         'Use only letters, digits, dots, hyphens and underscores.',
@@ -31,6 +40,6 @@ export const signUpSchema = z.object({
     .string()
     .check(
       z.minLength(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`),
-      z.maxLength(MAX_PASSWORD_LENGTH, `Use up to ${MAX_PASSWORD_LENGTH} characters.`),
+      passwordMaxLength,
     ),
 });

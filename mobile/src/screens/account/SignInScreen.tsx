@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -23,6 +24,7 @@ import { useSession } from '../../hooks/useSession';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useSignInMutation, useSignUpMutation } from '../../store/accountApi';
 import { getErrorMessage } from '../../store/serviceError';
+import { useIsKeyboardVisible } from '../print/useIsKeyboardVisible';
 import { PasswordField } from './PasswordField';
 
 const MODES = {
@@ -55,6 +57,7 @@ const FIELD_BY_ERROR_CODE: Partial<Record<string, keyof Credentials>> = {
 
 export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactElement {
   const { account } = useSession();
+  const isTyping = useIsKeyboardVisible();
   const [modeName, setModeName] = useState<keyof typeof MODES>('signIn');
   const mode = MODES[modeName];
   const [signIn] = useSignInMutation();
@@ -65,7 +68,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
       resolver: zodResolver(mode.schema),
     });
 
-  const submitForm = handleSubmit(async credentials => {
+  async function sendCredentials(credentials: Credentials): Promise<void> {
     const { error } = await (modeName === 'signUp' ? signUp(credentials) : signIn(credentials));
     if (error) {
       const field = FIELD_BY_ERROR_CODE[error.code ?? ''] ?? 'root';
@@ -73,7 +76,13 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
     } else if (navigation.isFocused()) {
       navigation.goBack();
     }
-  });
+  }
+
+  function submitForm(): void {
+    // On a small phone, the keyboard would cover a field's error.
+    Keyboard.dismiss();
+    void handleSubmit(sendCredentials)();
+  }
 
   const formError = formState.errors.root?.message;
   const footer = (
@@ -84,7 +93,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
   );
   return (
     <Screen header={<ScreenHeader variant="modal" title={mode.title} />} footer={footer}>
-      <AppText color="textSecondary">{mode.introduction}</AppText>
+      {!isTyping && <AppText color="textSecondary">{mode.introduction}</AppText>}
       <SegmentedControl
         label="Sign in or create an account"
         options={Object.values(MODES)}
@@ -127,7 +136,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
             value={field.value}
             error={fieldState.error?.message}
             onChangeText={field.onChange}
-            onSubmitEditing={formState.isSubmitting ? undefined : () => submitForm()}
+            onSubmitEditing={formState.isSubmitting ? undefined : submitForm}
           />
         )}
       />
@@ -135,7 +144,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
         <Banner
           icon={KeyRound}
           title="Keep your password safe."
-          message="We have no email address for you, so it can’t be reset."
+          message="With no email, it can’t be reset."
         />
       )}
     </Screen>

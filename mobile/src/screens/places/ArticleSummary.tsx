@@ -68,7 +68,8 @@ const styles = StyleSheet.create({
   title: { marginBottom: spacing.xs },
   links: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    // On two lines, More stays next to the text that it expands.
+    flexWrap: 'wrap-reverse',
     justifyContent: 'space-between',
     marginTop: -spacing.xs,
     marginBottom: -spacing.sm,

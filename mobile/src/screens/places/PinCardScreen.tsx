@@ -3,7 +3,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useState } from 'react';
 
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { MessageCard } from '../../components/MessageCard';
@@ -11,8 +10,10 @@ import { formatCoordinates } from '../../domain/placeCard/formatCoordinates';
 import { createPlaceId } from '../../domain/places/placeId';
 import type { Pin } from '../../domain/records';
 import { useIsPro } from '../../hooks/useIsPro';
-import { type StackScreenProps, useRootNavigation } from '../../navigation/routes';
+import type { StackScreenProps } from '../../navigation/routes';
 import { useGetPinsQuery } from '../../store/pinsApi';
+import { EnterCodeButton } from '../pro/EnterCodeButton';
+import { UnconfirmedProBanner } from '../pro/UnconfirmedProBanner';
 import { PinDialog } from '../world/PinDialog';
 import { PlaceCardLayout } from './PlaceCardLayout';
 import { PlaceDetails } from './PlaceDetails';
@@ -21,7 +22,6 @@ import { PlaceMap } from './PlaceMap';
 
 /** What the traveller wrote stays readable and editable after Pro has lapsed. */
 function PinCard({ pin, onEdit }: { pin: Pin; onEdit: () => void }): ReactElement {
-  const navigation = useRootNavigation();
   const isPro = useIsPro();
   const placeId = createPlaceId(pin);
   return (
@@ -38,6 +38,7 @@ function PinCard({ pin, onEdit }: { pin: Pin; onEdit: () => void }): ReactElemen
           <AppText selectable>{pin.note}</AppText>
         </Card>
       )}
+      <UnconfirmedProBanner />
       {isPro ? (
         <PlaceDetails key={placeId} placeId={placeId} />
       ) : (
@@ -45,12 +46,7 @@ function PinCard({ pin, onEdit }: { pin: Pin; onEdit: () => void }): ReactElemen
           icon={Lock}
           title="Details come with Pro"
           message="See the address, opening hours and story of each place that you pin.">
-          <Button
-            label="Enter code"
-            variant="tonal"
-            size="compact"
-            onPress={() => navigation.navigate('Pro')}
-          />
+          <EnterCodeButton variant="tonal" size="compact" />
         </MessageCard>
       )}
     </PlaceCardLayout>

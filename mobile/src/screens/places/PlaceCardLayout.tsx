@@ -55,7 +55,7 @@ export function PlaceCardLayout(props: PlaceCardLayoutProps): ReactElement {
         <Animated.View
           aria-hidden
           style={[StyleSheet.absoluteFill, styles.titleBar, titleBarStyle]}>
-          <AppText variant="heading" numberOfLines={1}>
+          <AppText variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {title}
           </AppText>
         </Animated.View>
@@ -64,6 +64,7 @@ export function PlaceCardLayout(props: PlaceCardLayoutProps): ReactElement {
       </View>
       <Animated.ScrollView
         ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom }]}>
         <View style={[styles.hero, heroSize]}>{renderHero(heroSize)}</View>
         <View style={styles.heading}>

@@ -3,7 +3,7 @@ import Award from 'lucide-react-native/icons/award';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AssetImage } from '../../components/AssetImage';
@@ -12,10 +12,9 @@ import { OverlayButton } from '../../components/OverlayButton';
 import { Pager } from '../../components/Pager';
 import { formatNumber } from '../../domain/format';
 import type { VisitedPlace } from '../../domain/placeCard/visitedPlace';
+import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { useRootNavigation } from '../../navigation/routes';
 import { MIN_TOUCH_TARGET, spacing, ThemeProvider } from '../../theme';
-
-const MIN_WIDTH_FOR_LONG_LABEL = 330;
 
 interface PlacePhotosProps {
   /** Has at least one visit. */
@@ -26,7 +25,8 @@ interface PlacePhotosProps {
 export function PlacePhotos({ place, width }: PlacePhotosProps): ReactElement {
   const { stop, visits, hasMedal } = place;
   const navigation = useRootNavigation();
-  const photos = visits.flatMap(visit => visit.photos);
+  const medalLabel = useIsCompactWidth() ? 'Medal' : 'Medal earned';
+  const photos = useMemo(() => visits.flatMap(visit => visit.photos), [visits]);
   const [requestedIndex, setRequestedIndex] = useState(() =>
     photos.findIndex(photo => photo.stopId === stop.id),
   );
@@ -66,12 +66,7 @@ export function PlacePhotos({ place, width }: PlacePhotosProps): ReactElement {
               />
             </ThemeProvider>
           )}
-          {hasMedal && (
-            <Chip
-              icon={Award}
-              label={width < MIN_WIDTH_FOR_LONG_LABEL ? 'Medal' : 'Medal earned'}
-            />
-          )}
+          {hasMedal && <Chip icon={Award} label={medalLabel} />}
         </View>
         {photos.length > 1 && (
           <>

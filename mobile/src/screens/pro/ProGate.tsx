@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -13,7 +13,7 @@ import { useIsPro } from '../../hooks/useIsPro';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useRootNavigation } from '../../navigation/routes';
 import { createThemedStyles, radii, spacing } from '../../theme';
-import { RedeemDialog } from './RedeemDialog';
+import { EnterCodeButton } from './EnterCodeButton';
 import { UnconfirmedProBanner } from './UnconfirmedProBanner';
 
 const CANVAS_SIZE = 350;
@@ -32,12 +32,11 @@ function ProLock({ title, headline, message, illustration }: ProLockProps): Reac
   const navigation = useRootNavigation();
   const titleVariant = useIsCompactWidth() ? 'title' : 'largeTitle';
   const { size, onLayout } = useLayoutSize();
-  const [isRedeeming, setIsRedeeming] = useState(false);
   const scale = size ? Math.min(size.width, size.height) / CANVAS_SIZE : 1;
 
   const footer = (
     <>
-      <Button label="Enter code" onPress={() => setIsRedeeming(true)} />
+      <EnterCodeButton />
       <Button
         label="See all that Pro adds"
         variant="text"
@@ -56,7 +55,6 @@ function ProLock({ title, headline, message, illustration }: ProLockProps): Reac
         <Title variant={titleVariant}>{headline}</Title>
         <AppText color="textSecondary">{message}</AppText>
       </View>
-      {isRedeeming && <RedeemDialog onClose={() => setIsRedeeming(false)} />}
     </Screen>
   );
 }

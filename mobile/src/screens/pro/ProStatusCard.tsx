@@ -8,6 +8,7 @@ import { Title } from '../../components/Title';
 import type { ProStatus } from '../../domain/account/session';
 import { formatDate } from '../../domain/format';
 import { type Timestamp, toDeviceDate } from '../../domain/time';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useProStatus, useSession } from '../../hooks/useSession';
 import { createThemedStyles, radii, spacing } from '../../theme';
 
@@ -33,11 +34,12 @@ function describeProStatus(
 
 export function ProStatusCard(): ReactElement {
   const styles = useStyles();
+  const hasIcon = !useIsLargeText();
   const { account } = useSession();
   const { headline, message } = describeProStatus(useProStatus(), account?.proUntil ?? null);
   return (
     <View style={styles.card}>
-      <IconTile icon={Sparkles} tone="primary" size={52} />
+      {hasIcon && <IconTile icon={Sparkles} tone="primary" size={52} />}
       <View style={styles.text}>
         <Title>{headline}</Title>
         <AppText color="textSecondary">{message}</AppText>

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Dialog } from '../../components/Dialog';
 import { useSnackbar } from '../../components/Snackbar';
 import { TextField } from '../../components/TextField';
@@ -35,21 +35,40 @@ export function RedeemDialog({ onClose }: { onClose: () => void }): ReactElement
     }
   }
 
+  function changeCode(nextCode: string): void {
+    setCode(nextCode);
+    if (redemption.isError) {
+      redemption.reset();
+    }
+  }
+
   function openSignIn(): void {
     redemption.reset();
     navigation.navigate('SignIn');
   }
 
-  // Only Cancel discards a typed code.
-  const requestClose = code === '' ? onClose : (): void => Keyboard.dismiss();
-
+  const footer = (
+    <ButtonRow>
+      <Button label="Cancel" variant="secondary" onPress={onClose} />
+      <Button
+        label={isPro ? 'Extend Pro' : 'Unlock Pro'}
+        isLoading={redemption.isLoading}
+        onPress={submitCode}
+      />
+    </ButtonRow>
+  );
   return (
-    <Dialog isVisible={isFocused} title="Enter your code" onClose={requestClose}>
+    <Dialog
+      isVisible={isFocused}
+      title="Enter your code"
+      hasUnsavedText={code !== ''}
+      footer={footer}
+      onClose={onClose}>
       <TextField
         label="Access code"
         hint={
           needsSignIn
-            ? 'Pro belongs to an account, so it works on all your phones.'
+            ? 'Pro belongs to an account.'
             : `Pro will be added to ${session.account.username}.`
         }
         autoFocus
@@ -59,18 +78,17 @@ export function RedeemDialog({ onClose }: { onClose: () => void }): ReactElement
         returnKeyType="done"
         value={code}
         error={redemption.error && getErrorMessage(redemption.error)}
-        onChangeText={setCode}
+        onChangeText={changeCode}
         onSubmitEditing={submitCode}
       />
-      <Button
-        label={isPro ? 'Extend Pro' : 'Unlock Pro'}
-        isLoading={redemption.isLoading}
-        onPress={submitCode}
-      />
       {needsSignIn && (
-        <Button label="Sign in or create account" variant="tonal" onPress={openSignIn} />
+        <Button
+          label="Sign in or create account"
+          variant="tonal"
+          size="compact"
+          onPress={openSignIn}
+        />
       )}
-      <Button label="Cancel" variant="secondary" onPress={onClose} />
     </Dialog>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createThemedStyles, radii } from '../../theme';
 
 interface AccountIdentityProps {
@@ -19,13 +20,16 @@ export function AccountIdentity({
   trailing,
 }: AccountIdentityProps): ReactElement {
   const styles = useStyles();
+  const hasAvatar = !useIsLargeText();
   return (
     <Card style={styles.card}>
-      <View aria-hidden style={styles.avatar}>
-        {avatar}
-      </View>
+      {hasAvatar && (
+        <View aria-hidden style={styles.avatar}>
+          {avatar}
+        </View>
+      )}
       <View style={styles.text}>
-        <AppText variant="heading" numberOfLines={1}>
+        <AppText variant="heading" numberOfLines={2}>
           {name}
         </AppText>
         {detail}

@@ -17,14 +17,16 @@ export function CreditList({ credits }: { credits: Credit[] }): ReactElement {
       {credits.map(({ name, purpose, license, url }) => (
         <Touchable key={name} role="link" onPress={() => openLink(url)} style={styles.row}>
           <View style={styles.text}>
-            <AppText variant="bodyStrong">{name}</AppText>
+            <View style={styles.heading}>
+              <AppText variant="bodyStrong">{name}</AppText>
+              <AppText variant="mono" color="textMuted">
+                {license}
+              </AppText>
+            </View>
             <AppText variant="footnote" color="textMuted">
               {purpose}
             </AppText>
           </View>
-          <AppText variant="mono" color="textMuted" align="right" style={styles.license}>
-            {license}
-          </AppText>
           <Icon glyph={ArrowUpRight} size={16} color="textMuted" />
         </Touchable>
       ))}
@@ -41,5 +43,5 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   text: { flex: 1, gap: 2 },
-  license: { maxWidth: '35%' },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 });

@@ -30,8 +30,7 @@ export function FeedbackScreen(): ReactElement {
 
   const newestFirst = [...messagesQuery.data].reverse();
   return (
-    <Screen header={header}>
-      <FeedbackForm initialText={textQuery.data} />
+    <FeedbackForm header={header} initialText={textQuery.data}>
       {newestFirst.length > 0 && (
         <>
           <SectionLabel>Your messages</SectionLabel>
@@ -42,6 +41,6 @@ export function FeedbackScreen(): ReactElement {
           </ListGroup>
         </>
       )}
-    </Screen>
+    </FeedbackForm>
   );
 }

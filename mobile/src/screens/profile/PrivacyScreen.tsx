@@ -44,7 +44,7 @@ const PRIVACY_POINTS: InfoItem[] = [
   {
     icon: Share,
     title: 'Shared photos carry no tags',
-    text: 'We remove the hidden location and camera details from every photo that you share or print.',
+    text: 'We remove the hidden location and camera details from every photo that you share, print or show on TV. Videos go to the TV as they are.',
   },
 ];
 

@@ -34,7 +34,7 @@ export function TravelTotals(): ReactElement {
       <Totals
         totals={[
           { value: trips.length, label: pluralize(trips.length, 'trip') },
-          { value: stopCount, label: pluralize(stopCount, 'place') },
+          { value: stopCount, label: pluralize(stopCount, 'stop') },
           { value: convertDistance(distanceMeters, distanceUnit), label: distanceUnit },
         ]}
       />

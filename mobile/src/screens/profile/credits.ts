@@ -32,7 +32,7 @@ export const BUNDLED_DATA_CREDITS: Credit[] = [
   },
   {
     name: 'Wikidata',
-    purpose: 'Landmark positions and place details',
+    purpose: 'Place details, and checks of our landmarks',
     license: 'CC0',
     url: 'https://www.wikidata.org/wiki/Wikidata:Licensing',
   },
@@ -53,9 +53,9 @@ export const ONLINE_DATA_CREDITS: Credit[] = [
   },
   {
     name: 'Mangrove Reviews',
-    purpose: 'Ratings',
+    purpose: 'Ratings. Some reviews are CC BY-SA 4.0',
     license: 'CC BY 4.0',
-    url: 'https://mangrove.reviews',
+    url: 'https://mangrove.reviews/terms',
   },
   {
     name: 'Open-Meteo',
@@ -78,12 +78,22 @@ export const DESIGN_CREDITS: Credit[] = [
     license: 'OFL 1.1',
     url: 'https://github.com/JetBrains/JetBrainsMono',
   },
-  { name: 'Lucide', purpose: 'Icons', license: 'ISC', url: 'https://lucide.dev/license' },
+  {
+    name: 'Lucide',
+    purpose: 'Icons, some from Feather (MIT)',
+    license: 'ISC',
+    url: 'https://lucide.dev/license',
+  },
   {
     name: 'Circle Flags',
     purpose: 'Flags',
     license: 'MIT',
     url: 'https://github.com/HatScripts/circle-flags',
   },
-  { name: 'MapLibre', purpose: 'Map drawing', license: 'BSD', url: 'https://maplibre.org' },
+  {
+    name: 'MapLibre',
+    purpose: 'Map drawing',
+    license: 'BSD 2-Clause, MIT',
+    url: 'https://maplibre.org',
+  },
 ];

@@ -38,11 +38,14 @@ export const AddressCard = memo(function AddressCard({ url }: { url: string }): 
           backgroundColor={lightColors.surface}
         />
       </View>
-      <AppText color="textSecondary" align="center" style={styles.hint}>
+      <AppText color="textSecondary" align="center" style={!isCompact && styles.hint}>
         Scan the code, or type this address into the browser on the big screen.
       </AppText>
       <Touchable aria-label={`Copy address ${address}`} onPress={copyAddress} style={styles.button}>
-        <AppText variant="mono" style={[styles.address, !isCompact && styles.largeAddress]}>
+        <AppText
+          variant="mono"
+          maxFontSizeMultiplier={1.4}
+          style={[styles.address, !isCompact && styles.largeAddress]}>
           {address}
         </AppText>
         <Icon glyph={Copy} size={18} />
@@ -74,6 +77,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.input,
     backgroundColor: colors.surfaceMuted,
   },
-  address: { flexShrink: 1 },
+  address: { flexShrink: 1, minWidth: 0 },
   largeAddress: { fontSize: 15, lineHeight: 22 },
 }));

@@ -1,11 +1,12 @@
 import Send from 'lucide-react-native/icons/send';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { FieldError } from '../../../components/Field';
+import { Screen } from '../../../components/Screen';
 import { useSnackbar } from '../../../components/Snackbar';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { TextField } from '../../../components/TextField';
@@ -23,7 +24,14 @@ import { createThemedStyles, radii, spacing } from '../../../theme';
 
 const SYSTEM_NAME = `${Platform.OS} ${Platform.Version}`;
 
-export function FeedbackForm({ initialText }: { initialText: string }): ReactElement {
+interface FeedbackFormProps {
+  header: ReactNode;
+  initialText: string;
+  /** Shown under the form. */
+  children: ReactNode;
+}
+
+export function FeedbackForm({ header, initialText, children }: FeedbackFormProps): ReactElement {
   const styles = useStyles();
   const showSnackbar = useSnackbar();
   const { isOnline } = useNetworkStatus();
@@ -53,8 +61,16 @@ export function FeedbackForm({ initialText }: { initialText: string }): ReactEle
     }
   }
 
+  const footer = (
+    <Button
+      label="Send"
+      icon={Send}
+      isLoading={queueing.isLoading || diagnosticsQuery.isFetching}
+      onPress={sendMessage}
+    />
+  );
   return (
-    <>
+    <Screen header={header} footer={footer}>
       <TextField
         label="Your message"
         placeholder="A question, an idea, or something that went wrong"
@@ -78,13 +94,8 @@ export function FeedbackForm({ initialText }: { initialText: string }): ReactEle
           </AppText>
         )}
       </Card>
-      <Button
-        label="Send"
-        icon={Send}
-        isLoading={queueing.isLoading || diagnosticsQuery.isFetching}
-        onPress={sendMessage}
-      />
-    </>
+      {children}
+    </Screen>
   );
 }
 
