@@ -17,6 +17,7 @@ test('signing in', async ({ page, phone, captureScreen }) => {
 
   await page.getByRole('button', { name: 'Sign in or create account' }).click();
   await page.getByRole('radio', { name: 'Create account' }).click();
+  await page.getByRole('textbox', { name: 'Password' }).focus();
   await captureScreen('sign-up');
 
   await submitCredentials(phone, 'Sign in', createCredentials());

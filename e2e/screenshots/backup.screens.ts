@@ -9,7 +9,10 @@ test('backup', async ({ page, phone, openSecondPhone, captureScreen }) => {
   await openProfileRow(phone, 'Back up and restore');
   await captureScreen('backup');
 
+  await phone.updateSettings({ databaseFault: 'stalled' });
   await page.getByRole('button', { name: 'Create backup' }).click();
+  await captureScreen('backup-progress');
+  await phone.updateSettings({ databaseFault: 'none' });
   const backup = Buffer.from((await phone.readShare()).files[0].bytes);
   await phone.pickDocument(backup.subarray(0, 500), () =>
     page.getByRole('button', { name: 'Choose a backup' }).click(),

@@ -2,6 +2,7 @@ import { COLOSSEUM } from '../../dev/testing/testAssets';
 import { unlockPro } from '../support/accounts';
 import { addCaption, chooseBlogAction, openBlogAtStop } from '../support/blog';
 import { expect, test } from '../support/fixtures';
+import { createColosseumPhotos, failImageRequests } from '../support/libraries';
 import { createTrip, openApp, SAMPLE_TRIPS } from '../support/trips';
 
 const LONG_CAPTION =
@@ -22,6 +23,22 @@ test('blog', async ({ page, phone, captureScreen }) => {
   await captureScreen('blog-menu');
   await page.getByRole('button', { name: 'Edit caption' }).click();
   await captureScreen('blog-edit-caption');
+});
+
+test('blog loads and fails', async ({ page, phone, captureScreen }) => {
+  await openApp(phone, { library: createColosseumPhotos(1) });
+  await failImageRequests(page);
+  await createTrip(phone, SAMPLE_TRIPS.italy);
+  await phone.updateSettings({ databaseFault: 'stalled' });
+  await page.getByRole('button', { name: 'Blog', exact: true }).click();
+  await captureScreen('blog-loading');
+  await phone.updateSettings({ databaseFault: 'failing' });
+  await expect(page.getByText('We couldn’t open this')).toBeVisible();
+  await captureScreen('blog-failed');
+  await phone.updateSettings({ databaseFault: 'none' });
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByText('This photo can’t be opened')).toBeVisible();
+  await captureScreen('blog-photo-failed');
 });
 
 test('blog with one video', async ({ page, phone, captureScreen }) => {

@@ -12,6 +12,7 @@ test('feedback', async ({ page, phone, captureScreen }) => {
   await openApp(phone);
   await openProfileRow(phone, 'Feedback');
   await page.getByRole('switch', { name: 'Attach diagnostics' }).click();
+  await page.getByRole('textbox', { name: 'Your message' }).focus();
   await captureScreen('feedback-diagnostics');
 
   await sendFeedback('Our ferry shows as a flight.', 'Sent');

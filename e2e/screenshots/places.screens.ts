@@ -1,7 +1,11 @@
-import { openTab, unlockPro } from '../support/accounts';
+import type { Route } from '@playwright/test';
+
+import { restartOfflineAfter } from '../support/accounts';
 import { openBlogAtStop, openPlaceCard } from '../support/blog';
 import { expect, test } from '../support/fixtures';
-import { createTrip, goBack, openApp, SAMPLE_TRIPS } from '../support/trips';
+import { createColosseumPhotos } from '../support/libraries';
+import { openNewPinCard } from '../support/pins';
+import { createTrip, openApp, SAMPLE_TRIPS } from '../support/trips';
 
 test('place card', async ({ page, phone, captureScreen }) => {
   await openApp(phone, { isOffline: true });
@@ -18,19 +22,30 @@ test('place card', async ({ page, phone, captureScreen }) => {
   await captureScreen('place-card-scrolled');
 });
 
-test('pin card', async ({ page, phone, captureScreen }) => {
-  await openApp(phone, { library: [{ takenAt: '2026-05-09T10:00Z', lat: 48.14, lon: 11.58 }] });
-  await unlockPro(phone);
+test('place details load and fail', async ({ page, phone, captureScreen }) => {
+  await openApp(phone, { library: createColosseumPhotos(1) });
   await createTrip(phone, SAMPLE_TRIPS.italy);
-  await goBack(phone);
-  await openTab(phone, 'World');
-  await page.getByRole('button', { name: 'Add a pin' }).click();
-  await page.getByRole('button', { name: 'Pin here' }).click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('The trattoria with the green door');
-  await page.getByRole('textbox', { name: 'Note' }).fill('Ask for the table in the courtyard.');
-  await page.getByRole('button', { name: 'Save pin' }).click();
-  await page.getByRole('button', { name: /^Pin, / }).click();
-  await expect(page.getByRole('button', { name: 'Edit pin' })).toBeVisible();
+  await openBlogAtStop(page, 'Colosseum');
+  const heldRoutes: Route[] = [];
+  await page.route('**/place/**', route => heldRoutes.push(route));
+  await openPlaceCard(page, 'Colosseum');
+  await captureScreen('place-details-loading');
+  await Promise.all(heldRoutes.map(route => route.fulfill({ status: 503 })));
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen('place-details-failed');
+});
+
+test('pin card', async ({ page, phone, captureScreen }) => {
+  await openNewPinCard(phone);
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await captureScreen('pin-card');
+  await restartOfflineAfter(phone, { dayCount: 400 });
+  await expect(page.getByText('Details come with Pro')).toBeVisible();
+  await captureScreen('pin-card-lapsed');
+});
+
+test('deleted pin', async ({ page, phone, captureScreen }) => {
+  await phone.open({ path: '/pins/deleted' });
+  await expect(page.getByText('This pin is gone')).toBeVisible();
+  await captureScreen('pin-card-deleted');
 });

@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
-import { millisecondsInMinute } from 'date-fns/constants';
-import { range } from 'es-toolkit';
 
 import { COLOSSEUM } from '../../dev/testing/testAssets';
 import { unlockPro } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
+import { createColosseumPhotos, failImageRequests } from '../support/libraries';
 import { createTrip, goBack, openApp, SAMPLE_TRIPS } from '../support/trips';
 
 const LONG_TITLE =
@@ -60,12 +59,7 @@ test('book editor', async ({ page, phone, captureScreen }) => {
 });
 
 test('book of 5,000 photos', async ({ page, phone, captureScreen }) => {
-  const startTime = Date.parse('2026-05-09T00:00+02:00');
-  const library = range(5000).map(index => ({
-    ...COLOSSEUM,
-    takenAt: startTime + index * 2 * millisecondsInMinute,
-  }));
-  await openApp(phone, { library });
+  await openApp(phone, { library: createColosseumPhotos(5000) });
   await unlockPro(phone);
   await createTrip(phone, { ...SAMPLE_TRIPS.italy, title: LONG_TITLE });
   await pressButton(page, 'Book');
@@ -102,6 +96,36 @@ test('postcard and travel card', async ({ page, phone, captureScreen }) => {
   await createTrip(phone, { ...SAMPLE_TRIPS.japan, title: LONG_TITLE });
   await pressButton(page, 'Travel card');
   await captureScreen('travel-card-long-title');
+});
+
+test('a trip of one photo loads and fails', async ({ page, phone, captureScreen }) => {
+  await openApp(phone, { library: createColosseumPhotos(1) });
+  await unlockPro(phone);
+  await createTrip(phone, SAMPLE_TRIPS.italy);
+  await phone.updateSettings({ databaseFault: 'stalled' });
+  await pressButton(page, 'Book');
+  await captureScreen('book-loading');
+  await phone.updateSettings({ databaseFault: 'failing' });
+  await expect(page.getByText('We couldn’t open this')).toBeVisible();
+  await captureScreen('book-failed');
+
+  await phone.updateSettings({ databaseFault: 'none' });
+  await pressButton(page, 'Try again');
+  await selectOption(page, /^Page 2/);
+  await phone.updateSettings({ databaseFault: 'failing' });
+  await selectOption(page, 'Sepia');
+  await expect(page.getByText('Your changes aren’t saved.')).toBeVisible();
+  await captureScreen('book-save-failed');
+  await phone.updateSettings({ databaseFault: 'none' });
+  await pressButton(page, 'Try again');
+  await goBack(phone);
+
+  await pressButton(page, 'Postcard');
+  await expect(page.getByTestId('page-preview')).toBeVisible();
+  await failImageRequests(page);
+  await pressButton(page, 'Export');
+  await expect(page.getByRole('status')).toBeVisible();
+  await captureScreen('postcard-export-failed');
 });
 
 test('trip without printable photos', async ({ page, phone, captureScreen }) => {

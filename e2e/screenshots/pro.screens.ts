@@ -1,15 +1,14 @@
-import { millisecondsInDay } from 'date-fns/constants';
-
-import { enterProCode, openProfileRow, unlockPro } from '../support/accounts';
+import { enterProCode, openProfileRow, restartOfflineAfter, unlockPro } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { openApp } from '../support/trips';
 
-test('without Pro', async ({ phone, captureScreen }) => {
+test('without Pro', async ({ page, phone, captureScreen }) => {
   await openApp(phone);
   await openProfileRow(phone, 'Pro');
   await captureScreen('pro-guest');
 
   await enterProCode(phone, 'ABCD-EFGH-2345');
+  await page.getByRole('textbox', { name: 'Access code' }).focus();
   await captureScreen('pro-sign-in-first');
 });
 
@@ -20,9 +19,11 @@ test('with Pro', async ({ page, phone, captureScreen }) => {
   await expect(page.getByText('Pro is unlocked')).toBeHidden();
   await captureScreen('pro-active');
 
-  await phone.setOffline(true);
-  await page.clock.setSystemTime(Date.now() + 8 * millisecondsInDay);
-  await phone.restart();
+  await restartOfflineAfter(phone, { dayCount: 8 });
   await expect(page.getByRole('heading', { name: 'Pro is paused' })).toBeVisible();
   await captureScreen('pro-unconfirmed');
+
+  await restartOfflineAfter(phone, { dayCount: 400 });
+  await expect(page.getByRole('heading', { name: 'Pro has ended' })).toBeVisible();
+  await captureScreen('pro-lapsed');
 });

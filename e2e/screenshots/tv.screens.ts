@@ -1,13 +1,11 @@
 import { join } from 'node:path';
 
 import type { Page } from '@playwright/test';
-import { range } from 'es-toolkit';
 
 import { ROOT_DIRECTORY } from '../../dev/backend/environment';
-import { DEVICE_PATH } from '../../dev/preview/routes';
-import { COLOSSEUM, PARIS_AND_ROME_DATES } from '../../dev/testing/testAssets';
 import { MAX_SHOW_DURATION_MS } from '../../mobile/src/domain/tv/limits';
 import { expect, test } from '../support/fixtures';
+import { createColosseumPhotos, failImageRequests } from '../support/libraries';
 import { createTrip, openApp, SAMPLE_TRIPS } from '../support/trips';
 import { openViewer, selectFastestSlides, startShow } from '../support/tv';
 
@@ -85,22 +83,38 @@ test('show on TV', async ({ page, phone, captureScreen }) => {
   await captureState('denied', 'Photo access is off');
 });
 
+test('show on TV on an unreliable network', async ({ page, phone, captureScreen }) => {
+  await openApp(phone, { library: createColosseumPhotos(1), hasCastDevice: true });
+  await createTrip(phone, SAMPLE_TRIPS.italy);
+  await startShow(phone);
+  await page.getByRole('button', { name: 'Cast to a screen' }).click();
+  await page.getByRole('button', { name: 'Living room TV' }).click();
+  await expect(page.getByText('playing')).toBeVisible();
+
+  await phone.updateSettings({ hasCastDevice: false });
+  await expect(page.getByText('Living room TV disconnected.')).toBeVisible();
+  await captureScreen('tv-cast-disconnected');
+  await page.getByRole('button', { name: 'Reconnect' }).click();
+  await expect(page.getByText('Couldn’t cast.')).toBeVisible();
+  await captureScreen('tv-cast-failed');
+
+  await phone.updateSettings({ wifiAddress: '127.0.0.2' });
+  await expect(page.getByText('Your Wi-Fi changed')).toBeVisible();
+  await captureScreen('tv-wifi-changed');
+});
+
 test('show on TV with 5,000 photos', async ({ page, phone, captureScreen }) => {
-  const library = range(5000).map(second => ({
-    takenAt: Date.UTC(2026, 4, 13, 8, 0, second),
-    ...COLOSSEUM,
-  }));
-  await openApp(phone, { library });
-  await createTrip(phone, { ...PARIS_AND_ROME_DATES, title: LONG_TITLE });
+  await openApp(phone, { library: createColosseumPhotos(5000) });
+  await createTrip(phone, { ...SAMPLE_TRIPS.italy, title: LONG_TITLE });
   await startShow(phone);
   await expect(page.getByText('Showing 1,200 of 5,000 photos.')).toBeVisible();
   await captureScreen('tv-large-trip');
 });
 
 test('show on TV without readable photos', async ({ page, phone, captureScreen }) => {
-  await openApp(phone, { library: [{ takenAt: '2026-05-13T10:00+02:00', ...COLOSSEUM }] });
-  await createTrip(phone, PARIS_AND_ROME_DATES);
-  await page.route(`**${DEVICE_PATH}/assets/**`, route => route.abort());
+  await openApp(phone, { library: createColosseumPhotos(1) });
+  await createTrip(phone, SAMPLE_TRIPS.italy);
+  await failImageRequests(page);
   await page.getByRole('button', { name: 'Show on TV' }).click();
   await expect(page.getByText('No photos to show')).toBeVisible();
   await captureScreen('tv-no-photos');
