@@ -1,7 +1,6 @@
 import { COLOSSEUM, TREVI_FOUNTAIN } from '../dev/testing/testAssets';
 import { unlockPro } from './support/accounts';
 import { addCaption, chooseBlogAction, getBlog, openBlogAtStop } from './support/blog';
-import { setScreenSize } from './support/captureScreen';
 import { expect, test } from './support/fixtures';
 import { failImageRequests, IMAGE_URL_PATTERN } from './support/libraries';
 import { createTrip, openApp, SAMPLE_TRIPS } from './support/trips';
@@ -51,7 +50,7 @@ test.describe('opened at the second stop', () => {
     // A video's view fills the whole frame, whatever its aspect ratio.
     await page.getByRole('button', { name: 'Next photo' }).click();
 
-    await setScreenSize(page, 'small');
+    await page.setViewportSize({ width: 320, height: 568 });
     await phone.updateSettings({ fontScale: 1.5 });
 
     await expect(async () => {

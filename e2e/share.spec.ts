@@ -5,23 +5,28 @@ import { expect, test } from './support/fixtures';
 import { createColosseumPhotos } from './support/libraries';
 import { createTrip, openApp, SAMPLE_TRIPS } from './support/trips';
 
-test('a share sends images without EXIF, and text that ends with the store link', async ({
-  page,
-  phone,
-}) => {
-  await openApp(phone);
-  await createTrip(phone, SAMPLE_TRIPS.italy);
-  await openBlogAtStop(page, 'Colosseum');
-  await addCaption(page, 'Hardly a queue');
-  await chooseBlogAction(page, 'Share');
+test.describe('from the blog', () => {
+  test.beforeEach(async ({ page, phone }) => {
+    await openApp(phone);
+    await createTrip(phone, SAMPLE_TRIPS.italy);
+    await openBlogAtStop(page, 'Colosseum');
+    await addCaption(page, 'Hardly a queue');
+    await chooseBlogAction(page, 'Share');
+    await page.getByRole('button', { name: 'Share 1 photo' }).click();
+  });
 
-  await page.getByRole('checkbox', { checked: false }).first().click();
-  await page.getByRole('button', { name: 'Share 2 photos' }).click();
+  test('the photo and the route image have no EXIF', async ({ phone }) => {
+    const { files } = await phone.readShare();
 
-  const { message, files } = await phone.readShare();
-  const images = await Promise.all(files.map(file => sharp(file.bytes).metadata()));
-  expect(images.map(image => image.exif)).toEqual([undefined, undefined, undefined]);
-  expect(message).toMatch(/^Spring in Italy.*Hardly a queue.*\nhttps:\/\/\S+$/s);
+    const images = await Promise.all(files.map(file => sharp(file.bytes).metadata()));
+    expect(images.map(image => image.exif)).toEqual([undefined, undefined]);
+  });
+
+  test('the text has the caption and ends with the store link', async ({ phone }) => {
+    const { message } = await phone.readShare();
+
+    expect(message).toMatch(/^Spring in Italy.*Hardly a queue.*\nhttps:\/\/\S+$/s);
+  });
 });
 
 test.describe('with 50 photos', () => {

@@ -39,7 +39,7 @@ export async function submitCredentials(
   await page.getByRole('button', { name: action, exact: true }).click();
 }
 
-async function authenticate(
+async function startSession(
   phone: Phone,
   action: 'Sign in' | 'Create account',
   credentials: Credentials,
@@ -52,13 +52,13 @@ async function authenticate(
 /** Creates a new account. Starts on any tab and ends on the Trips tab. */
 export async function signUp(phone: Phone): Promise<Credentials> {
   const credentials = createCredentials();
-  await authenticate(phone, 'Create account', credentials);
+  await startSession(phone, 'Create account', credentials);
   return credentials;
 }
 
 /** Starts on any tab and ends on the Trips tab. */
 export function signIn(phone: Phone, credentials: Credentials): Promise<void> {
-  return authenticate(phone, 'Sign in', credentials);
+  return startSession(phone, 'Sign in', credentials);
 }
 
 /** Starts on the Pro screen or on a lock screen. */

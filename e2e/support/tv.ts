@@ -5,7 +5,7 @@ import type { Phone } from './phone';
 const TV_SIZE = { width: 1920, height: 1080 };
 
 /** The address on the running show's screen, as a viewer would type it. */
-export async function readShowAddress({ page }: Phone): Promise<string> {
+async function readShowAddress({ page }: Phone): Promise<string> {
   const button = page.getByRole('button', { name: /^Copy address/ });
   await expect(button).toBeVisible();
   return `http://${await button.innerText()}`;

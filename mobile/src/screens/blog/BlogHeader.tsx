@@ -12,8 +12,8 @@ import { PlainIconButton } from '../../components/PlainIconButton';
 import { formatNumber } from '../../domain/format';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRootNavigation } from '../../navigation/routes';
-import { MIN_TOUCH_TARGET, useTheme } from '../../theme';
-import { CARD_MARGIN, MAX_LABEL_FONT_SCALE } from './useBlogLayout';
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_TARGET, useTheme } from '../../theme';
+import { CARD_MARGIN } from './useBlogLayout';
 
 const MAX_ONE_LINE_PHOTO_COUNT = 999;
 
@@ -73,7 +73,7 @@ export function BlogHeader(props: BlogHeaderProps): ReactElement {
             variant="mono"
             color="onPhoto"
             align="center"
-            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.counter}>
             {dayNumber !== undefined && `day ${dayNumber}${separator}`}
             {position}

@@ -10,8 +10,7 @@ import { formatDate, formatLocalTime } from '../../domain/format';
 import { formatStopLocation } from '../../domain/placeCard/formatStopLocation';
 import { toLocalDate } from '../../domain/time';
 import { useRootNavigation } from '../../navigation/routes';
-import { MIN_TOUCH_TARGET } from '../../theme';
-import { MAX_LABEL_FONT_SCALE } from './useBlogLayout';
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_TARGET } from '../../theme';
 
 export function PlaceHeading({ photo }: { photo: BlogPhoto }): ReactElement {
   const { stop, takenAt, utcOffsetMinutes } = photo;
@@ -30,7 +29,7 @@ export function PlaceHeading({ photo }: { photo: BlogPhoto }): ReactElement {
           variant="mono"
           color="accentText"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {location}
         </AppText>
       )}
@@ -38,13 +37,13 @@ export function PlaceHeading({ photo }: { photo: BlogPhoto }): ReactElement {
         <AppText
           variant="figure"
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           style={styles.name}>
           {stop.name}
         </AppText>
         {hasPlaceCard && <Icon glyph={ChevronRight} size={18} />}
       </View>
-      <AppText variant="mono" color="textMuted" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+      <AppText variant="mono" color="textMuted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {date} · {formatLocalTime(takenAt, utcOffsetMinutes)}
       </AppText>
     </Touchable>

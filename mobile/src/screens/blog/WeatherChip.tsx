@@ -24,8 +24,7 @@ import { useNetworkStatus } from '../../hooks/useNetworkStatus';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useSettings } from '../../hooks/useSettings';
 import { useGetWeatherQuery } from '../../store/blogApi';
-import { MIN_TOUCH_TARGET, spacing } from '../../theme';
-import { MAX_LABEL_FONT_SCALE } from './useBlogLayout';
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_TARGET, spacing } from '../../theme';
 
 const CONDITION_ICONS: Record<WeatherCondition, IconGlyph> = {
   Clear: Sun,
@@ -67,7 +66,10 @@ export function WeatherChip({ stopDay }: { stopDay: StopDay }): ReactElement | n
       onPress={() => openLink(attribution.url)}
       style={styles.link}>
       <Chip icon={CONDITION_ICONS[condition]} label={`${high} / ${low}`} style={styles.chip} />
-      <AppText variant="smallLabel" color="textMuted" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+      <AppText
+        variant="smallLabel"
+        color="textMuted"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {attribution.name}
       </AppText>
     </Touchable>

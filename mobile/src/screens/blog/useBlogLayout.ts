@@ -10,8 +10,6 @@ import { MAX_FONT_SCALE, textVariants } from '../../theme';
 export const CARD_MARGIN = 12;
 export const CARD_PADDING = 14;
 export const CAPTION_PADDING = { paddingTop: 11, paddingBottom: 13 };
-/** Keeps room for the photo. The place card has the same facts in text of any size. */
-export const MAX_LABEL_FONT_SCALE = 1.3;
 const HEADER_HEIGHT = 86;
 const MINI_MAP_SIZE = 78;
 const MINI_MAP_SIZE_WITH_WEATHER = 96;

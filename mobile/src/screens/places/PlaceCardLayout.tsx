@@ -14,7 +14,7 @@ import { Screen, useBottomClearance } from '../../components/Screen';
 import { Title } from '../../components/Title';
 import type { Size } from '../../domain/map/plane';
 import { useRootNavigation } from '../../navigation/routes';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, createThemedStyles, radii, spacing } from '../../theme';
 
 const HERO_MARGIN = spacing.md;
 const HERO_ASPECT_RATIO = 1.36;
@@ -55,7 +55,10 @@ export function PlaceCardLayout(props: PlaceCardLayoutProps): ReactElement {
         <Animated.View
           aria-hidden
           style={[StyleSheet.absoluteFill, styles.titleBar, titleBarStyle]}>
-          <AppText variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <AppText
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {title}
           </AppText>
         </Animated.View>

@@ -19,8 +19,14 @@ export const BUNDLED_DATA_CREDITS: Credit[] = [
     url: 'https://www.naturalearthdata.com/about/terms-of-use/',
   },
   {
+    name: 'geo-maps',
+    purpose: 'Country borders, © OpenStreetMap contributors',
+    license: 'ODbL',
+    url: 'https://github.com/simonepri/geo-maps',
+  },
+  {
     name: 'Country Coder',
-    purpose: 'Countries and territories',
+    purpose: 'Country names and codes',
     license: 'ISC',
     url: 'https://github.com/rapideditor/country-coder',
   },

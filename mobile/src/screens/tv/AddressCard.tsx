@@ -12,7 +12,13 @@ import { useSnackbar } from '../../components/Snackbar';
 import { Touchable } from '../../components/Touchable';
 import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { usePlatform } from '../../hooks/usePlatform';
-import { createThemedStyles, lightColors, radii, spacing } from '../../theme';
+import {
+  MAX_COMPACT_FONT_SCALE,
+  createThemedStyles,
+  lightColors,
+  radii,
+  spacing,
+} from '../../theme';
 
 export const AddressCard = memo(function AddressCard({ url }: { url: string }): ReactElement {
   const styles = useStyles();
@@ -44,7 +50,7 @@ export const AddressCard = memo(function AddressCard({ url }: { url: string }): 
       <Touchable aria-label={`Copy address ${address}`} onPress={copyAddress} style={styles.button}>
         <AppText
           variant="mono"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           style={[styles.address, !isCompact && styles.largeAddress]}>
           {address}
         </AppText>

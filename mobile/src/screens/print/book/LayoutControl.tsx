@@ -9,7 +9,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon, type IconGlyph } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import type { PageLayout } from '../../../domain/records';
-import { createThemedStyles, radii, spacing } from '../../../theme';
+import { MAX_COMPACT_FONT_SCALE, createThemedStyles, radii, spacing } from '../../../theme';
 
 const LAYOUT_OPTIONS: { layout: PageLayout; label: string; icon: IconGlyph }[] = [
   { layout: 'one', label: '1 photo', icon: Square },
@@ -38,7 +38,11 @@ export function LayoutControl({ value, onChange }: LayoutControlProps): ReactEle
             onPress={() => onChange(layout)}
             style={[styles.option, isSelected && styles.selectedOption]}>
             <Icon glyph={icon} size={22} color={color} />
-            <AppText variant="label" align="center" color={color} maxFontSizeMultiplier={1.4}>
+            <AppText
+              variant="label"
+              align="center"
+              color={color}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
               {label}
             </AppText>
           </Touchable>

@@ -14,7 +14,7 @@ import { movePage } from '../../../domain/book/bookEdits';
 import { COVER_INDEX } from '../../../domain/book/bookPages';
 import type { BookLayoutOptions } from '../../../domain/book/pageLayout';
 import { A5 } from '../../../domain/print/paper';
-import { spacing } from '../../../theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../../theme';
 import { PAGE_OPTION_INSET, PageOption } from './PageOption';
 import { PageThumbnail } from './PageThumbnail';
 import type { BookEditorState } from './useBookEditor';
@@ -114,7 +114,7 @@ export function ReorderModal({ editor, options, onClose }: ReorderModalProps): R
                   variant="mono"
                   color="textMuted"
                   align="center"
-                  maxFontSizeMultiplier={1.4}
+                  maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                   style={styles.label}>
                   {index === COVER_INDEX ? 'cover' : index + 1}
                 </AppText>
