@@ -97,10 +97,10 @@ test('selecting a stop moves the map to it', async ({ page, phone }) => {
 });
 
 test('showing the whole route scrolls the stop list back to the title', async ({ page, phone }) => {
-  await openApp(phone, { library: TWO_CITIES });
-  await createTrip(phone, { ...DATES, title: 'Two capitals' });
-  const title = page.getByRole('heading', { name: 'Two capitals' });
-  await page.getByRole('button', { name: /^2\. Colosseum/ }).click();
+  await openApp(phone);
+  await createTrip(phone, SAMPLE_TRIPS.italy);
+  const title = page.getByRole('heading', { name: SAMPLE_TRIPS.italy.title });
+  await page.getByRole('button', { name: /^1\. / }).click();
   await expect(title).not.toBeInViewport();
 
   await page.getByRole('button', { name: 'Show the whole route' }).click();

@@ -34,7 +34,13 @@ test('a trip with 5,000 photos', async ({ page, phone, captureScreen }) => {
   await phone.updateSettings({ libraryFault: 'stalled' });
   await captureScreen('new-trip-scanning');
   await phone.updateSettings({ libraryFault: 'none' });
+  await expect(page.getByText('Your route is ready')).toBeVisible();
+  await phone.updateSettings({ databaseFault: 'slow' });
   await pressButton(page, 'Create trip');
+  await expect(page.getByText('Saving your trip')).toBeVisible({ timeout: 120_000 });
+  await phone.updateSettings({ databaseFault: 'stalled' });
+  await captureScreen('new-trip-saving');
+  await phone.updateSettings({ databaseFault: 'none' });
   await expect(page.getByRole('button', { name: 'Blog', exact: true })).toBeVisible();
   await captureScreen('trip-detail-large');
   await goBack(phone);

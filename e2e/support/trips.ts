@@ -49,10 +49,10 @@ export async function goBack(phone: Phone): Promise<void> {
   await phone.page.getByRole('button', { name: 'Back', exact: true }).click();
 }
 
-/** Drags Trip detail's list of stops down. */
+/** Drags Trip detail's list of stops down by its title. A drag of the handle would end in a click. */
 export async function collapseStopSheet({ page }: Phone): Promise<void> {
   const { width, height } = page.viewportSize()!;
-  await page.getByRole('button', { name: 'Resize the list of stops' }).hover();
+  await page.getByRole('heading').first().hover();
   await page.mouse.down();
   await page.mouse.move(width / 2, height - 1, { steps: 5 });
   await page.mouse.up();

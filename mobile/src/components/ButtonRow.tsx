@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
 
-/** Buttons side by side. They stack when large text leaves a label no room. */
+/** Buttons side by side. When a label has no room they stack, with the last one on top. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={styles.row}>
@@ -17,6 +17,6 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
   cell: { flexGrow: 1, minWidth: '38%', maxWidth: '100%' },
 });

@@ -4,7 +4,7 @@ import { useBottomClearance } from '../../../components/Screen';
 
 export const SNAP_INDEX = { collapsed: 0, resting: 1, expanded: 2 } as const;
 
-const COLLAPSED_CONTENT_HEIGHT = 90;
+const COLLAPSED_CONTENT_HEIGHT = 74;
 const RESTING_HEIGHT_RATIO = 0.54;
 const MIN_MAP_HEIGHT = 300;
 

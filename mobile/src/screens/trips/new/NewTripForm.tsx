@@ -1,9 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 
-import { Button } from '../../../components/Button';
 import { DateRangeField } from '../../../components/DateRangeField';
 import { DiscardGuard } from '../../../components/DiscardGuard';
-import { FieldError } from '../../../components/Field';
 import { LimitedAccessBanner } from '../../../components/LimitedAccessBanner';
 import { Screen } from '../../../components/Screen';
 import { TextField } from '../../../components/TextField';
@@ -15,6 +13,7 @@ import { getValidationMessage } from '../../../domain/validation';
 import { useLibraryRevision } from '../../../hooks/useLibraryRevision';
 import { useRootNavigation } from '../../../navigation/routes';
 import { useCreateTripTask, useScanRouteTask } from '../../../store/tripsApi';
+import { NewTripFooter } from './NewTripFooter';
 import { RoutePreview } from './RoutePreview';
 
 interface NewTripFormProps {
@@ -28,7 +27,7 @@ export function NewTripForm({ header, initialDates }: NewTripFormProps): ReactEl
   const [dates, setDates] = useState(initialDates);
   const [typedTitle, setTypedTitle] = useState<string | null>(null);
   const { state: scan, start: startScan, cancel: cancelScan } = useScanRouteTask();
-  const { state: creation, start: createTrip } = useCreateTripTask();
+  const { state: creation, start: createTrip, cancel: cancelCreation } = useCreateTripTask();
   const libraryRevision = useLibraryRevision();
 
   const route = scan.status === 'succeeded' && scan.result.stops.length > 0 ? scan.result : null;
@@ -53,29 +52,19 @@ export function NewTripForm({ header, initialDates }: NewTripFormProps): ReactEl
     }
   }
 
-  function renderFooter(): ReactElement {
-    if (scan.status === 'running') {
-      return <Button label="Cancel" variant="secondary" onPress={cancelScan} />;
-    }
-    if ((scan.status === 'cancelled' || scan.status === 'failed') && datesError === undefined) {
-      return <Button label="Search again" onPress={() => startScan(dates)} />;
-    }
-    return (
-      <>
-        {creation.status === 'failed' && <FieldError message={creation.error.message} />}
-        <Button
-          label="Create trip"
-          isDisabled={!route || titleError !== undefined}
-          isLoading={creation.status === 'running'}
-          onPress={() => route && saveTrip(route)}
-        />
-      </>
-    );
-  }
-
+  const footer = (
+    <NewTripFooter
+      scan={scan}
+      creation={creation}
+      hasValidDates={datesError === undefined}
+      onScan={() => startScan(dates)}
+      onCancel={scan.status === 'running' ? cancelScan : cancelCreation}
+      onCreate={route && titleError === undefined ? () => saveTrip(route) : undefined}
+    />
+  );
   const isSubmitted = creation.status === 'running' || creation.status === 'succeeded';
   return (
-    <Screen header={header} footer={renderFooter()}>
+    <Screen header={header} footer={footer}>
       <LimitedAccessBanner />
       <TextField
         label="Title"
