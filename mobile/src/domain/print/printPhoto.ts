@@ -13,7 +13,7 @@ export interface PrintPhoto
   extends PhotoImage, Pick<Photo, 'caption' | 'takenAt' | 'utcOffsetMinutes' | 'stopId'> {
   date: CalendarDate;
   stopName: string;
-  /** Null outside cities. */
+  /** Null outside cities and in transit. */
   city: string | null;
   /** Null at sea and in transit. */
   countryCode: string | null;

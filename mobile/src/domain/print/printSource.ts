@@ -36,8 +36,8 @@ function toPrintPhoto(photo: Photo, stop: Stop): PrintPhoto {
     stopId,
     date: toLocalDate(takenAt, utcOffsetMinutes),
     stopName: stop.name,
-    city: stop.isInCity ? stop.city : null,
-    countryCode: stop.countryCode,
+    city: stop.isInCity && !stop.inTransit ? stop.city : null,
+    countryCode: stop.inTransit ? null : stop.countryCode,
   };
 }
 

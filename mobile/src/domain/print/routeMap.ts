@@ -1,6 +1,6 @@
 import { compact, countBy, uniq } from 'es-toolkit';
 
-import { getDistanceMeters } from '../geo/distance';
+import { getExtentMeters } from '../geo/distance';
 import { thinRoute } from '../geo/thinRoute';
 import { groupConsecutive } from '../groupConsecutive';
 import { labelStops } from '../map/labelStops';
@@ -40,12 +40,9 @@ function dropMinorLabels(points: SketchPoint[]): SketchPoint[] {
 
 /** Drops the points that would share a dot anyway. No unlabelled one replaces a labelled one. */
 function dropOverlappingPoints(points: SketchPoint[]): SketchPoint[] {
-  const extentMeters = points.reduce(
-    (maxMeters, point) => Math.max(maxMeters, getDistanceMeters(points[0], point)),
-    0,
-  );
+  const minSpacingMeters = getExtentMeters(points) * MIN_POINT_SPACING_SHARE;
   const runs = groupConsecutive(points, (previous, next) => !previous.label === !next.label);
-  return runs.flatMap(run => thinRoute(run, extentMeters * MIN_POINT_SPACING_SHARE));
+  return runs.flatMap(run => thinRoute(run, minSpacingMeters));
 }
 
 /** `layOutSketchRoute` in steps that stay short with thousands of stops. */

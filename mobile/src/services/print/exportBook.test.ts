@@ -14,6 +14,7 @@ import { type BookExportRequest, exportBook } from './exportBook';
 
 const CAPTION_REGION = { x: 28, y: 552, width: 40, height: 16 };
 const RIGHT_ALIGNED_CAPTION_REGION = { ...CAPTION_REGION, x: 350 };
+const BACK_TITLE_LEFT_REGION = { x: 150, y: 502, width: 40, height: 12 };
 const UNAVAILABLE_ID = 'unavailable';
 const cover = createTestPage('one', ['0']);
 
@@ -148,6 +149,12 @@ describe('exportBook for a print shop', () => {
       pageSize: '436.538 x 612.288 pts',
       trimBox: [8.5, 8.5, 428.03, 603.78],
     });
+  });
+
+  it('centres the title on the back cover', async () => {
+    const pdf = await exportPdf({ isForPrintShop: true });
+
+    expect((await readMeanColor(pdf, 4, BACK_TITLE_LEFT_REGION)).red).toBeLessThan(220);
   });
 
   it('pads to four pages with notes and a back cover', async () => {

@@ -17,7 +17,7 @@ async function drawVectorText({ pdf, getFont }: PdfContext, element: TextElement
   // @types/pdfkit lacks the object form of this option.
   const features = getFontFeatures(element.fontFamily) as PDFKit.Mixins.TextOptions['features'];
   const options = { lineBreak: false, baseline: 'middle', characterSpacing, features } as const;
-  const width = measureTextWidth(fullStopColor ? `${text}.` : text, element);
+  const width = measureTextWidth(fullStopColor ? `${text}.` : text, element) * fontSize;
   pdf.font(await getFont(element.fontFamily)).fontSize(fontSize);
   const { x, y } = alignInFrame(element, { width, height: 0 });
 
