@@ -14,7 +14,7 @@ import { type BookExportRequest, exportBook } from './exportBook';
 
 const CAPTION_REGION = { x: 28, y: 552, width: 40, height: 16 };
 const RIGHT_ALIGNED_CAPTION_REGION = { ...CAPTION_REGION, x: 350 };
-const BACK_TITLE_LEFT_REGION = { x: 150, y: 502, width: 40, height: 12 };
+const BACK_TITLE_LEFT_REGION = { x: 160, y: 513, width: 40, height: 9 };
 const UNAVAILABLE_ID = 'unavailable';
 const cover = createTestPage('one', ['0']);
 
