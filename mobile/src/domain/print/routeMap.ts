@@ -1,5 +1,3 @@
-import { compact, countBy, uniq } from 'es-toolkit';
-
 import { getExtentMeters } from '../geo/distance';
 import { thinRoute } from '../geo/thinRoute';
 import { groupConsecutive } from '../groupConsecutive';
@@ -25,20 +23,8 @@ import type { Stop } from '../records';
 
 /** A share of the route's extent that is smaller than a dot on any map. */
 const MIN_POINT_SPACING_SHARE = 1 / 200;
-const MAX_LABEL_COUNT = 30;
 
-/** Only the places with the most stops keep their labels. */
-function dropMinorLabels(points: SketchPoint[]): SketchPoint[] {
-  const labels = compact(points.map(point => point.label));
-  const stopCounts = countBy(labels, label => label);
-  const rankedLabels = uniq(labels).sort((first, second) => stopCounts[second] - stopCounts[first]);
-  const majorLabels = new Set<string | undefined>(rankedLabels.slice(0, MAX_LABEL_COUNT));
-  return points.map(point =>
-    majorLabels.has(point.label) ? point : { lat: point.lat, lon: point.lon },
-  );
-}
-
-/** Drops the points that would share a dot anyway. No unlabelled one replaces a labelled one. */
+/** Drops the points that would share a dot anyway. None in transit replaces a labelled one. */
 function dropOverlappingPoints(points: SketchPoint[]): SketchPoint[] {
   const minSpacingMeters = getExtentMeters(points) * MIN_POINT_SPACING_SHARE;
   const runs = groupConsecutive(points, (previous, next) => !previous.label === !next.label);
@@ -52,9 +38,7 @@ export async function layOutRoute(
   checkpoint: Checkpoint,
 ): Promise<SketchRoute> {
   await checkpoint();
-  const labelledPoints = dropMinorLabels(labelStops(stops));
-  await checkpoint();
-  const points = dropOverlappingPoints(labelledPoints);
+  const points = dropOverlappingPoints(labelStops(stops));
   await checkpoint();
   const viewport = fitSketchViewport(points, { width, height });
   await checkpoint();

@@ -187,6 +187,24 @@ describe('exportBook with a photo that cannot be loaded', () => {
     expect(listPdfImages(pdf).map(image => image.pageNumber)).toEqual([1, 2]);
   });
 
+  it('keeps the next page when a photo fails only on its second use', async () => {
+    const { uri, width, height } = request.source.photos[0];
+    const source = createTestSource([
+      { uri, width, height },
+      { uri, width, height },
+    ]);
+    const repeatedPage = createTestPage('one', ['1']);
+    const { decodeImage } = device.graphics;
+    jest
+      .spyOn(device.graphics, 'decodeImage')
+      .mockImplementationOnce(decodeImage)
+      .mockImplementationOnce(decodeImage)
+      .mockRejectedValueOnce(new Error('offline'));
+    const pages = [cover, repeatedPage, repeatedPage, createTestPage('map', [], 'The last page')];
+
+    expect(readPdfText(await exportPdf({ source, pages }), 3)).toContain('The last page');
+  });
+
   it('rejects when no photo loads', async () => {
     const result = exportPdf({ source: createTestSource([{}, {}]) });
 

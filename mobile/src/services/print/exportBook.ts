@@ -88,7 +88,11 @@ async function addBookSheets(
         source,
         failedElements.map(element => element.photo.id),
       );
-      pages = getVisiblePages(request.pages, source);
+      const { recordIndex } = pages[pageIndex];
+      const remainingPages = getVisiblePages(request.pages, source).filter(
+        visiblePage => visiblePage.recordIndex >= recordIndex,
+      );
+      pages = [...pages.slice(0, pageIndex), ...remainingPages];
     }
   }
   if (skippedPhotoNames.length > 0 && source.photos.length === 0) {
