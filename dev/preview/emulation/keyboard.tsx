@@ -12,8 +12,6 @@ import {
 import { getSettings, subscribeToSettings } from '../phoneSettings';
 import { SCREEN_SIZES } from '../screenSizes';
 
-const KEYBOARD_PADDING = { paddingBottom: 'var(--keyboard-height)' } as unknown as ViewStyle;
-
 function isKeyboardVisible(): boolean {
   const focusedField = document.querySelector(':is(input[dir], textarea):focus');
   return getSettings().hasScreenKeyboard && focusedField !== null;
@@ -35,7 +33,9 @@ function applyKeyboardHeight(): void {
  */
 export function emulateKeyboard(): void {
   KeyboardAvoidingView.prototype.render = function (this: KeyboardAvoidingView): ReactElement {
-    return <View {...this.props} style={[this.props.style, KEYBOARD_PADDING]} />;
+    const offset = Math.min(0, this.props.keyboardVerticalOffset ?? 0);
+    const paddingBottom = `calc(var(--keyboard-height) + ${offset}px)`;
+    return <View {...this.props} style={[this.props.style, { paddingBottom } as ViewStyle]} />;
   };
   Keyboard.isVisible = isKeyboardVisible;
   Keyboard.addListener = (eventName, listener) =>
