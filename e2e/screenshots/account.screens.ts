@@ -56,7 +56,11 @@ test('a second account', async ({ page, phone, captureScreen }) => {
 
   await page.getByRole('button', { name: /^Copy trips/ }).click();
   await captureScreen('account-copy');
+  await phone.updateSettings({ databaseFault: 'stalled' });
+  await page.getByRole('button', { name: 'Copy', exact: true }).click();
+  await captureScreen('account-copy-progress');
   await page.getByRole('button', { name: 'Cancel' }).click();
+  await phone.updateSettings({ databaseFault: 'none' });
 
   await page.getByRole('button', { name: 'Delete account' }).click();
   await captureScreen('account-delete');

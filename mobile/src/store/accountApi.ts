@@ -7,7 +7,9 @@ import { copyArchivedTrips } from '../services/account/copyArchivedTrips';
 import { deleteAccount } from '../services/account/deleteAccount';
 import { shareAccountData } from '../services/account/shareAccountData';
 import { redeemProCode } from '../services/pro/redeemProCode';
+import type { CountProgress } from '../domain/progress';
 import { baseApi, RECORD_TAGS } from './baseApi';
+import { createTaskHook } from './createTaskHook';
 
 export const accountApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -34,10 +36,6 @@ export const accountApi = baseApi.injectEndpoints({
       query: kind => context => countCopyableRecords(context.database, kind),
       providesTags: RECORD_TAGS,
     }),
-    copyArchivedTrips: build.mutation<ImportSummary, void>({
-      query: () => context => copyArchivedTrips(context.database),
-      invalidatesTags: RECORD_TAGS,
-    }),
     redeemProCode: build.mutation<Session, string>({
       query: code => context => redeemProCode(context, code),
       invalidatesTags: ['Account'],
@@ -52,6 +50,10 @@ export const {
   useDeleteAccountMutation,
   useShareAccountDataMutation,
   useGetCopyableCountQuery,
-  useCopyArchivedTripsMutation,
   useRedeemProCodeMutation,
 } = accountApi;
+
+export const useCopyArchivedTripsTask = createTaskHook<void, ImportSummary, CountProgress>(
+  (context, _input, options) => copyArchivedTrips(context.database, options),
+  { invalidatesTags: RECORD_TAGS },
+);
