@@ -22,6 +22,8 @@ test('blog', async ({ page, phone, captureScreen }) => {
   await page.getByRole('button', { name: 'More actions' }).click();
   await captureScreen('blog-menu');
   await page.getByRole('button', { name: 'Edit caption' }).click();
+  await expect(page.getByRole('heading', { name: 'This photo' })).toBeHidden();
+  await page.getByRole('textbox', { name: 'Caption' }).click();
   await captureScreen('blog-edit-caption');
 });
 

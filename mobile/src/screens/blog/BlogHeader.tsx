@@ -20,8 +20,7 @@ const MAX_ONE_LINE_PHOTO_COUNT = 999;
 interface BlogHeaderProps {
   index: number;
   photoCount: number;
-  /** Undefined until the photo is loaded. */
-  dayNumber: number | undefined;
+  dayNumber: number;
   menu: ReactNode;
   onIndexChange: (index: number) => void;
   onScrubbingChange: (isScrubbing: boolean) => void;
@@ -75,8 +74,7 @@ export function BlogHeader(props: BlogHeaderProps): ReactElement {
             align="center"
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.counter}>
-            {dayNumber !== undefined && `day ${dayNumber}${separator}`}
-            {position}
+            {`day ${dayNumber}${separator}${position}`}
           </AppText>
           <PlainIconButton
             icon={ChevronRight}

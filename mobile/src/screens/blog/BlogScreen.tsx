@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { QueryFallback } from '../../components/QueryFallback';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import { TripLoader } from '../../components/TripLoader';
 import type { TripDetail } from '../../domain/trips/tripSummary';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
@@ -11,6 +8,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { useGetBlogStartIndexQuery } from '../../store/blogApi';
 import { createThemedStyles, ThemeProvider } from '../../theme';
 import { NoPhotosScreen } from '../trips/NoPhotosScreen';
+import { BlogFallback, BlogSkeleton } from './BlogFallback';
 import { BlogViewer } from './BlogViewer';
 
 type ScreenProps = StackScreenProps<'Blog'>;
@@ -25,11 +23,7 @@ function TripBlog({ trip, stops, route }: TripDetail & ScreenProps): ReactElemen
     return <NoPhotosScreen title="Blog" tripId={trip.id} purpose="show" />;
   }
   if (startIndex === undefined) {
-    return (
-      <Screen header={<ScreenHeader title="Blog" variant="modal" />}>
-        <QueryFallback query={startIndexQuery} skeletonHeights={[340, 128]} />
-      </Screen>
-    );
+    return <BlogFallback query={startIndexQuery} />;
   }
   return (
     <View testID="blog" onLayout={onLayout} style={styles.screen}>
@@ -41,7 +35,7 @@ function TripBlog({ trip, stops, route }: TripDetail & ScreenProps): ReactElemen
 export function BlogScreen(props: ScreenProps): ReactElement {
   return (
     <ThemeProvider scheme="dark">
-      <TripLoader tripId={props.route.params.tripId} title="Blog">
+      <TripLoader tripId={props.route.params.tripId} title="Blog" skeleton={<BlogSkeleton />}>
         {detail => <TripBlog {...detail} {...props} />}
       </TripLoader>
     </ThemeProvider>

@@ -2,16 +2,14 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CaptionDialog } from '../../components/CaptionDialog';
-import { ErrorState } from '../../components/ErrorState';
 import { Pager } from '../../components/Pager';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import type { Size } from '../../domain/map/plane';
 import { toLocalDate } from '../../domain/time';
 import { getDayNumber } from '../../domain/trips/groupStopsByDay';
 import type { Photo, TripDetail } from '../../domain/trips/tripSummary';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { spacing } from '../../theme';
+import { BlogFallback } from './BlogFallback';
 import { BlogHeader } from './BlogHeader';
 import { BlogMenu } from './BlogMenu';
 import { BlogSlide } from './BlogSlide';
@@ -36,18 +34,14 @@ export function BlogViewer({ trip, stops, startIndex, size }: BlogViewerProps): 
   const [captionedPhoto, setCaptionedPhoto] = useState<Photo | null>(null);
 
   const index = Math.min(requestedIndex, trip.photoCount - 1);
-  const { photo, error, refetch } = useBlogPhoto(trip.id, index);
-  const date = photo && toLocalDate(photo.takenAt, photo.utcOffsetMinutes);
-  const { zoomedUri } = mediaProps.media;
-  const isZoomed = zoomedUri !== null && zoomedUri === photo?.uri;
-
-  if (error) {
-    return (
-      <Screen header={<ScreenHeader title="Blog" variant="modal" />}>
-        <ErrorState error={error} onRetry={refetch} />
-      </Screen>
-    );
+  const photoQuery = useBlogPhoto(trip.id, index);
+  const { photo } = photoQuery;
+  if (!photo || photoQuery.error) {
+    return <BlogFallback query={photoQuery} />;
   }
+
+  const date = toLocalDate(photo.takenAt, photo.utcOffsetMinutes);
+  const isZoomed = photo.uri !== null && photo.uri === mediaProps.media.zoomedUri;
   return (
     <>
       <Pager
@@ -70,39 +64,35 @@ export function BlogViewer({ trip, stops, startIndex, size }: BlogViewerProps): 
         <BlogHeader
           index={index}
           photoCount={trip.photoCount}
-          dayNumber={date ? getDayNumber(trip.startDate, date) : undefined}
+          dayNumber={getDayNumber(trip.startDate, date)}
           onIndexChange={setRequestedIndex}
           onScrubbingChange={setIsScrubbing}
           menu={
-            photo && (
-              <BlogMenu
-                trip={trip}
-                photo={photo}
-                onEditCaption={() => setCaptionedPhoto(photo)}
-                onRestore={() => setRequestedIndex(index)}
-              />
-            )
+            <BlogMenu
+              trip={trip}
+              photo={photo}
+              onEditCaption={() => setCaptionedPhoto(photo)}
+              onRestore={() => setRequestedIndex(index)}
+            />
           }
         />
       )}
-      {photo && (
-        <View style={[styles.footer, { bottom: layout.cardBottom }]}>
-          <View style={styles.controls}>
-            <MediaControls photo={photo} {...mediaProps} />
-          </View>
-          <View style={isZoomed && styles.hidden}>
-            <PhotoDetails
-              trip={trip}
-              stops={stops}
-              photo={photo}
-              layout={layout}
-              isScrubbing={isScrubbing}
-              onSummaryLayout={summary.onLayout}
-              onEditCaption={() => setCaptionedPhoto(photo)}
-            />
-          </View>
+      <View style={[styles.footer, { bottom: layout.cardBottom }]}>
+        <View style={styles.controls}>
+          <MediaControls photo={photo} {...mediaProps} />
         </View>
-      )}
+        <View style={isZoomed && styles.hidden}>
+          <PhotoDetails
+            trip={trip}
+            stops={stops}
+            photo={photo}
+            layout={layout}
+            isScrubbing={isScrubbing}
+            onSummaryLayout={summary.onLayout}
+            onEditCaption={() => setCaptionedPhoto(photo)}
+          />
+        </View>
+      </View>
       {captionedPhoto && (
         <CaptionDialog photo={captionedPhoto} onClose={() => setCaptionedPhoto(null)} />
       )}

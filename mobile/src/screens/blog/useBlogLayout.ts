@@ -10,7 +10,7 @@ import { MAX_FONT_SCALE, textVariants } from '../../theme';
 export const CARD_MARGIN = 12;
 export const CARD_PADDING = 14;
 export const CAPTION_PADDING = { paddingTop: 11, paddingBottom: 13 };
-const HEADER_HEIGHT = 86;
+export const HEADER_HEIGHT = 86;
 const MINI_MAP_SIZE = 78;
 const MINI_MAP_SIZE_WITH_WEATHER = 96;
 const MEAN_CHARACTER_WIDTH = 7.8;
