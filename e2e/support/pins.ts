@@ -5,7 +5,7 @@ import type { Phone } from './phone';
 import { createTrip, goBack, openApp, SAMPLE_TRIPS } from './trips';
 import { submitPin } from './world';
 
-/** Opens a fresh install, unlocks Pro, pins a place in Munich and opens the pin's card. */
+/** Opens a fresh install, unlocks Pro, adds a pin and opens its card. */
 export async function openNewPinCard(phone: Phone): Promise<void> {
   const { page } = phone;
   await openApp(phone, { library: [{ takenAt: '2026-05-09T10:00Z', lat: 48.14, lon: 11.58 }] });

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -32,6 +33,9 @@ export function RedeemDialog({ onClose }: { onClose: () => void }): ReactElement
     if (!error) {
       showSnackbar({ text: isPro ? 'Pro is extended' : 'Pro is unlocked' });
       onClose();
+    } else if (needsSignIn) {
+      // On a small phone, the keyboard leaves no room for the sign-in button.
+      Keyboard.dismiss();
     }
   }
 

@@ -63,7 +63,7 @@ export function FailedShow({ error, onRestart }: FailedShowProps): ReactElement 
   const heading = FAILURE_HEADINGS[error.code] ?? DEFAULT_FAILURE_HEADING;
   return (
     <EmptyState {...heading} message={error.message}>
-      <Button label="Try again" variant="secondary" onPress={onRestart} />
+      <Button label="Try again" onPress={onRestart} />
     </EmptyState>
   );
 }

@@ -65,7 +65,7 @@ export function PostcardEditor({ source, initialPhoto }: PostcardEditorProps): R
     }
   }
 
-  const strip = side === 'front' && (
+  const strip = side === 'front' && source.photos.length > 1 && (
     <PhotoStrip
       key={pickedPhoto.id}
       photos={source.photos}
@@ -82,7 +82,14 @@ export function PostcardEditor({ source, initialPhoto }: PostcardEditorProps): R
           <ExportButton isLoading={state.status === 'running'} onPress={exportAndShare} />
         }
         banner={
-          error && <Banner icon={TriangleAlert} tone="danger" title={getErrorMessage(error)} />
+          error && (
+            <Banner
+              icon={TriangleAlert}
+              tone="danger"
+              title="Nothing was exported."
+              message={getErrorMessage(error)}
+            />
+          )
         }
         preview={
           <PostcardPreview postcard={postcard} onPhotoPress={() => setIsPickingPhoto(true)} />

@@ -50,9 +50,9 @@ export function FeedbackForm({ header, initialText, children }: FeedbackFormProp
   }
 
   async function sendMessage(): Promise<void> {
+    Keyboard.dismiss();
     const { error } = await queueFeedback({ text, diagnostics });
     if (!error) {
-      Keyboard.dismiss();
       changeText('');
       setHasDiagnostics(false);
       showSnackbar({
