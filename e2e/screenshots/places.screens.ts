@@ -41,6 +41,8 @@ test('pin card', async ({ page, phone, captureScreen }) => {
   await captureScreen('pin-card');
   await restartOfflineAfter(phone, { dayCount: 400 });
   await expect(page.getByText('Details come with Pro')).toBeVisible();
+  // The town labels are the last part of the map to load.
+  await page.getByTestId('map').last().locator('svg text').first().waitFor();
   await captureScreen('pin-card-lapsed');
 });
 
