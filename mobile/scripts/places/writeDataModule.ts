@@ -32,5 +32,8 @@ export function writeTable(name: string, table: PackedTable): void {
     writeDataModule(`${name}${index}`, chunk, { module: 'packedTable', type: 'TableChunk' }),
   );
   const importers = table.map((_, index) => `  () => import('./${name}${index}.json'),\n`);
-  writeFileSync(path.join(OUTPUT_DIRECTORY, `${name}.ts`), `export default [\n${importers.join('')}];\n`);
+  writeFileSync(
+    path.join(OUTPUT_DIRECTORY, `${name}.ts`),
+    `export default [\n${importers.join('')}];\n`,
+  );
 }

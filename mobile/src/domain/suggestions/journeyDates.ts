@@ -31,6 +31,9 @@ export function splitIntoTripDates(dates: DateRange): DateRange[] {
   const dayCount = countDays(dates);
   return range(0, dayCount, MAX_TRIP_DAY_COUNT).map(dayIndex => ({
     startDate: addCalendarDays(dates.startDate, dayIndex),
-    endDate: addCalendarDays(dates.startDate, Math.min(dayIndex + MAX_TRIP_DAY_COUNT, dayCount) - 1),
+    endDate: addCalendarDays(
+      dates.startDate,
+      Math.min(dayIndex + MAX_TRIP_DAY_COUNT, dayCount) - 1,
+    ),
   }));
 }

@@ -3,7 +3,11 @@ import { maxBy, sumBy } from 'es-toolkit';
 import { type Checkpoint, mapInBatches } from '../mapInBatches';
 import type { Geocoder } from '../places/geocoder';
 import type { ClusteredStop } from '../trips/StopClusterer';
-import { chooseCoverPhoto, countCoverCandidates, getVisitedCountryCodes } from '../trips/tripSummary';
+import {
+  chooseCoverPhoto,
+  countCoverCandidates,
+  getVisitedCountryCodes,
+} from '../trips/tripSummary';
 import type { SuggestedTrip } from './suggestedTrip';
 
 const STOP_BATCH_SIZE = 200;

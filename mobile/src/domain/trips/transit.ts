@@ -10,10 +10,7 @@ const MAX_TRANSIT_DURATION_MS = 20 * millisecondsInMinute;
 const MIN_LEG_SPEED_KM_PER_HOUR = 400;
 const MIN_OUTER_LEG_DISTANCE_KM = 100;
 
-function isAirborne({
-  altitudeMeters = 0,
-  speedMetersPerSecond = 0,
-}: AssetLocation): boolean {
+function isAirborne({ altitudeMeters = 0, speedMetersPerSecond = 0 }: AssetLocation): boolean {
   return (
     altitudeMeters > MIN_FLIGHT_ALTITUDE_METERS &&
     speedMetersPerSecond > MIN_FLIGHT_SPEED_METERS_PER_SECOND
