@@ -20,11 +20,11 @@ import {
   signInSchema,
   signUpSchema,
 } from '../../domain/account/credentials';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useSession } from '../../hooks/useSession';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useSignInMutation, useSignUpMutation } from '../../store/accountApi';
 import { getErrorMessage } from '../../store/serviceError';
-import { useIsKeyboardVisible } from '../print/useIsKeyboardVisible';
 import { PasswordField } from './PasswordField';
 
 const MODES = {

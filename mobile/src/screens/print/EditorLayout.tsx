@@ -5,8 +5,8 @@ import { Keyboard, ScrollView, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Screen, useBottomClearance } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { createThemedStyles, radii, shadows, spacing } from '../../theme';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 export const EDITOR_SKELETON_HEIGHTS = [360, 76, 190];
 /** A screen that leaves the preview less than this scrolls. */
