@@ -3,8 +3,8 @@ import { delay } from 'es-toolkit';
 import type { Checkpoint } from '../domain/mapInBatches';
 import { CancelledError } from './errors';
 
-/** A step that begins just before a yield is due then has 35 ms left of the 50 ms budget. */
-const YIELD_INTERVAL_MS = 15;
+/** A step that begins just before a yield is due then has 40 ms left of the 50 ms budget. */
+const YIELD_INTERVAL_MS = 10;
 
 /** What a caller passes to a long task. */
 export interface TaskOptions<Progress> {

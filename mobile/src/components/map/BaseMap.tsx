@@ -2,7 +2,6 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { loadMapPlaces } from '../../domain/map/loadMapPlaces';
 import { layOutMapLabels } from '../../domain/map/mapLabels';
 import { findMapPlaces } from '../../domain/map/mapPlaces';
 import { expandRect, getFrame, type Padding, type Rect } from '../../domain/map/plane';
@@ -12,6 +11,7 @@ import { useBundledData } from '../../hooks/useBundledData';
 import { useNetworkStatus } from '../../hooks/useNetworkStatus';
 import { usePlatform } from '../../hooks/usePlatform';
 import type { MapViewProps } from '../../platform/mapView';
+import { loadMapPlaces } from '../../store/loadMapPlaces';
 import { spacing, useTheme } from '../../theme';
 import { Chip } from '../Chip';
 import type { BaseMapMarker } from './baseMapMarker';

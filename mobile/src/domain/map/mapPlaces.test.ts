@@ -1,6 +1,6 @@
 import { COLOSSEUM, FLORENCE, LAKEBA } from '../../../../dev/testing/testMapPlaces';
 import type { Camera } from './camera';
-import { loadMapPlaces } from './loadMapPlaces';
+import { loadMapPlaces } from '../../store/loadMapPlaces';
 import { findMapPlaces } from './mapPlaces';
 import { createViewport } from './viewport';
 

@@ -1,11 +1,11 @@
 import { groupConsecutive } from '../groupConsecutive';
-import { type Checkpoint, mapInBatches } from '../mapInBatches';
+import { type Checkpoint, forEachInBatches, mapInBatches } from '../mapInBatches';
 import type { Stop } from '../records';
 import { toLocalDate } from '../time';
 import type { Photo, TripDetail } from '../trips/tripSummary';
 import { formatPhotosHeading, type PrintPhoto } from './printPhoto';
 
-const PHOTOS_PER_BATCH = 1000;
+const PHOTOS_PER_BATCH = 250;
 const DAYS_PER_BATCH = 20;
 
 export interface PrintDay {
@@ -65,7 +65,7 @@ export async function createPrintSource(
     }
   }
 
-  await mapInBatches(visiblePhotos, addPhoto, { batchSize: PHOTOS_PER_BATCH, checkpoint });
+  await forEachInBatches(visiblePhotos, addPhoto, { batchSize: PHOTOS_PER_BATCH, checkpoint });
   await checkpoint();
   const days = await mapInBatches(
     groupByDay(photos),

@@ -26,7 +26,7 @@ export async function getMedals(database: Database): Promise<MedalSummary[]> {
 
 /** The medals that would be locked without this trip: countries, then cities, then landmarks. */
 export async function getNewMedals(database: Database, tripId: string): Promise<MedalSummary[]> {
-  const landmarks = await loadLandmarks();
+  const landmarks = await loadLandmarks(createCheckpoint());
   const visits = await getExclusiveVisits(database, tripId);
   const medals = visits.map(visit => describeMedal(visit, landmarks));
   return sortBy(medals, [medal => AWARD_KINDS.indexOf(medal.kind)]);

@@ -1,5 +1,6 @@
 import type { ImportSummary } from '../../domain/backup/importSummary';
 import type { CountProgress } from '../../domain/progress';
+import type { RecordVersion } from '../../domain/sync/recordVersion';
 import { completeOwnerSwitch } from '../account/completeOwnerSwitch';
 import type { ServiceContext } from '../context';
 import type { TaskOptions } from '../scheduling';
@@ -25,18 +26,22 @@ export async function restoreBackup(
     return progress => onProgress?.({ step, ...progress });
   }
 
-  const path = await device.documentPicker.pickFile();
-  if (path === null) {
+  // Returning lets the raw document, which is as large as the records, be garbage collected.
+  async function readRecords(path: string): Promise<RecordVersion[]> {
+    const document = await readBackupFile(device.fileSystem, path, {
+      signal,
+      onProgress: createReporter('read'),
+    });
+    return parseBackup(document, { signal, onProgress: createReporter('check') });
+  }
+
+  const pickedPath = await device.documentPicker.pickFile();
+  if (pickedPath === null) {
     return null;
   }
-  const document = await readBackupFile(device.fileSystem, path, {
-    signal,
-    onProgress: createReporter('read'),
-  }).finally(() => device.fileSystem.removePath(path));
-  const records = await parseBackup(document, {
-    signal,
-    onProgress: createReporter('check'),
-  });
+  const records = await readRecords(pickedPath).finally(() =>
+    device.fileSystem.removePath(pickedPath),
+  );
 
   await completeOwnerSwitch(database);
   const summary = await database.transaction().execute(async transaction => {

@@ -31,8 +31,8 @@ import { createCheckpoint } from '../scheduling';
 const STOP_BATCH_SIZE = 200;
 
 async function refreshStops(database: Database, tripId: string, range: TimeRange): Promise<void> {
-  const landmarks = await loadLandmarks();
   const checkpoint = createCheckpoint();
+  const landmarks = await loadLandmarks(checkpoint);
   const arrivalRange = await widenToStops(database, tripId, range);
   const rows: StopTotalsRow[] = [];
   for (const times of chunk(
