@@ -9,6 +9,7 @@ import { TripLoader } from '../../components/TripLoader';
 import type { TripSummary } from '../../domain/trips/tripSummary';
 import { useNetworkStatus } from '../../hooks/useNetworkStatus';
 import type { StackScreenProps } from '../../navigation/routes';
+import { canListPhotos } from '../../platform/photoLibrary';
 import { useGetPhotoPermissionQuery } from '../../store/photoLibraryApi';
 import { EndedShow, FailedShow } from './EndedShow';
 import { PhotoAccessPrompt } from './PhotoAccessPrompt';
@@ -21,7 +22,7 @@ function TripShow({ trip }: { trip: TripSummary }): ReactElement {
   const hasWifi = useNetworkStatus().wifiAddress !== null;
   const permissionQuery = useGetPhotoPermissionQuery();
   const permission = permissionQuery.data;
-  const canReadPhotos = permission?.access === 'full' || permission?.access === 'limited';
+  const canReadPhotos = permission !== undefined && canListPhotos(permission);
   const { state, startShow, stopShow } = useSlideshow(trip.id, {
     canStart: hasWifi && canReadPhotos,
   });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '../../../components/Banner';
 import { formatCount } from '../../../domain/format';
+import { canListPhotos } from '../../../platform/photoLibrary';
 import type { LibraryStatus } from '../../../services/library/checkTripLibrary';
 import { useAccessAction } from './useAccessAction';
 
@@ -11,7 +12,7 @@ function describePlaceholders({ permission, placeholderCount }: LibraryStatus): 
   message: string;
 } {
   const photoCount = formatCount(placeholderCount, 'photo');
-  if (permission.access === 'undetermined' || permission.access === 'denied') {
+  if (!canListPhotos(permission)) {
     return { title: 'Photo access is off.', message: 'Turn it on to see this trip’s photos.' };
   }
   if (!permission.canReadLocation) {
