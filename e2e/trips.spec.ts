@@ -1,6 +1,15 @@
 import { COLOSSEUM, EIFFEL_TOWER } from '../dev/testing/testAssets';
+import { openTab } from './support/accounts';
 import { expect, test } from './support/fixtures';
-import { collapseStopSheet, createTrip, openApp, pickDates, SAMPLE_TRIPS } from './support/trips';
+import { createColosseumPhotos } from './support/libraries';
+import {
+  collapseStopSheet,
+  createTrip,
+  goBack,
+  openApp,
+  pickDates,
+  SAMPLE_TRIPS,
+} from './support/trips';
 import { waitForMap } from './support/world';
 
 const DATES = { startDate: '2026-05-10', endDate: '2026-05-13' };
@@ -118,6 +127,23 @@ test('the route grows into the space of a collapsed stop list', async ({ page, p
   await collapseStopSheet(phone);
 
   await expect.poll(getZoom).toBeGreaterThan(restingZoom);
+});
+
+test('cancelling the save of a large trip leaves no trip', async ({ page, phone }) => {
+  await openApp(phone, { library: createColosseumPhotos(1000) });
+  await page.getByRole('button', { name: 'New trip' }).click();
+  await expect(page.getByText('Your route is ready')).toBeVisible();
+  await phone.updateSettings({ databaseFault: 'slow' });
+  await page.getByRole('button', { name: 'Create trip' }).click();
+  await expect(page.getByText('Saving your trip')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await phone.updateSettings({ databaseFault: 'none' });
+  await goBack(phone);
+  await openTab(phone, 'Awards');
+
+  // This tab's first query waits for the cancelled transaction to end.
+  await expect(page.getByText('No medals yet')).toBeVisible();
 });
 
 test('a trip is still there after a restart', async ({ page, phone }) => {

@@ -1,4 +1,4 @@
-import { openProfileRow } from '../support/accounts';
+import { openProfileRow, openTab } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { createTrip, goBack, openApp, SAMPLE_TRIPS } from '../support/trips';
 
@@ -19,10 +19,16 @@ test('backup', async ({ page, phone, openSecondPhone, captureScreen }) => {
   );
   await captureScreen('backup-damaged');
 
-  const newPhone = await openSecondPhone({ path: '/backup' });
+  const newPhone = await openSecondPhone({ path: '/backup', permission: 'full', library: [] });
   await newPhone.pickDocument(backup, () =>
     newPhone.page.getByRole('button', { name: 'Choose a backup' }).click(),
   );
   await expect(newPhone.page.getByText('Backup restored.')).toBeVisible();
   await captureScreen('backup-restored', newPhone.page);
+
+  await goBack(newPhone);
+  await openTab(newPhone, 'Trips');
+  await newPhone.page.getByRole('button', { name: /^Spring in Italy/ }).click();
+  await expect(newPhone.page.getByText('weren’t found on this phone')).toBeVisible();
+  await captureScreen('trip-photos-not-found', newPhone.page);
 });

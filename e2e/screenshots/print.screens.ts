@@ -4,10 +4,8 @@ import { COLOSSEUM } from '../../dev/testing/testAssets';
 import { unlockPro } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { createColosseumPhotos, failImageRequests } from '../support/libraries';
-import { createTrip, goBack, openApp, SAMPLE_TRIPS } from '../support/trips';
+import { createTrip, goBack, LONG_TITLE, openApp, SAMPLE_TRIPS } from '../support/trips';
 
-const LONG_TITLE =
-  'Ten unforgettable days around Japan with temples, ramen and the red maple trees!';
 const EXPORT_TIMEOUT_MS = 120_000;
 
 async function pressButton(page: Page, name: string | RegExp): Promise<void> {

@@ -42,6 +42,14 @@ test('Trip detail loads and fails', async ({ page, phone, captureScreen }) => {
   await captureScreen('trip-photos-check-failed');
 });
 
+test('Edit trip loads', async ({ page, phone, captureScreen }) => {
+  await openTwoStopTrip(phone);
+  await phone.updateSettings({ databaseFault: 'stalled' });
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Edit trip');
+  await captureScreen('edit-trip-loading');
+});
+
 test('an edit fails', async ({ page, phone, captureScreen }) => {
   await openTwoStopTrip(phone);
   await openEditor(page);

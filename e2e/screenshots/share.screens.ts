@@ -1,9 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { createColosseumPhotos, failImageRequests } from '../support/libraries';
-import { createTrip, openApp, SAMPLE_TRIPS } from '../support/trips';
-
-const LONG_TITLE =
-  'Eight slow days from Rome to Venice by way of Tuscany, with far too much gelato!';
+import { createTrip, LONG_TITLE, openApp, SAMPLE_TRIPS } from '../support/trips';
 
 test('share', async ({ page, phone, captureScreen }) => {
   await openApp(phone);

@@ -4,13 +4,11 @@ import {
   collapseStopSheet,
   createTrip,
   goBack,
+  LONG_TITLE,
   openApp,
   pickDates,
   SAMPLE_TRIPS,
 } from '../support/trips';
-
-const LONG_TITLE =
-  'Ten unforgettable days around Iceland with waterfalls, glaciers and the aurora!!';
 
 test('onboarding', async ({ page, phone, captureScreen }) => {
   await phone.open({ permissionResponse: 'denied' });

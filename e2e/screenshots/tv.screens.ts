@@ -6,11 +6,9 @@ import { ROOT_DIRECTORY } from '../../dev/backend/environment';
 import { MAX_SHOW_DURATION_MS } from '../../mobile/src/domain/tv/limits';
 import { expect, test } from '../support/fixtures';
 import { createColosseumPhotos, failImageRequests } from '../support/libraries';
-import { createTrip, openApp, SAMPLE_TRIPS } from '../support/trips';
+import { createTrip, LONG_TITLE, openApp, SAMPLE_TRIPS } from '../support/trips';
 import { openViewer, selectFastestSlides, startShow } from '../support/tv';
 
-const LONG_TITLE =
-  'Ten unforgettable days around Iceland with waterfalls, glaciers and the aurora!!';
 const WHOLE_SHOW_TIMEOUT_MS = 200_000;
 
 async function captureViewer(viewer: Page, name: string, selector: string): Promise<void> {

@@ -1,11 +1,8 @@
 import { COLOSSEUM } from '../../dev/testing/testAssets';
 import { openTab, unlockPro } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import { createTrip, goBack, openApp, SAMPLE_TRIPS } from '../support/trips';
+import { createTrip, goBack, LONG_TITLE, openApp, SAMPLE_TRIPS } from '../support/trips';
 import { getMarker, longPressMap, submitPin, waitForMap } from '../support/world';
-
-const LONG_TITLE =
-  'One unforgettable morning at the Colosseum with gladiators, lions and long lines';
 
 test('world', async ({ page, phone, captureScreen }) => {
   await openApp(phone);

@@ -15,6 +15,10 @@ export const SAMPLE_TRIPS = {
   japan: { title: 'Autumn in Japan', startDate: '2025-11-14', endDate: '2025-11-23' },
 } satisfies Record<string, TripInput>;
 
+/** As long as a title can be. */
+export const LONG_TITLE =
+  'Ten unforgettable days on the road with old towns, waterfalls and too much cake!';
+
 /** Opens a fresh install with full photo access, and passes onboarding to the Trips tab. */
 export async function openApp(
   phone: Phone,
