@@ -12,14 +12,22 @@ export interface TaskOptions<Progress> {
   onProgress?: (progress: Progress) => void;
 }
 
+// All checkpoints share this. Otherwise two in one task would count each other's yields as work.
+let lastYieldTime = 0;
+
+function hasIntervalPassed(time: number): boolean {
+  // The phone's clock can be set back.
+  return Math.abs(Date.now() - time) >= YIELD_INTERVAL_MS;
+}
+
 /**
  * A long task awaits the returned function between steps. It yields to the UI when the task has
  * blocked it for long enough, and throws `CancelledError` once `signal` is aborted.
  */
 export function createCheckpoint(signal?: AbortSignal): Checkpoint {
-  let lastYieldTime = Date.now();
+  const startTime = Date.now();
   return async () => {
-    if (Date.now() - lastYieldTime >= YIELD_INTERVAL_MS) {
+    if (hasIntervalPassed(startTime) && hasIntervalPassed(lastYieldTime)) {
       await delay(0);
       lastYieldTime = Date.now();
     }

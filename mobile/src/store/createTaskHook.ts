@@ -1,3 +1,4 @@
+import { throttle } from 'es-toolkit';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { ServiceContext } from '../services/context';
@@ -5,6 +6,9 @@ import type { TaskOptions } from '../services/scheduling';
 import { baseApi, type CacheTag } from './baseApi';
 import { useAppDispatch } from './hooks';
 import { type ServiceError, toServiceError } from './serviceError';
+
+/** Each report renders the screen, which would otherwise take longer than the work. */
+const PROGRESS_INTERVAL_MS = 100;
 
 export type TaskState<Result, Progress> =
   | { status: 'idle' }
@@ -53,18 +57,20 @@ export function createTaskHook<Input, Result, Progress>(
           return nextState;
         }
 
+        const publishProgress = throttle(
+          (progress: Progress) => publishState({ status: 'running', progress }),
+          PROGRESS_INTERVAL_MS,
+        );
         publishState({ status: 'running', progress: null });
         try {
           const result = await dispatch((_dispatch, _getState, context) =>
-            runTask(context, input, {
-              signal,
-              onProgress: progress => publishState({ status: 'running', progress }),
-            }),
+            runTask(context, input, { signal, onProgress: publishProgress }),
           );
           return publishState({ status: 'succeeded', result });
         } catch (error) {
           return publishState({ status: 'failed', error: toServiceError(error) });
         } finally {
+          publishProgress.cancel();
           dispatch(baseApi.util.invalidateTags(invalidatesTags));
         }
       },

@@ -1,5 +1,4 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { throttle } from 'es-toolkit';
 
 import { getDeviceState, updateDeviceState } from '../../database/deviceState';
 import { replaceSuggestions } from '../../database/suggestedTrips';
@@ -13,8 +12,6 @@ import { createCheckpoint, type TaskOptions } from '../scheduling';
 import { readCachedAssets } from './readCachedAssets';
 
 const PARTIAL_RESULT_INTERVAL_MS = 1000;
-/** A cached window takes about a millisecond, and each report renders the screen. */
-const PROGRESS_INTERVAL_MS = 100;
 const EARLIEST_DATE = '0001-01-01';
 
 export interface FindTripsProgress {
@@ -60,9 +57,6 @@ export async function findTrips(
     }
   }
 
-  const reportProgress = throttle(() => onProgress?.({ ...progress }), PROGRESS_INTERVAL_MS, {
-    edges: ['leading'],
-  });
   let lastResultTime = Date.now();
   for (const { assetCount } of splitIntoWindows(references).reverse()) {
     const endIndex = references.length - progress.scannedCount;
@@ -73,7 +67,7 @@ export async function findTrips(
       await storeSuggestions({ isPartial: true });
       lastResultTime = Date.now();
     }
-    reportProgress();
+    onProgress?.({ ...progress });
     await checkpoint();
   }
   await storeSuggestions({ isPartial: false });
