@@ -9,16 +9,16 @@ export interface FakeDocumentPicker extends DocumentPicker {
 }
 
 export function createFakeDocumentPicker(fileSystem: FileSystem): FakeDocumentPicker {
-  let pickedContent: string | Uint8Array | null = null;
+  let pickedBytes: Uint8Array | null = null;
   return {
     async pickFile() {
-      if (pickedContent === null) return null;
+      if (pickedBytes === null) return null;
       const path = `${fileSystem.cacheDirectory}/picked-${randomUUID()}`;
-      await fileSystem.writeBytes(path, Buffer.from(pickedContent));
+      await fileSystem.writeBytes(path, pickedBytes);
       return path;
     },
     setPickedContent(content) {
-      pickedContent = content;
+      pickedBytes = typeof content === 'string' ? Buffer.from(content) : content;
     },
   };
 }

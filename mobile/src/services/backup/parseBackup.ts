@@ -1,5 +1,4 @@
 import { decodeRecord } from '../../api/recordCodec';
-import { splitIntoBatches } from '../../database/batches';
 import {
   BACKUP_VERSION,
   backupHeaderSchema,
@@ -7,11 +6,14 @@ import {
   backupSchema,
 } from '../../domain/backup/backupFormat';
 import { formatNumber } from '../../domain/format';
+import { mapInBatches } from '../../domain/mapInBatches';
 import type { CountProgress } from '../../domain/progress';
 import type { RecordVersion } from '../../domain/sync/recordVersion';
 import { UserError } from '../errors';
 import { createCheckpoint, type TaskOptions } from '../scheduling';
 import { createDamageError, createForeignFileError } from './backupErrors';
+
+const RECORD_BATCH_SIZE = 25;
 
 function getRawRecords(document: unknown): unknown[] {
   const header = backupHeaderSchema.safeParse(document).data;
@@ -31,27 +33,27 @@ function getRawRecords(document: unknown): unknown[] {
   return backup.records;
 }
 
+function parseRecord(rawRecord: unknown, index: number): RecordVersion {
+  const { data: record, error } = backupRecordSchema.safeParse(rawRecord);
+  if (error) {
+    const field = String(error.issues[0].path.at(-1) ?? 'data');
+    throw createDamageError(`entry ${formatNumber(index + 1)} has no valid “${field}”`);
+  }
+  return decodeRecord(record);
+}
+
 /** Throws a `UserError` that names the cause unless every record in `document` is valid. */
 export async function parseBackup(
   document: unknown,
   { signal, onProgress }: TaskOptions<CountProgress>,
 ): Promise<RecordVersion[]> {
-  const checkpoint = createCheckpoint(signal);
   const rawRecords = getRawRecords(document);
-  const records: RecordVersion[] = [];
-  for (const batch of splitIntoBatches(rawRecords)) {
-    onProgress?.({ completedCount: records.length, totalCount: rawRecords.length });
-    await checkpoint();
-    for (const rawRecord of batch) {
-      const { data: record, error } = backupRecordSchema.safeParse(rawRecord);
-      if (error) {
-        const field = String(error.issues[0].path.at(-1) ?? 'data');
-        throw createDamageError(
-          `entry ${formatNumber(records.length + 1)} has no valid “${field}”`,
-        );
-      }
-      records.push(decodeRecord(record));
-    }
-  }
-  return records;
+  return mapInBatches(
+    rawRecords,
+    (rawRecord, index) => {
+      onProgress?.({ completedCount: index, totalCount: rawRecords.length });
+      return parseRecord(rawRecord, index);
+    },
+    { batchSize: RECORD_BATCH_SIZE, checkpoint: createCheckpoint(signal) },
+  );
 }

@@ -7,7 +7,8 @@ import { mapInBatches } from '../../domain/mapInBatches';
 import { findTripId, type RecordVersion } from '../../domain/sync/recordVersion';
 import { createCheckpoint } from '../scheduling';
 
-const RECORD_BATCH_SIZE = 10;
+/** The new id of a GPS outlier's link takes 60 hashes. */
+const RECORD_BATCH_SIZE = 2;
 
 /** The deletion of a trip id is final, so the records of a deleted trip get new ids. */
 export async function recoverDeletedTrips(
