@@ -2,14 +2,7 @@ import { COLOSSEUM, EIFFEL_TOWER } from '../dev/testing/testAssets';
 import { openTab } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { createColosseumPhotos } from './support/libraries';
-import {
-  collapseStopSheet,
-  createTrip,
-  goBack,
-  openApp,
-  pickDates,
-  SAMPLE_TRIPS,
-} from './support/trips';
+import { collapseStopSheet, createTrip, openApp, pickDates, SAMPLE_TRIPS } from './support/trips';
 import { waitForMap } from './support/world';
 
 const DATES = { startDate: '2026-05-10', endDate: '2026-05-13' };
@@ -139,7 +132,7 @@ test('cancelling the save of a large trip leaves no trip', async ({ page, phone 
 
   await page.getByRole('button', { name: 'Cancel' }).click();
   await phone.updateSettings({ databaseFault: 'none' });
-  await goBack(phone);
+  await page.getByRole('button', { name: 'Close' }).click();
   await openTab(phone, 'Awards');
 
   // This tab's first query waits for the cancelled transaction to end.
